@@ -1,0 +1,32 @@
+export const form = {
+  required: 'Fill this in.',
+  choose: 'Choose one.',
+  invalid: "This value isn't allowed.",
+  email: 'Enter an e-mail address, like name@example.com.',
+  date: 'Pick a date.',
+  time: 'Pick a time.',
+  tooLong: 'Use at most {{max, number}} characters.',
+  tooFew: 'Choose at least {{min, number}}.',
+  tooMany: 'There can be at most {{max, number}}.',
+  atLeast: 'Enter at least {{min, number}}.',
+  atMost: 'Enter at most {{max, number}}.',
+  number: 'Enter a number.',
+  wholeNumber: 'Enter a whole number.',
+  ambiguousNumber: 'Use at most two decimals, and no thousands separator.',
+  duration: 'Enter seconds, or minutes and seconds like 1:30.',
+  between: 'Enter {{min, number}} to {{max, number}} $t(units.symbol.{{unit}}).',
+  unknownField: "It holds a field that this server doesn't know.",
+};
+
+export const problems = {
+  unreadable: "The server couldn't read the request.",
+  signedOut: 'Sign in again to continue.',
+  noAccess: "You don't have access.",
+  notFound: "This doesn't exist, or was deleted.",
+  tooLarge: 'This is too large to send.',
+  tooManyRequests: 'Too many tries. Wait a few minutes, then try again.',
+  serverError: 'Something went wrong on the server. Try again.',
+  unreachable: 'This needs a connection. Check yours and try again.',
+  deviceError: "This couldn't be saved on your device. Free some space and try again.",
+  unexpected: 'Something went wrong. Try again.',
+};

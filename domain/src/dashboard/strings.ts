@@ -1,0 +1,20 @@
+export const dashboard = {
+  title: 'Clients',
+  client: 'Client',
+  search: 'Search {{count, number}} clients',
+  columns: {
+    client: 'Client',
+    program: 'Program',
+    days: 'Last 14 days',
+    adherence: 'Adherence',
+    lastWorkout: 'Last workout',
+  },
+  percent: '{{percent}}\u00a0%',
+  fortnight: 'Last 14 days: {{done}} done, {{missed}} missed',
+  noClients: 'No clients yet',
+  noClientsHint: 'Invite someone, and they appear here as soon as they join.',
+  inviteFirst: 'Invite your first client',
+  noMatch: 'No client has that name.',
+  logs: 'Workouts',
+  plan: 'Plan',
+};

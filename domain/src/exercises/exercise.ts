@@ -1,0 +1,63 @@
+import { LEVELS } from '../accounts/profile.ts';
+import { choice, type Infer, list, record, requiredText, rowId, text } from '../contract/fields.ts';
+import { defineEntity } from '../sync/entity.ts';
+
+export const MUSCLES = [
+  'chest',
+  'lats',
+  'upperBack',
+  'lowerBack',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'abs',
+  'obliques',
+  'glutes',
+  'quads',
+  'hamstrings',
+  'adductors',
+  'hipFlexors',
+  'calves',
+] as const;
+
+export const EQUIPMENT = [
+  'barbell',
+  'dumbbell',
+  'kettlebell',
+  'cable',
+  'machine',
+  'band',
+  'bodyweight',
+] as const;
+
+/** What a log needs in order to be read without the exercise itself. */
+export const exerciseFacts = {
+  name: requiredText(100),
+  measure: choice(['reps', 'time', 'distance']),
+  /** What a set's weight means: the load, nothing, extra to the body's, or help. */
+  load: choice(['weighted', 'bodyweight', 'added', 'assisted']),
+};
+
+const schema = record({
+  id: rowId,
+  ...exerciseFacts,
+  nicknames: list(requiredText(100), 20),
+  muscleGroups: list(choice(MUSCLES), MUSCLES.length),
+  secondaryMuscles: list(choice(MUSCLES), MUSCLES.length),
+  equipment: choice(EQUIPMENT),
+  level: choice(LEVELS),
+  cues: list(requiredText(300), 10),
+  videoKey: text(200).nullable(),
+  posterKey: text(200).nullable(),
+});
+
+export type Exercise = Infer<typeof schema>;
+export type ExerciseKind = Pick<Exercise, 'measure' | 'load'>;
+
+/** Starting a program copies its exercises into the client's scope. */
+export const exercises = defineEntity({
+  schema,
+  scopes: ['library', 'client'],
+  media: ['videoKey', 'posterKey'],
+});

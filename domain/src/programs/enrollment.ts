@@ -1,0 +1,87 @@
+import {
+  choice,
+  day,
+  type Infer,
+  integer,
+  list,
+  record,
+  type RecordSchema,
+  rowId,
+  timeOfDay,
+  uuid,
+} from '../contract/fields.ts';
+import { message } from '../strings/message.ts';
+import { defineEntity } from '../sync/entity.ts';
+import type { Day } from '../time/day.ts';
+import { dayContent, title, weeks } from './program.ts';
+
+/** When a program's workouts happen. */
+export const timetable = {
+  startDate: day,
+  weekdays: list(integer(1, 7), 7).min(1),
+  time: timeOfDay,
+};
+
+const enrollment = record({
+  id: rowId,
+  /** Not a foreign key: a plan outlives its program and its coach. */
+  programId: rowId,
+  assignedBy: uuid.nullable(),
+  title,
+  weeks,
+  ...timetable,
+  state: choice(['active', 'paused', 'completed', 'abandoned']),
+  /** The day on which `state` takes effect. A plan that a later one replaces runs until then. */
+  stateFrom: day,
+});
+
+const scheduledWorkout = record({
+  /** The enrollment's id and the program day's. */
+  id: rowId,
+  enrollmentId: rowId,
+  /** Null while it is off the calendar. */
+  date: day.nullable(),
+  time: timeOfDay,
+  ...dayContent,
+});
+
+export type Enrollment = Infer<typeof enrollment>;
+export type ScheduledWorkout = Infer<typeof scheduledWorkout>;
+export type Timetable = Pick<Enrollment, keyof typeof timetable>;
+
+export const DEFAULT_TIME = '18:00';
+
+/** A timetable for a program that trains on this many days of the week. */
+export function timetableForm(count: number): RecordSchema<typeof timetable> {
+  const weekdays = list(integer(1, 7), 7).test(
+    'count',
+    message('programs.pickWeekdays', { count }),
+    (chosen) => new Set(chosen).size === count,
+  );
+  return record({ ...timetable, weekdays });
+}
+
+export const enrollments = defineEntity({ schema: enrollment, scopes: ['client'] });
+
+export const scheduledWorkouts = defineEntity({
+  schema: scheduledWorkout,
+  scopes: ['client'],
+  parent: { entity: enrollments, field: 'enrollmentId' },
+  shelf: { kind: 'history', field: 'date' },
+});
+
+export type Standing = Enrollment['state'] | 'upcoming';
+
+/** How an enrollment stands today. It follows from dates, so no job has to start or end a plan. */
+export function standingOf(
+  { id, state, startDate, stateFrom }: Enrollment,
+  workouts: readonly ScheduledWorkout[],
+  today: Day,
+): Standing {
+  const hasDaysLeft = workouts.some(
+    ({ enrollmentId, date }) => enrollmentId === id && date !== null && date >= today,
+  );
+  if (state !== 'active' && (today >= stateFrom || !hasDaysLeft)) return state;
+  if (!hasDaysLeft) return 'completed';
+  return today < (state === 'active' ? stateFrom : startDate) ? 'upcoming' : 'active';
+}

@@ -1,0 +1,53 @@
+import { flag, list, nothing, record, rowId, uuid } from '../contract/fields.ts';
+import { defineProblem } from '../contract/problem.ts';
+import { defineRoute } from '../contract/route.ts';
+import { clientScope } from '../sync/scope.ts';
+import { timetable } from './enrollment.ts';
+
+export const emptyProgram = defineProblem(422, 'empty-program', 'programs.empty');
+export const startsInPast = defineProblem(422, 'starts-in-past', 'programs.startsInPast');
+/** Its message names who or what is in the way. Send again with `pauseCurrent` to go ahead. */
+export const planInTheWay = defineProblem(409, 'plan-in-the-way', 'programs.inTheWay.own');
+
+const MAX_ASSIGNED_AT_ONCE = 200;
+
+const placement = { timetable: record(timetable), pauseCurrent: flag };
+
+/** The caller makes the enrollment's id, so that a repeated request enrolls nobody twice. */
+const enrolling = { programId: rowId, enrollmentId: uuid, ...placement };
+
+export const startProgram = defineRoute({
+  summary: 'Start a program from the library, or one of your own',
+  method: 'POST',
+  path: '/api/programs/:programId/enrollments',
+  input: record(enrolling),
+  output: nothing,
+  access: {
+    role: 'client',
+    claims: (_, userId) => [{ scope: clientScope(userId), as: ['owner'] }],
+  },
+});
+
+export const assignProgram = defineRoute({
+  summary: 'Assign a program to clients',
+  method: 'POST',
+  path: '/api/programs/:programId/assignments',
+  input: record({ ...enrolling, clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1) }),
+  output: nothing,
+  access: {
+    role: 'coach',
+    claims: ({ clientIds }) => clientIds.map((id) => ({ scope: clientScope(id), as: ['coach'] })),
+  },
+});
+
+export const resumeEnrollment = defineRoute({
+  summary: "Lay a paused program's remaining workouts out again",
+  method: 'POST',
+  path: '/api/clients/:clientId/enrollments/:enrollmentId/resume',
+  input: record({ clientId: uuid, enrollmentId: rowId, ...placement }),
+  output: nothing,
+  access: {
+    role: 'any',
+    claims: ({ clientId }) => [{ scope: clientScope(clientId), as: ['owner', 'coach'] }],
+  },
+});

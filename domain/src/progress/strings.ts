@@ -1,0 +1,4 @@
+export const progress = {
+  title: 'Progress',
+  needsValue: 'Enter at least one value.',
+};

@@ -1,0 +1,5 @@
+export const settings = {
+  title: 'Settings',
+  open: 'Account and settings',
+  profile: 'Profile',
+};

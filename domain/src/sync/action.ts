@@ -1,0 +1,28 @@
+import type { Schema } from '../contract/fields.ts';
+import type { Change } from './change.ts';
+import type { EntityName, Row } from './entities.ts';
+import type { Relation } from './scope.ts';
+
+export type Tables<Name extends EntityName> = { [Table in Name]: readonly Row<Table>[] };
+
+/**
+ * Something a user does that changes several rows and works offline. It travels as one write:
+ * the device lays `run` over its store, and the server runs it again and commits the result.
+ * Running it on its own result must change nothing, as a device does so when a reply is lost.
+ */
+export interface Action<Input = object, Reads extends EntityName = EntityName> {
+  summary: string;
+  input: Schema<Input>;
+  by: readonly Relation[];
+  /** `run` gets the working set of these. */
+  reads: readonly Reads[];
+  /** The id of the row that it is about, so that writes to that row are sent in order. */
+  subject(input: Input): string;
+  run(tables: Tables<Reads>, input: Input): Change[];
+}
+
+export function defineAction<Input, const Reads extends EntityName>(
+  action: Action<Input, Reads>,
+): Action<Input, Reads> {
+  return action;
+}

@@ -1,0 +1,17 @@
+import { pauseEnrollment } from '../programs/pause.ts';
+import type { Action } from './action.ts';
+
+const actions = {
+  pauseEnrollment,
+};
+
+export type ActionName = keyof typeof actions;
+export type ActionInput<Name extends ActionName> = (typeof actions)[Name]['input']['__outputType'];
+
+// Object.keys forgets the keys' type.
+export const ACTION_NAMES = Object.keys(actions) as ActionName[];
+
+/** A declaration as the sync machinery sees it, which treats all inputs alike. */
+export function actionOf(name: ActionName): Action {
+  return actions[name];
+}

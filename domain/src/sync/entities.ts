@@ -1,0 +1,52 @@
+import { profiles } from '../accounts/profile.ts';
+import { badges } from '../achievements/badge.ts';
+import { exerciseRecords, personalBests } from '../achievements/record.ts';
+import { exercises } from '../exercises/exercise.ts';
+import { enrollments, scheduledWorkouts } from '../programs/enrollment.ts';
+import { programDays, programs } from '../programs/program.ts';
+import { measurements } from '../progress/measurement.ts';
+import { workoutLogs } from '../workouts/log.ts';
+import type { Entity } from './entity.ts';
+import type { ScopeKind } from './scope.ts';
+
+/** Every synced entity, under its table's name. A parent comes before the rows that name it. */
+const entities = {
+  profiles,
+  exercises,
+  programs,
+  programDays,
+  enrollments,
+  scheduledWorkouts,
+  workoutLogs,
+  exerciseRecords,
+  personalBests,
+  badges,
+  measurements,
+};
+
+type Entities = typeof entities;
+
+export type EntityName = keyof Entities;
+export type Row<Name extends EntityName> = Entities[Name]['schema']['__outputType'];
+export type Edit<Name extends EntityName> = Partial<
+  Pick<Row<Name>, NonNullable<Entities[Name]['writes']>['edit'][number] & keyof Row<Name>>
+>;
+
+// Object.keys forgets the keys' type.
+export const ENTITY_NAMES = Object.keys(entities) as EntityName[];
+
+/** A declaration as the sync machinery sees it, which treats all rows alike. */
+export function entityOf(name: EntityName): Entity {
+  // Only widens the row type.
+  return entities[name] as unknown as Entity;
+}
+
+export function parentOf(name: EntityName): { entity: EntityName; field: string } | undefined {
+  const { parent } = entityOf(name);
+  const entity = ENTITY_NAMES.find((candidate) => entities[candidate] === parent?.entity);
+  return parent && entity && { entity, field: parent.field };
+}
+
+export function entitiesIn(kind: ScopeKind): EntityName[] {
+  return ENTITY_NAMES.filter((name) => entityOf(name).scopes.includes(kind));
+}

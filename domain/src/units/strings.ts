@@ -1,0 +1,22 @@
+export const units = {
+  system: { metric: 'Metric (kg, cm)', imperial: 'Imperial (lb, in)' },
+  symbol: {
+    kg: 'kg',
+    lb: 'lb',
+    cm: 'cm',
+    in: 'in',
+    km: 'km',
+    mi: 'mi',
+    percent: '%',
+    reps: 'reps',
+    sets: 'sets',
+    seconds: 's',
+  },
+  amount: '{{amount}}\u00a0{{symbol}}',
+  reps_one: '{{count}}\u00a0rep',
+  reps_other: '{{count}}\u00a0reps',
+  sets_one: '{{count}}\u00a0set',
+  sets_other: '{{count}}\u00a0sets',
+  minutes: '{{count}}\u00a0min',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+};

@@ -1,0 +1,44 @@
+import { round } from 'es-toolkit';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** How many of the stored unit (kilograms, centimetres, metres) each shown unit is. */
+const SIZES = {
+  kg: 1,
+  lb: 0.45359237,
+  cm: 1,
+  in: 2.54,
+  km: 1000,
+  mi: 1609.344,
+  percent: 1,
+  reps: 1,
+  sets: 1,
+  seconds: 1,
+};
+
+export type Unit = keyof typeof SIZES;
+
+const UNITS = {
+  weight: { metric: 'kg', imperial: 'lb' },
+  length: { metric: 'cm', imperial: 'in' },
+  distance: { metric: 'km', imperial: 'mi' },
+  percent: { metric: 'percent', imperial: 'percent' },
+  reps: { metric: 'reps', imperial: 'reps' },
+  sets: { metric: 'sets', imperial: 'sets' },
+  duration: { metric: 'seconds', imperial: 'seconds' },
+} as const satisfies Record<string, Record<UnitSystem, Unit>>;
+
+export type Dimension = keyof typeof UNITS;
+
+export function unitOf(dimension: Dimension, system: UnitSystem): Unit {
+  return UNITS[dimension][system];
+}
+
+export function toStored(shown: number, unit: Unit): number {
+  return shown * SIZES[unit];
+}
+
+export function toShown(stored: number, unit: Unit, decimals = 2): number {
+  return round(stored / SIZES[unit], decimals);
+}

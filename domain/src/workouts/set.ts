@@ -1,0 +1,47 @@
+import { choice, type Infer, record, rowId } from '../contract/fields.ts';
+import type { ExerciseKind } from '../exercises/exercise.ts';
+import { type Quantity, quantitySchema } from '../units/quantity.ts';
+
+export const SET_QUANTITIES = {
+  weightKg: { dimension: 'weight', min: 0, max: 1000 },
+  reps: { dimension: 'reps', min: 0, max: 999 },
+  seconds: { dimension: 'duration', min: 0, max: 86_400 },
+  distanceMeters: { dimension: 'distance', min: 0, max: 500_000 },
+} as const satisfies Record<string, Quantity>;
+
+export type SetField = keyof typeof SET_QUANTITIES;
+export type SetValues = Partial<Record<SetField, number>>;
+
+export const MAX_SETS_PER_EXERCISE = 100;
+
+export const loggedSet = record({
+  id: rowId,
+  /** Left out for a working set. */
+  kind: choice(['warmup', 'drop', 'failure']).optional(),
+  weightKg: quantitySchema(SET_QUANTITIES.weightKg).optional(),
+  reps: quantitySchema(SET_QUANTITIES.reps).optional(),
+  seconds: quantitySchema(SET_QUANTITIES.seconds).optional(),
+  distanceMeters: quantitySchema(SET_QUANTITIES.distanceMeters).optional(),
+});
+
+export type LoggedSet = Infer<typeof loggedSet>;
+
+const MEASURED_FIELDS = { reps: 'reps', time: 'seconds', distance: 'distanceMeters' } as const;
+
+/** The field without which a set of this exercise says nothing. */
+export function measuredField({ measure }: ExerciseKind): SetField {
+  return MEASURED_FIELDS[measure];
+}
+
+/** The fields that a set of this exercise takes, in the order shown. */
+export function setFields(exercise: ExerciseKind): SetField[] {
+  if (exercise.load !== 'bodyweight') return ['weightKg', measuredField(exercise)];
+  return exercise.measure === 'distance'
+    ? ['distanceMeters', 'seconds']
+    : [measuredField(exercise)];
+}
+
+/** Warm-ups and sets in which nothing was done count towards neither bests nor volume. */
+export function counts(set: LoggedSet, exercise: ExerciseKind): boolean {
+  return set.kind !== 'warmup' && (set[measuredField(exercise)] ?? 0) > 0;
+}
