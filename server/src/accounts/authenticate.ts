@@ -1,0 +1,57 @@
+import type { Account, Transport } from '@coached/domain/accounts/routes';
+import { Refusal, signedOut } from '@coached/domain/contract/problem';
+import { ACCOUNT_HEADER } from '@coached/domain/contract/route';
+import { SECOND_MS } from '@coached/domain/time/instant';
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import type { FastifyRequest } from 'fastify';
+import type { PublicCall } from '../http/handler.ts';
+import type { Services } from '../services.ts';
+import { findSession, renewSession, type Session, SESSION_MS, startSession } from './sessions.ts';
+import { emailOf } from './users.ts';
+
+export const SESSION_COOKIE = 'coached-session';
+
+function cookieOptions({ settings }: Services): CookieSerializeOptions {
+  const secure = settings.publicUrl.startsWith('https:');
+  return { path: '/', httpOnly: true, sameSite: 'lax', secure };
+}
+
+function setSessionCookie({ reply, services }: PublicCall, token: string): void {
+  const maxAge = SESSION_MS / SECOND_MS;
+  void reply.setCookie(SESSION_COOKIE, token, { ...cookieOptions(services), maxAge });
+}
+
+export function clearSessionCookie({ reply, services }: PublicCall): void {
+  void reply.clearCookie(SESSION_COOKIE, cookieOptions(services));
+}
+
+export async function sessionOf(
+  request: FastifyRequest,
+  services: Services,
+): Promise<Session | undefined> {
+  const { authorization } = request.headers;
+  const token = authorization?.replace(/^Bearer /i, '') ?? request.cookies[SESSION_COOKIE];
+  return token ? findSession(services, token) : undefined;
+}
+
+/** No other site can set the account header, so it also guards the cookie against forged requests. */
+export async function requireSession(call: PublicCall): Promise<Session> {
+  const { request, services } = call;
+  const session = await sessionOf(request, services);
+  if (!session || session.userId !== request.headers[ACCOUNT_HEADER]) throw new Refusal(signedOut);
+  const cookie = !request.headers.authorization && request.cookies[SESSION_COOKIE];
+  if ((await renewSession(services, session)) && cookie) setSessionCookie(call, cookie);
+  return session;
+}
+
+export async function signIn(
+  call: PublicCall,
+  userId: string,
+  transport: Transport,
+): Promise<Account> {
+  const token = await startSession(call.services, userId);
+  const email = await emailOf(call.services.db, userId);
+  if (transport === 'token') return { userId, email, token };
+  setSessionCookie(call, token);
+  return { userId, email };
+}

@@ -1,0 +1,28 @@
+import type { Feature } from '../feature.ts';
+import type { Job } from '../jobs/job.ts';
+import { mailCode } from './codes.ts';
+import { handlers } from './handlers.ts';
+import { mountAssociationFiles } from './relying-party.ts';
+
+const forgetExpiredSignIns: Job<never> = {
+  name: 'forget-expired-sign-ins',
+  schedule: '10 * * * *',
+  async run(_, { db, clock }) {
+    for (const table of ['sessions', 'signInCodes', 'passkeyChallenges'] as const) {
+      await db.deleteFrom(table).where('expiresAt', '<', clock()).execute();
+    }
+  },
+};
+
+export const accounts: Feature = {
+  handlers,
+  jobs: [mailCode, forgetExpiredSignIns],
+  mount: mountAssociationFiles,
+  tables: {
+    users: { holder: { user: ['id'] } },
+    sessions: { holder: { user: ['userId'] } },
+    passkeys: { holder: { user: ['userId'] } },
+    passkeyChallenges: { holder: { user: ['userId'] } },
+    signInCodes: { holder: { email: 'email' } },
+  },
+};

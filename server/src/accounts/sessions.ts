@@ -1,0 +1,64 @@
+import { hash, randomBytes } from 'node:crypto';
+import { addMs, DAY_MS, type Instant, msBetween } from '@coached/domain/time/instant';
+import { v7 as newId } from 'uuid';
+import { query } from '../database/query.ts';
+import type { Services } from '../services.ts';
+import { sendSignal } from '../sync/announce.ts';
+
+/** A session lapses after this long without use. */
+export const SESSION_MS = 90 * DAY_MS;
+
+export interface Session {
+  id: string;
+  userId: string;
+  expiresAt: Instant;
+}
+
+type SessionServices = Pick<Services, 'db' | 'clock'>;
+
+function hashOf(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}
+
+/** Returns the token, of which only a hash is stored. */
+export async function startSession(
+  { db, clock }: SessionServices,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const createdAt = clock();
+  const expiresAt = addMs(createdAt, SESSION_MS);
+  await db
+    .insertInto('sessions')
+    .values({ id: newId(), userId, tokenHash: hashOf(token), createdAt, expiresAt })
+    .execute();
+  return token;
+}
+
+export async function findSession(
+  { db, clock }: SessionServices,
+  token: string,
+): Promise<Session | undefined> {
+  const [session] = await query<Session>(
+    db,
+    'select id, user_id, expires_at from sessions where token_hash = $1',
+    [hashOf(token)],
+  );
+  return session && session.expiresAt > clock() ? session : undefined;
+}
+
+/** Extends a session in use, at most once a day, and tells whether it did. */
+export async function renewSession(
+  { db, clock }: SessionServices,
+  session: Session,
+): Promise<boolean> {
+  const expiresAt = addMs(clock(), SESSION_MS);
+  if (msBetween(session.expiresAt, expiresAt) < DAY_MS) return false;
+  await db.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
+  return true;
+}
+
+export async function endSession({ db }: SessionServices, { id, userId }: Session): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', id).execute();
+  await sendSignal(db, { userId, endedSessionId: id });
+}

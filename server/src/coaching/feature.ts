@@ -1,0 +1,51 @@
+import * as routes from '@coached/domain/coaching/routes';
+import { pick } from 'es-toolkit';
+import { profileOf } from '../accounts/users.ts';
+import type { Feature } from '../feature.ts';
+import { handle, handlePublic } from '../http/handler.ts';
+import type { Limit } from '../http/limiter.ts';
+import { writeAs } from '../sync/writer.ts';
+import { invitesOf, issueInvite, openInvite } from './invites.ts';
+import { endLink, linkByInvite } from './links.ts';
+
+const INVITES_PER_COACH: Limit = { name: 'invites', tries: 1000, perSeconds: 24 * 3600 };
+const GUESSES_PER_NETWORK: Limit = { name: 'invite-guesses', tries: 300, perSeconds: 3600 };
+
+export const coaching: Feature = {
+  tables: {
+    invites: { holder: { user: ['coachId'] } },
+    coachLinks: { holder: { user: ['coachId', 'clientId'] } },
+  },
+  handlers: [
+    handle(routes.createInvite, async (_, { services, actor }) => {
+      await services.limiter.spend(INVITES_PER_COACH, actor.userId);
+      return issueInvite(services.db, actor.userId, services.clock());
+    }),
+
+    handle(routes.listInvites, async (_, { services, actor }) => ({
+      invites: await invitesOf(services.db, actor.userId, services.clock()),
+    })),
+
+    handlePublic(routes.previewInvite, async ({ code }, { services, request }) => {
+      await services.limiter.spend(GUESSES_PER_NETWORK, request.ip);
+      const { coachId } = await openInvite(services.db, code, services.clock());
+      return { coachName: (await profileOf(services.db, coachId)).displayName };
+    }),
+
+    handle(routes.acceptInvite, async ({ code }, { services, request, actor }) => {
+      await services.limiter.spend(GUESSES_PER_NETWORK, request.ip);
+      await writeAs(services, actor, (writer) => linkByInvite(writer, actor.userId, code));
+      return {};
+    }),
+
+    handle(routes.getCoach, async (_, { services: { db }, actor }) => {
+      const { coachId } = await profileOf(db, actor.userId);
+      return { coach: coachId ? pick(await profileOf(db, coachId), ['id', 'displayName']) : null };
+    }),
+
+    handle(routes.endCoachLink, async ({ clientId }, { services, actor }) => {
+      await writeAs(services, actor, (writer) => endLink(writer, clientId));
+      return {};
+    }),
+  ],
+};

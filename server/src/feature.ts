@@ -1,0 +1,17 @@
+import type { FastifyInstance } from 'fastify';
+import type { TableDeclarations } from './database/catalogue.ts';
+import type { Handler } from './http/handler.ts';
+import type { Job } from './jobs/job.ts';
+import type { Services } from './services.ts';
+import type { Effects } from './sync/writer.ts';
+
+/** Everything that one feature adds to the server. */
+export interface Feature {
+  handlers?: Handler[];
+  jobs?: Job<never>[];
+  effects?: Effects;
+  /** Its tables that are not synced. A synced table is declared by its entity. */
+  tables?: TableDeclarations;
+  /** For what the contract cannot describe: files, sockets, and paths that others dictate. */
+  mount?(http: FastifyInstance, services: Services): void | Promise<void>;
+}

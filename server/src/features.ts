@@ -1,0 +1,21 @@
+import { accounts } from './accounts/feature.ts';
+import { coaching } from './coaching/feature.ts';
+import { dashboard } from './dashboard/feature.ts';
+import type { Feature } from './feature.ts';
+import { http } from './http/feature.ts';
+import { media } from './media/feature.ts';
+import { programs } from './programs/feature.ts';
+import { sync } from './sync/feature.ts';
+import { workouts } from './workouts/feature.ts';
+
+export const features: Feature[] = [
+  // In alphabetical order.
+  accounts,
+  coaching,
+  dashboard,
+  http,
+  media,
+  programs,
+  sync,
+  workouts,
+];

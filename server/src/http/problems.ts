@@ -1,0 +1,44 @@
+import { STATUS_CODES } from 'node:http';
+import {
+  notFound,
+  type Problem,
+  PROBLEM_CONTENT_TYPE,
+  Refusal,
+  serverError,
+  tooLarge,
+  tooManyRequests,
+  unreadable,
+} from '@coached/domain/contract/problem';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { i18n } from 'i18next';
+
+const LOCK_NOT_AVAILABLE = '55P03';
+
+type Failure = Refusal | FastifyError;
+
+function problemOf(error: Failure): Problem {
+  if (error instanceof Refusal) return error.problem;
+  if (error.code === LOCK_NOT_AVAILABLE) return tooManyRequests;
+  const { statusCode: status = serverError.status } = error;
+  if (status >= serverError.status) return serverError;
+  return [tooLarge, notFound].find((known) => known.status === status) ?? { ...unreadable, status };
+}
+
+/** Answers any error with an RFC 9457 problem document. */
+export function problemSender(
+  t: i18n['t'],
+): (error: Failure, request: FastifyRequest, reply: FastifyReply) => void {
+  return (error, request, reply) => {
+    const problem = problemOf(error);
+    if (problem === serverError) request.log.error({ err: error }, 'A request failed');
+    void reply
+      .status(problem.status)
+      .type(PROBLEM_CONTENT_TYPE)
+      .send({
+        type: 'about:blank',
+        title: STATUS_CODES[problem.status],
+        detail: t(problem.message.key, problem.message.values ?? {}),
+        ...problem,
+      });
+  };
+}

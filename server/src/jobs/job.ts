@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/schema.ts';
+import type { Services } from '../services.ts';
+
+/** Work done in the background. It may run more than once, and is tried again if it throws. */
+export interface Job<Payload> {
+  name: string;
+  /** A cron expression in UTC, for a job that runs by itself. */
+  schedule?: string;
+  maxAttempts?: number;
+  run(payload: Payload, services: Services): Promise<void>;
+}
+
+/** Pass the transaction that causes the job, so that a rollback drops it. */
+export async function enqueue<Payload extends object>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name},
+      ${JSON.stringify(payload)}::json,
+      max_attempts => ${job.maxAttempts ?? null}
+    )`.execute(db);
+}

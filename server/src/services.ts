@@ -1,0 +1,22 @@
+import type { Clock } from '@coached/domain/time/instant';
+import type { FastifyBaseLogger } from 'fastify';
+import type { i18n } from 'i18next';
+import type { Database } from './database/schema.ts';
+import type { Limiter } from './http/limiter.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { Settings } from './settings.ts';
+import type { Signals } from './sync/signals.ts';
+import type { Effects } from './sync/writer.ts';
+
+/** What routes and jobs work with. One server makes one of these. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  t: i18n['t'];
+  db: Database;
+  effects: Effects;
+  signals: Signals;
+  mailer: Mailer;
+  limiter: Limiter;
+}

@@ -1,0 +1,59 @@
+import { fileURLToPath } from 'node:url';
+import { cleanEnv, makeValidator, port, str, url } from 'envalid';
+
+export interface Settings {
+  databaseUrl: string;
+  /** The origin at which people reach the server. Passkeys are tied to its host name. */
+  publicUrl: string;
+  host: string;
+  port: number;
+  secret: string;
+  smtpUrl: string;
+  mailFrom: string;
+  logLevel: string;
+  /** The exported web app, or null where something else serves it. */
+  webRoot: string | null;
+  appleAppIds: string[];
+  androidPackage: string;
+  androidFingerprints: string[];
+}
+
+const MIN_SECRET_LENGTH = 32;
+
+const commaList = makeValidator((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const secret = makeValidator((text) => {
+  if (text.length >= MIN_SECRET_LENGTH) return text;
+  throw new Error(`Use at least ${MIN_SECRET_LENGTH} random characters`);
+});
+
+/** Names every problem at once and exits, if there is any. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const env = cleanEnv(environment, {
+    DATABASE_URL: url({ desc: "PostgreSQL's address" }),
+    PUBLIC_URL: url({ desc: 'Where people reach this server' }),
+    SECRET: secret({ desc: 'Random text that keys hashes and signatures' }),
+    SMTP_URL: url({ desc: "The mail server's address" }),
+    MAIL_FROM: str({ desc: 'The sender of sign-in codes' }),
+    HOST: str({ default: 'localhost' }),
+    PORT: port({ default: 3000 }),
+    LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
+    APPLE_APP_IDS: commaList({ default: [] }),
+    ANDROID_PACKAGE: str({ default: 'app.coached' }),
+    ANDROID_FINGERPRINTS: commaList({ default: [] }),
+  });
+  return {
+    databaseUrl: env.DATABASE_URL,
+    publicUrl: new URL(env.PUBLIC_URL).origin,
+    host: env.HOST,
+    port: env.PORT,
+    secret: env.SECRET,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    logLevel: env.LOG_LEVEL,
+    webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
+    appleAppIds: env.APPLE_APP_IDS,
+    androidPackage: env.ANDROID_PACKAGE,
+    androidFingerprints: env.ANDROID_FINGERPRINTS,
+  };
+}

@@ -1,0 +1,38 @@
+import { actionOf } from '@coached/domain/sync/actions';
+import { recentSince } from '@coached/domain/sync/feed';
+import type { Receipt, Write } from '@coached/domain/sync/write';
+import { earlier, type Instant } from '@coached/domain/time/instant';
+import { sql } from 'kysely';
+import { commitChanges } from './commit.ts';
+import { readWorkingSet } from './read.ts';
+import type { Writer } from './writer.ts';
+
+/** Notes a write's id, and gives the stamp that it had when it first came. */
+async function recordWrite(
+  { db, now }: Writer,
+  userId: string,
+  write: Write,
+): Promise<{ stamp: Instant; isNew: boolean }> {
+  return db
+    .insertInto('writes')
+    .values({ userId, id: write.writeId, stamp: earlier(write.stamp, now), receivedAt: now })
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ receivedAt: now }))
+    .returning(['stamp', sql<boolean>`xmax = 0`.as('isNew')])
+    .executeTakeFirstOrThrow();
+}
+
+async function carryOut(writer: Writer, { scope, intent, stamp }: Write): Promise<void> {
+  if (intent.kind !== 'action') return commitChanges(writer, scope, [intent], stamp);
+  const action = actionOf(intent.action);
+  const tables = await readWorkingSet(writer.db, scope, action.reads, recentSince(stamp));
+  // Its changes follow from the rows as they now are, and stand or fall together: no stamp.
+  return commitChanges(writer, scope, action.run(tables, intent.input));
+}
+
+/** Commits a device's write, once however often it is sent. */
+export async function acceptWrite(writer: Writer, userId: string, write: Write): Promise<Receipt> {
+  const { stamp, isNew } = await recordWrite(writer, userId, write);
+  if (isNew) await carryOut(writer, { ...write, stamp });
+  const { epoch, version } = writer.counterOf(write.scope);
+  return { epoch, version, stamp, now: writer.now };
+}
