@@ -1,0 +1,47 @@
+import { type Badge, badgesForBests } from '@coached/domain/achievements/badge';
+import { foldLogs } from '@coached/domain/achievements/fold';
+import type { ExerciseRecord, PersonalBest } from '@coached/domain/achievements/record';
+import type { Tables } from '@coached/domain/sync/action';
+import type { Scope } from '@coached/domain/sync/scope';
+import { sumBy } from 'es-toolkit';
+import type { Client } from '../client.ts';
+
+export interface Achievements {
+  records: ExerciseRecord[];
+  /** Those that are loaded. */
+  bests: PersonalBest[];
+  /** Of all time. */
+  bestCount: number;
+  badges: Badge[];
+}
+
+type Sources = Tables<'workoutLogs' | 'exerciseRecords' | 'personalBests' | 'badges'>;
+
+function sourcesOf(client: Client, scope: Scope): Sources {
+  return {
+    workoutLogs: client.rows(scope, 'workoutLogs'),
+    exerciseRecords: client.rows(scope, 'exerciseRecords'),
+    personalBests: client.rows(scope, 'personalBests'),
+    badges: client.rows(scope, 'badges'),
+  };
+}
+
+/** The server's summaries, with the logs that it has not yet seen folded onto them. */
+export function achievementsOf(
+  client: Client,
+  scope: Scope,
+  sources = sourcesOf(client, scope),
+): Achievements {
+  const unseen = sources.workoutLogs.filter(
+    ({ id }) => !client.isConfirmed(scope, 'workoutLogs', id),
+  );
+  const { records, newBests } = foldLogs(sources.exerciseRecords, unseen);
+  const bestCount = sumBy(records, ({ newBestCount }) => newBestCount);
+  const earnedIds = sources.badges.map(({ id }) => id);
+  return {
+    records,
+    bests: [...sources.personalBests, ...newBests],
+    bestCount,
+    badges: [...sources.badges, ...badgesForBests(newBests, bestCount, earnedIds)],
+  };
+}

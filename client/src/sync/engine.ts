@@ -1,0 +1,84 @@
+import { Refusal } from '@coached/domain/contract/problem';
+import type { Scope } from '@coached/domain/sync/scope';
+import { isEqual } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { NoAnswer } from '../api.ts';
+import { StorageFailure } from '../storage/failure.ts';
+import type { Device } from './device.ts';
+import type { Following } from './following.ts';
+import { pull } from './pull.ts';
+import { push, statusOf } from './push.ts';
+
+/** How the last round of sync ended. */
+export type Contact =
+  | 'untried'
+  | 'online'
+  | 'offline'
+  | 'signedOut'
+  | 'updateRequired'
+  | 'storageFailed';
+
+export interface SyncStatus {
+  contact: Contact;
+  /** Scopes asked for that the user may not read. */
+  lost: readonly Scope[];
+}
+
+export interface Engine {
+  status(): SyncStatus;
+  /** Sends and fetches all that there is. It never rejects for a fault that `status` can show. */
+  sync(): Promise<void>;
+  /** Cuts short the rounds under way and waiting, and resolves when they have ended. */
+  halt(): Promise<void>;
+}
+
+function contactAfter(error: unknown): Contact {
+  if (error instanceof StorageFailure) return 'storageFailed';
+  if (!(error instanceof Refusal || error instanceof NoAnswer)) throw error;
+  const status = statusOf(error);
+  if (status === 401) return 'signedOut';
+  return status === 426 ? 'updateRequired' : 'offline';
+}
+
+export function createEngine(device: Device, following: Following, onStatus: () => void): Engine {
+  const inTurn = pLimit(1);
+  let status: SyncStatus = { contact: 'untried', lost: [] };
+  let waiting: Promise<void> | undefined;
+  let isHalting = false;
+
+  function report(next: SyncStatus): void {
+    if (isEqual(next, status)) return;
+    status = next;
+    onStatus();
+  }
+
+  /** One page at a time, so that a new write does not wait behind years of history. */
+  async function round(): Promise<void> {
+    const tried = new Set<string>();
+    let more = true;
+    while (more && !isHalting) {
+      await push(device, 'pending', tried);
+      const pulled = await pull(device, following.scopes());
+      report({ contact: 'online', lost: pulled.lost });
+      more = pulled.more || (await push(device, 'failed', tried));
+    }
+  }
+
+  return {
+    status: () => status,
+    sync() {
+      // Callers who come while a round runs share the one after it.
+      waiting ??= inTurn(async () => {
+        waiting = undefined;
+        await round().catch((error: unknown) =>
+          report({ ...status, contact: contactAfter(error) }),
+        );
+      });
+      return waiting;
+    },
+    halt() {
+      isHalting = true;
+      return inTurn(() => void (isHalting = false));
+    },
+  };
+}

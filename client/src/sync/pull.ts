@@ -1,0 +1,69 @@
+import { type FeedPage, pullChanges } from '@coached/domain/sync/feed';
+import type { Scope } from '@coached/domain/sync/scope';
+import { isEqual, uniq } from 'es-toolkit';
+import type { Operation, Reader } from '../storage/storage.ts';
+import type { Device } from './device.ts';
+import { type Entry, forgetOldSettled, outbox, resendAcknowledged, settle } from './outbox.ts';
+import { clearRows, confirmedRows, dropScope, type Held, heldScopes } from './rows.ts';
+import { learnServerTime } from './stamps.ts';
+
+export interface Pulled {
+  more: boolean;
+  lost: Scope[];
+}
+
+async function cursorsFor(reader: Reader, wanted: readonly Scope[]): Promise<Held[]> {
+  const held = new Map((await heldScopes.list(reader)).map(({ scope, cursor }) => [scope, cursor]));
+  const writtenTo = (await outbox.list(reader)).map(({ write }) => write.scope);
+  return uniq([...wanted, ...held.keys(), ...writtenTo]).map((scope) => ({
+    scope,
+    cursor: held.get(scope) ?? null,
+  }));
+}
+
+function storePage(page: FeedPage, held: Held | undefined, entries: readonly Entry[]): Operation[] {
+  const { scope, cursor } = page;
+  return [
+    ...(page.reset ? clearRows(scope) : []),
+    ...page.entries.map(({ entity, id, row }) => {
+      const table = confirmedRows(scope, entity);
+      return row ? table.put(id, row) : table.delete(id);
+    }),
+    heldScopes.put(scope, { ...held, scope, cursor }),
+    ...entries.flatMap((entry) => (entry.write.scope === scope ? settle(entry, cursor) : [])),
+  ];
+}
+
+function forgetLost(lost: readonly Scope[], entries: readonly Entry[]): Operation[] {
+  const done = entries.filter(
+    ({ write, delivery }) => lost.includes(write.scope) && delivery.state === 'sent',
+  );
+  return [...lost.flatMap(dropScope), ...done.map(({ write }) => outbox.delete(write.writeId))];
+}
+
+/** Fetches one page of each scope that has moved, and stores them with their cursors, all at once. */
+export async function pull(
+  { api, store, clock }: Device,
+  wanted: readonly Scope[],
+): Promise<Pulled> {
+  const asked = await store.read((reader) => cursorsFor(reader, wanted));
+  const { now, pages, lost } = await api.call(pullChanges, { scopes: asked });
+  const deviceNow = clock();
+
+  await store.write(async (reader) => {
+    const entries = await outbox.list(reader);
+    const steps = [forgetLost(lost, entries), await forgetOldSettled(reader, now)];
+    let wasReset = false;
+    for (const page of pages) {
+      const held = await heldScopes.get(reader, page.scope);
+      const from = asked.find(({ scope }) => scope === page.scope);
+      // Another tab got there first. Applying this page now could bring an older row back.
+      if (!isEqual(held?.cursor ?? null, from?.cursor)) continue;
+      steps.push(storePage(page, held, entries));
+      wasReset ||= page.reset;
+    }
+    if (wasReset) steps.push(await resendAcknowledged(reader));
+    return [...steps.flat(), await learnServerTime(reader, now, deviceNow)];
+  });
+  return { more: pages.some((page) => page.more), lost };
+}

@@ -1,0 +1,101 @@
+import { Refusal } from '@coached/domain/contract/problem';
+import type { Receipt } from '@coached/domain/sync/write';
+import { callFor } from '@coached/domain/sync/write-routes';
+import { NoAnswer } from '../api.ts';
+import type { Device } from './device.ts';
+import { type Delivery, type Entry, outbox, settle, withDelivery } from './outbox.ts';
+import { heldScopes } from './rows.ts';
+import { learnServerTime } from './stamps.ts';
+
+const MAX_TRIES = 3;
+
+/** Signed out, update required, and too many requests: none is the write's fault. */
+const WAITING_STATUSES = new Set([401, 426, 429]);
+
+export function statusOf(error: Refusal | NoAnswer): number | undefined {
+  return error instanceof Refusal ? error.problem.status : error.status;
+}
+
+function afterFailure(delivery: Delivery, error: Refusal | NoAnswer): Delivery {
+  if (error instanceof Refusal && error.problem.status < 500) {
+    return { state: 'refused', problem: error.problem };
+  }
+  if (delivery.state !== 'pending') return delivery;
+  const tries = delivery.tries + 1;
+  return tries < MAX_TRIES ? { state: 'pending', tries } : { state: 'failed' };
+}
+
+function recordReceipt({ store, clock }: Device, writeId: string, receipt: Receipt): Promise<void> {
+  return store.write(async (reader) => {
+    const entry = await outbox.get(reader, writeId);
+    if (!entry) return [];
+    const delivery = { state: 'sent', receipt } as const;
+    const held = await heldScopes.get(reader, entry.write.scope);
+    return [
+      withDelivery(entry, delivery),
+      ...settle({ ...entry, delivery }, held?.cursor),
+      await learnServerTime(reader, receipt.now, clock()),
+    ];
+  });
+}
+
+function recordFailure(
+  { store }: Device,
+  writeId: string,
+  error: Refusal | NoAnswer,
+): Promise<void> {
+  return store.write(async (reader) => {
+    const entry = await outbox.get(reader, writeId);
+    // Another tab may have got it through meanwhile.
+    if (!entry || entry.delivery.state === 'sent') return [];
+    return [withDelivery(entry, afterFailure(entry.delivery, error))];
+  });
+}
+
+/** Throws when there is no use in trying anything else either. */
+async function send(device: Device, { write }: Entry): Promise<void> {
+  const { route, input } = callFor(write);
+  try {
+    await recordReceipt(device, write.writeId, await device.api.call(route, input));
+  } catch (error) {
+    if (!(error instanceof Refusal || error instanceof NoAnswer)) throw error;
+    const status = statusOf(error);
+    if (status === undefined ? !device.isOnline() : WAITING_STATUSES.has(status)) throw error;
+    await recordFailure(device, write.writeId, error);
+    if (status === undefined) throw error;
+  }
+}
+
+/** Later writes can do without a refused change, but not without the row that it would create. */
+function holdsUpLane({ delivery, write }: Entry): boolean {
+  return delivery.state === 'refused' ? write.intent.kind === 'create' : delivery.state !== 'sent';
+}
+
+/**
+ * Sends, in order, the entries in the given state that nothing in their lane holds up, and adds
+ * them to `tried`, whose entries it passes over. Tells whether any is out of its lane's way now.
+ */
+export async function push(
+  device: Device,
+  state: 'pending' | 'failed',
+  tried: Set<string>,
+): Promise<boolean> {
+  const { store } = device;
+  const heldUp = new Set<string>();
+  let hasMoved = false;
+  for (const { write, lane } of await store.read((reader) => outbox.list(reader))) {
+    if (heldUp.has(lane)) continue;
+    const current = (): Promise<Entry | undefined> =>
+      store.read((reader) => outbox.get(reader, write.writeId));
+    const before = await current();
+    const isDue = before?.delivery.state === state && !tried.has(write.writeId);
+    if (isDue) {
+      tried.add(write.writeId);
+      await send(device, before);
+    }
+    const after = isDue ? await current() : before;
+    if (after && holdsUpLane(after)) heldUp.add(lane);
+    else hasMoved ||= isDue;
+  }
+  return hasMoved;
+}
