@@ -6,7 +6,7 @@ import type { BestKind } from './record.ts';
 const MAX_REPS_FOR_ESTIMATE = 12;
 
 /** Epley's formula, which stops being a fair guess in long sets. */
-export function estimatedOneRepMaxKg(weightKg: number, reps: number): number | undefined {
+function estimatedOneRepMaxKg(weightKg: number, reps: number): number | undefined {
   return reps <= MAX_REPS_FOR_ESTIMATE ? weightKg * (1 + reps / 30) : undefined;
 }
 

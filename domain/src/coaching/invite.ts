@@ -7,7 +7,7 @@ export const INVITE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 export const INVITE_LENGTH = 8;
 export const INVITE_DAYS = 7;
 
-export function isWholeInviteCode(typed: string): boolean {
+function isWholeInviteCode(typed: string): boolean {
   return new RegExp(`^[A-Z\\d]{${INVITE_LENGTH}}$`).test(normalizeCode(typed));
 }
 

@@ -14,7 +14,7 @@ export const form = {
   wholeNumber: 'Enter a whole number.',
   ambiguousNumber: 'Use at most two decimals, and no thousands separator.',
   duration: 'Enter seconds, or minutes and seconds like 1:30.',
-  between: 'Enter {{min, number}} to {{max, number}} $t(units.symbol.{{unit}}).',
+  between: 'Enter {{min, number}} to {{max, number}} $t(units.symbol.{{symbol}}).',
   unknownField: "It holds a field that this server doesn't know.",
 };
 

@@ -21,7 +21,7 @@ export function faultIn(schema: Schema, value: unknown): Message | undefined {
   return error?.problem.message;
 }
 
-export function invalidInput(reason: Message, field?: string): Refusal {
+function invalidInput(reason: Message, field?: string): Refusal {
   return new Refusal({ status: 400, code: 'invalid-input', message: reason, field });
 }
 

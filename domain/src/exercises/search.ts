@@ -1,6 +1,17 @@
-import { keyBy, sortBy } from 'es-toolkit';
-import MiniSearch from 'minisearch';
+import { keyBy, partition, sortBy, words } from 'es-toolkit';
+import MiniSearch, { type SearchResult } from 'minisearch';
 import type { Exercise } from './exercise.ts';
+
+/** By how many words the search differs from the exercise's closest name or nickname. */
+function extraWords({ name, nicknames }: Exercise, hit: SearchResult): number {
+  const extras = [name, ...nicknames].map((each) => {
+    const [asked, others] = partition(words(each.toLowerCase()), (word) =>
+      hit.terms.includes(word),
+    );
+    return others.length + Math.max(0, hit.queryTerms.length - asked.length);
+  });
+  return Math.min(...extras);
+}
 
 /** Finds by name or nickname, in any word order, forgiving a typo. No query lists them all. */
 export function createExerciseSearch(
@@ -10,11 +21,20 @@ export function createExerciseSearch(
   const alphabetical = sortBy(exercises, ['name']);
   const index = new MiniSearch<Exercise>({
     fields: ['name', 'nicknames', 'equipment'],
-    searchOptions: { prefix: true, fuzzy: 0.15, combineWith: 'AND', boost: { name: 2 } },
+    searchOptions: {
+      prefix: true,
+      fuzzy: (term) => term.length > 4 && 0.2,
+      combineWith: 'AND',
+      boost: { name: 2 },
+    },
   });
   index.addAll(exercises);
-  return (query) =>
-    query.trim() === ''
-      ? alphabetical
-      : index.search(query).flatMap((hit) => byId[String(hit.id)] ?? []);
+  return (query) => {
+    if (query.trim() === '') return alphabetical;
+    const hits = index.search(query).flatMap((hit) => {
+      const exercise = byId[String(hit.id)];
+      return exercise ? { exercise, extra: extraWords(exercise, hit) } : [];
+    });
+    return sortBy(hits, ['extra']).map(({ exercise }) => exercise);
+  };
 }

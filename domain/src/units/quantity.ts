@@ -22,7 +22,7 @@ export function quantitySchema(quantity: Quantity): NumberSchema<number> {
 }
 
 /** Reads "62,5" and "62.5" alike. "1,000" could be one or a thousand, so it is refused. */
-export function parseDecimal(typed: string): Parsed {
+function parseDecimal(typed: string): Parsed {
   const digits = typed.normalize('NFKC').trim();
   if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(digits)) return { error: message('form.ambiguousNumber') };
   if (!/^-?(\d+([.,]\d*)?|[.,]\d+)$/.test(digits)) return { error: message('form.number') };
@@ -47,5 +47,5 @@ export function parseQuantity(typed: string, quantity: Quantity, system: UnitSys
   // Rounded inwards, so that both ends are themselves accepted.
   const min = Math.ceil(toShown(quantity.min, unit, 4) * 10) / 10;
   const max = Math.floor(toShown(quantity.max, unit, 4) * 10) / 10;
-  return { error: message('form.between', { min, max, unit }) };
+  return { error: message('form.between', { min, max, symbol: unit }) };
 }

@@ -1,0 +1,66 @@
+import { openClient } from '@coached/client/client';
+import type { Storage } from '@coached/client/storage/storage';
+import { type Account, signOut } from '@coached/domain/accounts/routes';
+import { isRefusal, signedOut } from '@coached/domain/contract/problem';
+import type { ReactNode } from 'react';
+import type { Platform } from '../platform/platform.ts';
+import { ClientContext } from '../sync/use-client.ts';
+import { Home } from './home.tsx';
+import { type Session, SessionContext } from './session.ts';
+
+export interface SignedInProps {
+  account: Account;
+  followsLink: boolean;
+  onLeave: () => Promise<void>;
+}
+
+export interface Opened {
+  App: (props: SignedInProps) => ReactNode;
+  /** Starts syncing, and gives the function that stops it. */
+  run(): () => void;
+}
+
+export async function openApp(
+  platform: Platform,
+  account: Account,
+  storage: Storage,
+): Promise<Opened> {
+  const client = await openClient({
+    ...platform,
+    account,
+    storage,
+    tabs: platform.openTabs?.(account.userId),
+  });
+
+  function App({ account: { email }, followsLink, onLeave }: SignedInProps): ReactNode {
+    const session: Session = {
+      email,
+      async signInAgain() {
+        await client.stop();
+        await storage.close().finally(onLeave);
+      },
+      async signOut() {
+        await client.api.call(signOut, {}).catch((error: unknown) => {
+          if (!isRefusal(error, signedOut)) throw error;
+        });
+        await client.stop();
+        await storage.erase().finally(onLeave);
+      },
+    };
+    return (
+      <ClientContext value={client}>
+        <SessionContext value={session}>
+          <Home followsLink={followsLink} />
+        </SessionContext>
+      </ClientContext>
+    );
+  }
+
+  return {
+    App,
+    run() {
+      client.start();
+      return () => void client.stop();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { createTranslator } from '@coached/domain/strings/translator';
+import { getLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountGate } from './accounts/account-gate.tsx';
+import { type Platform, PlatformContext } from './platform/platform.ts';
+import { Root } from './ui/root';
+
+export function App({ platform }: { platform: Platform }): ReactNode {
+  const [translator] = useState(() => createTranslator(getLocales()[0].languageTag));
+  return (
+    <PlatformContext value={platform}>
+      <I18nextProvider i18n={translator}>
+        <SafeAreaProvider>
+          <Root>
+            <StatusBar />
+            <AccountGate />
+          </Root>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </PlatformContext>
+  );
+}

@@ -1,0 +1,85 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useMediaUrl } from '../media/use-media-url.ts';
+import { useSelected } from '../sync/use-client.ts';
+import { IconButton } from '../ui/button.tsx';
+import { Icon } from '../ui/icon.tsx';
+import { Row } from '../ui/layout.tsx';
+import { Text } from '../ui/text.tsx';
+import { makeStyles } from '../ui/theme.ts';
+
+const useStyles = makeStyles((colors) => ({
+  stage: { width: '100%', aspectRatio: 16 / 9, maxHeight: 300, backgroundColor: colors.stage },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  control: { position: 'absolute', right: 8, bottom: 8 },
+  missing: { padding: 16, justifyContent: 'center', backgroundColor: colors.fill },
+}));
+
+interface Props {
+  name: string;
+  videoKey: string;
+}
+
+function Clip({ name, videoKey }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const player = useVideoPlayer(useMediaUrl(videoKey), (created) => {
+    created.loop = true;
+    created.muted = true;
+    created.audioMixingMode = 'mixWithOthers';
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const [isReady, setReady] = useState(false);
+  if (status === 'readyToPlay' && !isReady) setReady(true);
+  useEffect(() => {
+    let isShown = isReady;
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (isStill) => isShown && !isStill && player.play(),
+    );
+    return () => void (isShown = false);
+  }, [player, isReady]);
+
+  if (status === 'error') {
+    return (
+      <Row style={styles.missing}>
+        <Icon glyph={VideoOff} color="muted" />
+        <Text color="muted">{t('exercises.videoOffline')}</Text>
+      </Row>
+    );
+  }
+  return (
+    <View style={styles.stage}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        playsInline
+        contentFit="contain"
+        style={styles.video}
+      />
+      <View style={styles.control}>
+        <IconButton
+          label={t(isPlaying ? 'exercises.pauseVideo' : 'exercises.playVideo', { name })}
+          kind="secondary"
+          icon={isPlaying ? Pause : Play}
+          onPress={() => (isPlaying ? player.pause() : player.play())}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A silent loop of the movement. It is tried afresh when the connection returns. */
+export function ExerciseVideo(props: Props): ReactNode {
+  const isOffline = useSelected((client) => client.status().contact === 'offline');
+  const [seen, setSeen] = useState({ isOffline, returns: 0 });
+  if (seen.isOffline !== isOffline)
+    setSeen({ isOffline, returns: seen.returns + (isOffline ? 0 : 1) });
+  return <Clip key={seen.returns} {...props} />;
+}

@@ -1,0 +1,41 @@
+import type { Role } from '@coached/domain/accounts/profile';
+import type { MessageKey } from '@coached/domain/strings/message';
+import type { ReactNode } from 'react';
+import type { Glyph } from '../ui/icon.tsx';
+
+/** A place in the app. Its component's props are its parameters, which come from its URL. */
+export interface ScreenDefinition<Params = object> {
+  path: string;
+  title: MessageKey;
+  component(params: Params): ReactNode;
+  /** Anyone without this role is told that they have no access. */
+  role?: Role;
+  /** The tabs that it belongs to, one for each role. The sidebar marks the one that it has. */
+  under?: readonly string[];
+  /** It takes the whole window, with no sidebar or notices. */
+  immersive?: boolean;
+}
+
+export interface TabDefinition<Params> extends ScreenDefinition<Params> {
+  role: Role;
+  icon: Glyph;
+}
+
+export function defineScreen<Params = object>(
+  screen: ScreenDefinition<Params>,
+): ScreenDefinition<Params> {
+  return screen;
+}
+
+export function defineTab<Params = object>(tab: TabDefinition<Params>): TabDefinition<Params> {
+  return tab;
+}
+
+/** A screen's name and its parameters, which may be left out if it needs none. */
+export type Destination<Definitions> = {
+  [Name in keyof Definitions]: Definitions[Name] extends ScreenDefinition<infer Params>
+    ? object extends Params
+      ? [name: Name, params?: Params & object]
+      : [name: Name, params: Params & object]
+    : never;
+}[keyof Definitions];

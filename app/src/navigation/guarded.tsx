@@ -1,0 +1,31 @@
+import { noAccess } from '@coached/domain/contract/problem';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { Platform, View } from 'react-native';
+import { useViewer } from '../accounts/person.tsx';
+import { DeadEnd } from './dead-end.tsx';
+import type { ScreenDefinition } from './define.ts';
+import { useRememberRole } from './use-role.ts';
+
+interface Props {
+  screen: ScreenDefinition;
+  params: object | undefined;
+}
+
+/** Shows a screen to those with its role, and notes that they are now acting in that role. */
+export function Guarded({ screen: { component: Component, role }, params }: Props): ReactNode {
+  const { roles } = useViewer();
+  const isAllowed = !role || roles.includes(role);
+  const isFocused = useIsFocused();
+  const rememberRole = useRememberRole();
+  useEffect(() => {
+    if (role && isAllowed && isFocused) rememberRole(role);
+  }, [role, isAllowed, isFocused, rememberRole]);
+  const content = useMemo(() => <Component {...params} />, [Component, params]);
+
+  // In a browser a covered tab would otherwise still take the keyboard's focus.
+  const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';
+  return (
+    <View style={{ flex: 1, display }}>{isAllowed ? content : <DeadEnd problem={noAccess} />}</View>
+  );
+}

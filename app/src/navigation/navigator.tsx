@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { mapValues } from 'es-toolkit';
+import { createURL } from 'expo-linking';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../platform/platform.ts';
+import { facts } from '../strings/facts.ts';
+import { useColors, useScheme } from '../ui/theme.ts';
+import { Guarded } from './guarded.tsx';
+import { screens, tabs } from './screens.ts';
+import { Shell } from './shell.tsx';
+import { TabBar } from './tab-bar.tsx';
+import { HOME_TABS, useRole } from './use-role.ts';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const HOME = { routes: [{ name: 'Tabs' }] };
+
+function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  const [home] = useState(HOME_TABS[useRole()]);
+  return (
+    <Tab.Navigator
+      initialRouteName={home}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
+    >
+      {Object.entries(tabs).map(([name, tab]) => (
+        <Tab.Screen key={name} name={name} options={{ title: t(tab.title) }}>
+          {({ route }) => <Guarded screen={tab} params={route.params} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { serverUrl } = usePlatform().network;
+  const { background } = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const linking = useMemo(
+    (): LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> => ({
+      prefixes: [createURL('/'), serverUrl],
+      config: {
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: { screens: mapValues(tabs, ({ path }) => path) },
+          ...mapValues(screens, ({ path }) => path),
+        },
+      },
+    }),
+    [serverUrl],
+  );
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={followsLink ? undefined : HOME}
+      theme={{ ...base, colors: { ...base.colors, background } }}
+      documentTitle={{ formatter: (options) => facts(options?.title, t('app.name')) }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} options={{ title: t(screen.title) }}>
+            {({ route }) => <Guarded screen={screen} params={route.params} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { LapsedNotice } from '../accounts/lapsed-notice.tsx';
+import { RunningNotice } from '../workouts/running-notice.tsx';
+import { UpdateNotice } from './update-notice.tsx';
+
+/** Each shows only while it has something to say. */
+export function Notices(): ReactNode {
+  return (
+    <>
+      <LapsedNotice />
+      <UpdateNotice />
+      <RunningNotice />
+    </>
+  );
+}

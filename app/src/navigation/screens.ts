@@ -1,0 +1,32 @@
+import { chatTab } from '../chat/screens.ts';
+import { coachingScreens } from '../coaching/screens.ts';
+import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
+import { programScreens, programsTab } from '../programs/screens.ts';
+import { progressTab } from '../progress/screens.ts';
+import { settingsScreens } from '../settings/screens.ts';
+import { syncScreens } from '../sync/screens.ts';
+import { todayTab } from '../today/screens.ts';
+import { trainTab, workoutScreens } from '../workouts/screens.ts';
+
+/** In the order shown. */
+export const tabs = {
+  Today: todayTab,
+  Train: trainTab,
+  Progress: progressTab,
+  Chat: chatTab,
+
+  Clients: clientsTab,
+  Programs: programsTab,
+};
+
+/** The screens that open over the tabs. */
+export const screens = {
+  ...coachingScreens,
+  ...dashboardScreens,
+  ...programScreens,
+  ...settingsScreens,
+  ...syncScreens,
+  ...workoutScreens,
+};
+
+export type TabName = keyof typeof tabs;

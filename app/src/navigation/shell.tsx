@@ -1,0 +1,38 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../ui/theme.ts';
+import { Notices } from './notices.tsx';
+import { screens } from './screens.ts';
+import { Sidebar } from './sidebar.tsx';
+import { HOME_TABS, useRole } from './use-role.ts';
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});
+
+/** What stays around every screen at a desk. On a phone, the tab bar does this job. */
+export function Shell({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactNode {
+  const [base] = state.routes;
+  const [, top] =
+    Object.entries(screens).find(([name]) => name === state.routes[state.index]?.name) ?? [];
+  const home = HOME_TABS[useRole()];
+  const tab = (base && getFocusedRouteNameFromRoute(base)) ?? home;
+  const isFramed = useIsWide() && !top?.immersive;
+  return (
+    <View style={styles.shell}>
+      {isFramed && <Sidebar current={top?.under ?? [tab]} />}
+      <View role="main" style={styles.main}>
+        {children}
+        {isFramed && <Notices />}
+      </View>
+    </View>
+  );
+}

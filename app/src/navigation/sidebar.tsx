@@ -1,0 +1,91 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type Glyph, Icon } from '../ui/icon.tsx';
+import { Stack } from '../ui/layout.tsx';
+import { Logo } from '../ui/logo.tsx';
+import { Text } from '../ui/text.tsx';
+import { makeStyles, RADIUS, TARGET } from '../ui/theme.ts';
+import { Touchable } from '../ui/touchable.tsx';
+import { useGo } from './use-go.ts';
+import { useOwnTabs } from './use-own-tabs.ts';
+
+const useStyles = makeStyles((colors) => ({
+  sidebar: {
+    width: 216,
+    paddingHorizontal: 12,
+    backgroundColor: colors.card,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+  },
+  logo: { paddingHorizontal: 8, paddingTop: 28, paddingBottom: 20 },
+  item: {
+    minHeight: TARGET,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  current: { backgroundColor: colors.accentSoft },
+}));
+
+interface ItemProps {
+  label: string;
+  icon: Glyph;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function Item({ label, icon, isCurrent, onPress }: ItemProps): ReactNode {
+  const styles = useStyles();
+  const color = isCurrent ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="button"
+      aria-current={isCurrent && 'page'}
+      onPress={onPress}
+      style={[styles.item, isCurrent && styles.current]}
+    >
+      <Icon glyph={icon} color={color} />
+      <Text variant={isCurrent ? 'label' : 'body'} color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Sidebar({ current }: { current: readonly string[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const go = useGo();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Stack
+      role="navigation"
+      aria-label={t('app.navigation')}
+      gap={2}
+      style={[styles.sidebar, { paddingTop: top }]}
+    >
+      <View style={styles.logo}>
+        <Logo />
+      </View>
+      {useOwnTabs().map(({ name, ...tab }) => (
+        <Item
+          key={name}
+          {...tab}
+          isCurrent={current.includes(name)}
+          onPress={() => go.toTab(name)}
+        />
+      ))}
+      <Item
+        label={t('settings.title')}
+        icon={Settings}
+        isCurrent={current.includes('Settings')}
+        onPress={() => go.to('Settings')}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/icon.tsx';
+import { Row } from '../ui/layout.tsx';
+import { Text } from '../ui/text.tsx';
+import { makeStyles, useIsWide } from '../ui/theme.ts';
+import { Touchable } from '../ui/touchable.tsx';
+import { Notices } from './notices.tsx';
+import { useGo } from './use-go.ts';
+import { useOwnTabs } from './use-own-tabs.ts';
+
+const useStyles = makeStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
+  tab: {
+    flex: 1,
+    minHeight: 58,
+    paddingTop: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));
+
+export function TabBar({ current }: { current: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const go = useGo();
+  const ownTabs = useOwnTabs();
+  const { bottom } = useSafeAreaInsets();
+  if (useIsWide()) return null;
+  return (
+    <>
+      <Notices />
+      <Row
+        role="navigation"
+        aria-label={t('app.navigation')}
+        gap={0}
+        style={[styles.bar, { paddingBottom: bottom }]}
+      >
+        {ownTabs.map(({ name, label, icon }) => {
+          const isCurrent = name === current;
+          const color = isCurrent ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="button"
+              aria-current={isCurrent && 'page'}
+              accessibilityState={{ selected: isCurrent }}
+              onPress={() => go.toTab(name)}
+              style={styles.tab}
+            >
+              <Icon glyph={icon} color={color} size={22} />
+              <Text
+                variant={isCurrent ? 'tag' : 'caption'}
+                color={color}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { Glyph } from '../ui/icon.tsx';
+import { type TabName, tabs } from './screens.ts';
+import { useRole } from './use-role.ts';
+
+export interface OwnTab {
+  name: TabName;
+  label: string;
+  icon: Glyph;
+}
+
+export function useOwnTabs(): OwnTab[] {
+  const { t } = useTranslation();
+  const role = useRole();
+  // Object.keys forgets the keys' type.
+  return (Object.keys(tabs) as TabName[])
+    .filter((name) => tabs[name].role === role)
+    .map((name) => ({ name, label: t(tabs[name].title), icon: tabs[name].icon }));
+}

@@ -1,0 +1,22 @@
+// Hermes has no plural rules of its own.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import { toInstant } from '@coached/domain/time/instant';
+import { getRandomValues } from 'expo-crypto';
+import { passkeys } from './passkeys.ts';
+import { network } from './phone/network.ts';
+import { notifications } from './phone/notifications.ts';
+import { savedAccount } from './phone/saved-account.ts';
+import { openStorage } from './phone/storage.ts';
+import type { Platform } from './platform.ts';
+
+export const platform: Platform = {
+  clock: () => toInstant(Date.now()),
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  network,
+  transport: 'token',
+  savedAccount,
+  openStorage,
+  passkeys,
+  notifications,
+};

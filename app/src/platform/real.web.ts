@@ -1,0 +1,21 @@
+import { toInstant } from '@coached/domain/time/instant';
+import { passkeys } from './passkeys.ts';
+import type { Platform } from './platform.ts';
+import { network } from './web/network.ts';
+import { notifications } from './web/notifications.ts';
+import { savedAccount } from './web/saved-account.ts';
+import { openStorage, openTabs } from './web/storage.ts';
+import { watchForUpdates } from './web/updates.ts';
+
+export const platform: Platform = {
+  clock: () => toInstant(Date.now()),
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  network,
+  transport: 'cookie',
+  savedAccount,
+  openStorage,
+  openTabs,
+  passkeys,
+  notifications,
+  updates: watchForUpdates(),
+};

@@ -1,0 +1,58 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { defineScreen, defineTab } from '../navigation/define.ts';
+import { EditorScreen } from './editor/editor-screen.tsx';
+import { AssignScreen } from './placing/assign-screen.tsx';
+import { ResumeScreen } from './placing/resume-screen.tsx';
+import { StartScreen } from './placing/start-screen.tsx';
+import { PlannedScreen } from './plan/planned-screen.tsx';
+import { ProgramScreen } from './program-screen.tsx';
+import { ProgramsScreen } from './programs-screen.tsx';
+
+export const programsTab = defineTab({
+  path: 'programs',
+  title: 'programs.title',
+  role: 'coach',
+  icon: CalendarDays,
+  component: ProgramsScreen,
+});
+
+export const programScreens = {
+  Program: defineScreen({
+    path: 'programs/:programId',
+    title: 'programs.program',
+    under: ['Train', 'Programs'],
+    component: ProgramScreen,
+  }),
+  ProgramEditor: defineScreen({
+    path: 'programs/:programId/edit',
+    title: 'programs.editor.title',
+    role: 'coach',
+    under: ['Programs'],
+    component: EditorScreen,
+  }),
+  StartProgram: defineScreen({
+    path: 'programs/:programId/start',
+    title: 'programs.startProgram',
+    role: 'client',
+    under: ['Train'],
+    component: StartScreen,
+  }),
+  Assign: defineScreen({
+    path: 'assign/:programId?',
+    title: 'programs.assign.title',
+    role: 'coach',
+    component: AssignScreen,
+  }),
+  ResumeProgram: defineScreen({
+    path: 'plans/:enrollmentId/resume',
+    title: 'programs.resumeProgram',
+    under: ['Train', 'Clients'],
+    component: ResumeScreen,
+  }),
+  PlannedWorkout: defineScreen({
+    path: 'planned/:workoutId',
+    title: 'workouts.workout',
+    under: ['Train', 'Clients'],
+    component: PlannedScreen,
+  }),
+};

@@ -1,0 +1,19 @@
+import type { Message, MessageKey } from '@coached/domain/strings/message';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Option } from '../ui/chips.tsx';
+
+/** Puts a rule's or the server's Message into the user's language. */
+export function useSay(): (message: Message) => string {
+  const { t } = useTranslation();
+  return useCallback(({ key, values }) => t(key, values ?? {}), [t]);
+}
+
+/** Labels each of some values with the string that `keyOf` names. */
+export function useOptions<Value extends string>(
+  values: readonly Value[],
+  keyOf: (value: Value) => MessageKey,
+): Option<Value>[] {
+  const say = useSay();
+  return values.map((value) => ({ value, label: say({ key: keyOf(value) }) }));
+}

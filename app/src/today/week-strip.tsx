@@ -1,0 +1,77 @@
+import { dayMark } from '@coached/domain/programs/adherence';
+import { type Day, daysFrom, startOfWeek } from '@coached/domain/time/day';
+import Check from 'lucide-react-native/icons/check';
+import CircleSmall from 'lucide-react-native/icons/circle-small';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePerson } from '../accounts/person.tsx';
+import { usePlan } from '../programs/plan/use-plan.ts';
+import { useDates } from '../time/use-dates.ts';
+import { Icon } from '../ui/icon.tsx';
+import { Row } from '../ui/layout.tsx';
+import { Caption, Text } from '../ui/text.tsx';
+import { makeStyles, RADIUS } from '../ui/theme.ts';
+import { Touchable } from '../ui/touchable.tsx';
+
+const MARKS = {
+  done: { glyph: Check, color: 'accent' },
+  missed: { glyph: X, color: 'red' },
+  planned: { glyph: CircleSmall, color: 'text' },
+} as const;
+
+const useStyles = makeStyles((colors) => ({
+  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.control },
+  selected: { backgroundColor: colors.text },
+  mark: { height: 14 },
+}));
+
+export function WeekStrip({
+  selected,
+  onSelect,
+}: {
+  selected: Day;
+  onSelect: (day: Day) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const { today, firstWeekday } = usePerson();
+  const { workouts } = usePlan();
+  return (
+    <Row role="tablist" aria-label={t('today.thisWeek')} gap={4}>
+      {daysFrom(startOfWeek(today, firstWeekday), 7).map((day) => {
+        const mark = dayMark(workouts, day, today);
+        const isSelected = day === selected;
+        const label = t('app.labelled', {
+          label: dates.day(day, 'full'),
+          value: t(`programs.marks.${mark}`),
+        });
+        const ink = day === today ? 'accent' : 'text';
+        return (
+          <Touchable
+            key={day}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => onSelect(day)}
+            style={[styles.day, isSelected && styles.selected]}
+          >
+            <Caption color={isSelected ? 'background' : 'muted'}>
+              {dates.day(day, 'weekdayLetter')}
+            </Caption>
+            <Text variant="label" color={isSelected ? 'background' : ink}>
+              {dates.day(day, 'dayOfMonth')}
+            </Text>
+            <View style={styles.mark}>
+              {mark !== 'rest' && (
+                <Icon {...MARKS[mark]} {...(isSelected && { color: 'background' })} size={14} />
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

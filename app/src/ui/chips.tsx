@@ -1,0 +1,134 @@
+import { xor } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Field, type FieldProps } from './field.tsx';
+import { Icon } from './icon.tsx';
+import { Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { makeStyles, RADIUS, TARGET } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+  // The tick takes the place of some padding, so that choosing a chip moves no other.
+  chosen: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSoft,
+    paddingHorizontal: 6,
+    gap: 2,
+  },
+  even: { flex: 1, minWidth: 36, paddingHorizontal: 0 },
+  evenChosen: { backgroundColor: colors.accent },
+}));
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** The name for screen readers, where the label is an abbreviation. */
+  name?: string;
+}
+
+interface GroupProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  /** Short labels that share one row equally. */
+  even?: boolean;
+}
+
+interface ChipsProps<Value> extends GroupProps<Value> {
+  role: 'radio' | 'checkbox';
+  chosen: readonly (Value | undefined)[];
+  onPress: (value: Value) => void;
+}
+
+function Chips<Value>({
+  label,
+  options,
+  even,
+  role,
+  chosen,
+  onPress,
+}: ChipsProps<Value>): ReactNode {
+  const styles = useStyles();
+  const chosenInk = even ? 'onAccent' : 'accent';
+  return (
+    <Row
+      wrap
+      gap={even ? 4 : 8}
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+    >
+      {options.map((option) => {
+        const isChosen = chosen.includes(option.value);
+        return (
+          <Touchable
+            key={option.name ?? option.label}
+            role={role}
+            aria-label={option.name ?? option.label}
+            aria-checked={isChosen}
+            onPress={() => onPress(option.value)}
+            style={[
+              styles.chip,
+              isChosen && styles.chosen,
+              even && [styles.even, isChosen && styles.evenChosen],
+            ]}
+          >
+            {isChosen && !even && <Icon glyph={Check} color="accent" size={14} />}
+            <Text variant={even ? 'tag' : 'body'} color={isChosen ? chosenInk : 'text'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface OneProps<Value> extends GroupProps<Value> {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function ChooseOne<Value>({ value, onChange, ...props }: OneProps<Value>): ReactNode {
+  return <Chips {...props} role="radio" chosen={[value]} onPress={onChange} />;
+}
+
+export function ChoiceField<Value>({
+  hint,
+  error,
+  ...props
+}: OneProps<Value> & FieldProps): ReactNode {
+  return (
+    <Field label={props.label} hint={hint} error={error}>
+      <ChooseOne {...props} />
+    </Field>
+  );
+}
+
+export function ChooseMany<Value>({
+  value,
+  onChange,
+  ...props
+}: GroupProps<Value> & { value: Value[]; onChange: (values: Value[]) => void }): ReactNode {
+  return (
+    <Chips
+      {...props}
+      role="checkbox"
+      chosen={value}
+      onPress={(each) => onChange(xor(value, [each]))}
+    />
+  );
+}

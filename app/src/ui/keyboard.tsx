@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+/** A phone's scrolling views need nothing for it. */
+export const SCROLLS_BY_KEYBOARD: Pick<ViewProps, 'tabIndex'> = {};
+
+/** Scrolls the focused field, and the line under it, clear of the keyboard. */
+export function FormScroll(props: ScrollViewProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled" {...props} />
+  );
+}
+
+export function AboveKeyboard(props: ViewProps): ReactNode {
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
+}

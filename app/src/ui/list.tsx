@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLLS_BY_KEYBOARD } from './keyboard';
+import { Stack } from './layout.tsx';
+import { makeStyles, RADIUS } from './theme.ts';
+
+const useStyles = makeStyles((colors) => ({
+  spaced: { marginBottom: 12 },
+  joined: {
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+    marginBottom: 12,
+  },
+}));
+
+interface Props<Item> {
+  items: readonly Item[];
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem: (item: Item) => ReactNode;
+  /** Says what to do next. */
+  empty: ReactElement | null;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Items stand apart, rather than as rows of one card. */
+  spaced?: boolean;
+  onEndReached?: () => void;
+}
+
+/** A list that can grow: only the rows in sight are drawn. It needs a parent with a set height. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  empty,
+  header,
+  footer,
+  spaced,
+  onEndReached,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View
+          style={
+            spaced
+              ? styles.spaced
+              : [
+                  styles.joined,
+                  index === 0 && styles.first,
+                  index === items.length - 1 && styles.last,
+                ]
+          }
+        >
+          {renderItem(item)}
+        </View>
+      )}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+      ListFooterComponent={<Stack>{footer}</Stack>}
+      contentContainerStyle={{ paddingBottom: 12 + useSafeAreaInsets().bottom }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...SCROLLS_BY_KEYBOARD}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+    />
+  );
+}

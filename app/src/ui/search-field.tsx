@@ -1,0 +1,30 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Input, type InputProps } from './input.tsx';
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
+  input: { paddingLeft: 38 },
+});
+
+export function SearchField(props: InputProps): ReactNode {
+  return (
+    <View style={styles.frame}>
+      <Input
+        role="searchbox"
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...props}
+      />
+      <View style={styles.icon}>
+        <Icon glyph={Search} color="muted" size={18} />
+      </View>
+    </View>
+  );
+}

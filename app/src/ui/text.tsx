@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type Color, FONT_FAMILY, useColors } from './theme.ts';
+
+const variants = StyleSheet.create({
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },
+  strong: { fontSize: 17, lineHeight: 22, fontWeight: '600', letterSpacing: -0.2 },
+  label: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 21 },
+  tag: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+});
+
+const styles = StyleSheet.create({
+  base: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  color?: Color;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+  /** Digits of equal width, for numbers that change or line up. */
+  figures?: boolean;
+  centered?: boolean;
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  level,
+  figures,
+  centered,
+  grow,
+  style,
+  ...props
+}: Props): ReactNode {
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+      style={[
+        styles.base,
+        variants[variant],
+        figures && styles.figures,
+        centered && styles.centered,
+        grow && styles.grow,
+        { color: useColors()[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Caption(props: Props): ReactNode {
+  return <Text variant="caption" color="muted" {...props} />;
+}

@@ -1,0 +1,94 @@
+import {
+  type ImageStyle,
+  Platform,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+
+const light = {
+  background: '#F5F6F4',
+  card: '#FFFFFF',
+  fill: '#ECEFEC',
+  line: '#E1E5E1',
+  outline: '#838E88',
+  text: '#121815',
+  muted: '#5B6660',
+  accent: '#0B7A55',
+  onAccent: '#FFFFFF',
+  accentSoft: '#E1F3EA',
+  gold: '#8F5A00',
+  goldSoft: '#FCF0D6',
+  red: '#B93425',
+  redSoft: '#FBE7E3',
+  scrim: '#0D110F99',
+  /** The backdrop of the bundled clips, which is light in both themes. */
+  stage: '#F3F4F7',
+};
+
+export type Colors = typeof light;
+export type Color = keyof Colors;
+
+const dark: Colors = {
+  background: '#0D110F',
+  card: '#171D1A',
+  fill: '#222A26',
+  line: '#2A332E',
+  outline: '#6C7A72',
+  text: '#EEF3F0',
+  muted: '#9AA8A0',
+  accent: '#4ADE9E',
+  onAccent: '#06231A',
+  accentSoft: '#15352A',
+  gold: '#F5BD4F',
+  goldSoft: '#382C12',
+  red: '#FF8A7A',
+  redSoft: '#3B1D19',
+  scrim: '#000000B3',
+  stage: light.stage,
+};
+
+/** A colour for text and icons, with the surface that goes behind it. */
+export const TONES = {
+  neutral: { ink: 'muted', surface: 'fill' },
+  accent: { ink: 'accent', surface: 'accentSoft' },
+  gold: { ink: 'gold', surface: 'goldSoft' },
+  red: { ink: 'red', surface: 'redSoft' },
+} as const satisfies Record<string, { ink: Color; surface: Color }>;
+
+export type Tone = keyof typeof TONES;
+
+export const RADIUS = { card: 16, control: 12, round: 999 };
+/** The least size of anything that can be tapped. */
+export const TARGET = 44;
+/** Phones use their own typeface. */
+export const FONT_FAMILY = Platform.select({
+  web: 'Inter, "Inter Extended", system-ui, sans-serif',
+});
+
+const WIDE_FROM = 900;
+
+export function useScheme(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return useScheme() === 'dark' ? dark : light;
+}
+
+/** From this width the tabs become a sidebar, and lists sit beside their detail. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** Makes a hook that gives these styles in the current theme. */
+export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}

@@ -1,0 +1,13 @@
+import type { Dimension } from '@coached/domain/units/units';
+import type { TextInputProps } from 'react-native';
+
+/** Sets a field up for a number: the right keys, and its value selected to be typed over. */
+export function keypadFor(dimension: Dimension): TextInputProps {
+  const base = { selectTextOnFocus: true, autoCorrect: false, maxLength: 12 };
+  // Only this keypad has a colon.
+  if (dimension === 'duration') return { ...base, keyboardType: 'numbers-and-punctuation' };
+  return {
+    ...base,
+    inputMode: dimension === 'reps' || dimension === 'sets' ? 'numeric' : 'decimal',
+  };
+}
