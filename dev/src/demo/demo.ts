@@ -1,0 +1,18 @@
+import type { Services } from '@coached/server/services';
+import { gatherPeople } from '../accounts/demo.ts';
+import { assignPrograms } from '../programs/demo.ts';
+import { logWorkouts } from '../workouts/demo.ts';
+import type { Demo, DemoStep } from './step.ts';
+
+const STEPS: DemoStep[] = [
+  // A step may build on those before it.
+  assignPrograms,
+  logWorkouts,
+];
+
+/** A coach and a dozen clients, whose history up to today is made through the real rules. */
+export async function loadDemo(services: Services, timezone: string): Promise<Demo> {
+  const demo = await gatherPeople(services, timezone);
+  for (const step of STEPS) await step(demo);
+  return demo;
+}
