@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { library } from '@coached/content/library';
+import { NEW_PROGRAM, type ProgramDay } from '@coached/domain/programs/program';
+import { startProgram } from '@coached/domain/programs/routes';
+import { defaultWeekdays } from '@coached/domain/programs/schedule';
+import { createRow } from '@coached/domain/sync/change';
+import { type Day, toDay } from '@coached/domain/time/day';
+import { addMs, HOUR_MS, toInstant } from '@coached/domain/time/instant';
+import type { WorkoutLog } from '@coached/domain/workouts/log';
+import type { TestPerson } from './people.ts';
+
+/** Three days a week. Its first workout is "Squat and bench", which begins with 3 × 8 back squats. */
+export const FOUNDATIONS = 'foundations-of-strength';
+
+export function timetableFor(programId: string, startDate: Day) {
+  const days = library.programDays?.filter((day) => day.programId === programId) ?? [];
+  return { startDate, weekdays: defaultWeekdays(days, startDate), time: '18:00' };
+}
+
+export async function enroll(
+  person: TestPerson,
+  programId = FOUNDATIONS,
+  startDate = person.today(),
+) {
+  const enrollmentId = randomUUID();
+  const timetable = timetableFor(programId, startDate);
+  await person.api.call(startProgram, { programId, enrollmentId, timetable, pauseCurrent: true });
+  return enrollmentId;
+}
+
+/** An hour's workout of back squats, from sets of kilograms and reps. */
+export function squatLog(
+  startedAt: string,
+  sets: [number, number][],
+  rest: Partial<WorkoutLog> = {},
+): WorkoutLog {
+  return {
+    id: randomUUID(),
+    date: toDay(startedAt.slice(0, 10)),
+    startedAt: toInstant(startedAt),
+    endedAt: addMs(toInstant(startedAt), HOUR_MS),
+    title: 'Squats',
+    source: 'manual',
+    scheduledWorkoutId: null,
+    note: '',
+    exercises: [
+      {
+        id: 'item-1',
+        exerciseId: 'back-squat',
+        name: 'Back squat',
+        measure: 'reps',
+        load: 'weighted',
+        sets: sets.map(([weightKg, reps], index) => ({
+          id: `item-1:${index + 1}`,
+          weightKg,
+          reps,
+        })),
+      },
+    ],
+    ...rest,
+  };
+}
+
+export async function saveLog(person: TestPerson, log: WorkoutLog) {
+  await person.write(person.scope, createRow('workoutLogs', log));
+  return log;
+}
+
+export function sampleProgram() {
+  return { ...NEW_PROGRAM, id: randomUUID(), title: 'Own program' };
+}
+
+export function sampleDay(programId: string, rest: Partial<ProgramDay> = {}): ProgramDay {
+  const items = [
+    { id: 'item-1', exerciseId: 'back-squat', sets: 3, targetReps: 5, restSeconds: 90 },
+  ];
+  return {
+    id: randomUUID(),
+    programId,
+    week: 1,
+    day: 1,
+    title: 'Squats',
+    notes: '',
+    items,
+    ...rest,
+  };
+}

@@ -1,0 +1,29 @@
+import { readRows } from '@coached/server/sync/read';
+import { expect, test } from '../../harness/browser.ts';
+import { button, goToTab, group, text } from '../../harness/steps.ts';
+import { saveLog, squatLog } from '../../harness/training.ts';
+import { enrolledClient, quickWorkout } from '../workouts/steps.ts';
+
+test('65 kg × 5 after 60 kg × 5 is a personal best, and its badge appears once', async ({
+  open,
+  server,
+}) => {
+  const client = await enrolledClient({ server });
+  await saveLog(client, squatLog('2026-01-05', [[60, 5]]));
+  const page = await open(client);
+
+  await quickWorkout(page, '65', '5');
+
+  await expect(text(page, 'Synced')).toBeVisible();
+  await expect(text(page, /Heaviest · was 60\skg/)).toBeVisible();
+  await expect(text(page, 'First personal best')).toHaveCount(1);
+  expect(await readRows(server.services.db, client.scope, 'badges')).toMatchObject([
+    { type: 'first_pb' },
+  ]);
+
+  await button(page, 'Done').click();
+  await goToTab(page, 'Progress', 'Bests');
+  await expect(group(page, 'Back squat')).toContainText('65 kg');
+  await goToTab(page, 'Progress', 'Badges');
+  await expect(group(page, 'First personal best')).toContainText('Earned');
+});

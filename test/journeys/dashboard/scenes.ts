@@ -1,0 +1,32 @@
+import { goOffline, text } from '../../harness/steps.ts';
+import type { Scene } from '../../screens/scene.ts';
+
+export const scenes: Record<string, Scene> = {
+  full: { as: 'demoCoach', path: '/clients', shows: 'Ben Okafor' },
+  empty: { as: 'newCoach', path: '/clients', shows: 'No clients yet' },
+  offline: {
+    as: 'demoCoach',
+    path: '/clients',
+    async act(page) {
+      await text(page, 'Ben Okafor').waitFor();
+      await goOffline(page);
+      await page.reload();
+    },
+    shows: /This is how things last stood/,
+  },
+  client: {
+    as: 'demoCoach',
+    path: ({ demo }) => `/clients/${demo.members[0].id}`,
+    shows: 'Squat and row',
+  },
+  'client-plan': {
+    as: 'demoCoach',
+    path: ({ demo }) => `/clients/${demo.members[3].id}/plan`,
+    shows: 'Pause',
+  },
+  'no-access': {
+    as: 'newCoach',
+    path: ({ demo }) => `/clients/${demo.members[0].id}`,
+    shows: "You don't have access.",
+  },
+};

@@ -1,0 +1,5 @@
+import type { Scene } from '../../screens/scene.ts';
+
+export const scenes: Record<string, Scene> = {
+  settings: { as: 'demoClient', path: '/settings', shows: 'Maya Lindqvist' },
+};

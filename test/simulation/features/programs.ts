@@ -1,0 +1,40 @@
+import { addDays } from '@coached/domain/time/day';
+import { enroll, sampleDay, sampleProgram } from '../../harness/training.ts';
+import type { SimulatedFeature, Turn } from '../move.ts';
+
+function pause({ command, device, athlete, random }: Turn) {
+  const [enrollment] = device.rows(athlete.scope, 'enrollments');
+  const from = addDays(athlete.today(), random.integer(0, 50));
+  if (enrollment)
+    command.act(athlete.scope, 'pauseEnrollment', { enrollmentId: enrollment.id, from });
+}
+
+export const feature: SimulatedFeature = {
+  prepare: ({ athlete }) => enroll(athlete),
+  coachMoves: [pause],
+  athleteMoves: [
+    pause,
+    ({ command, device, athlete, random }) => {
+      const program = random.pick(device.rows(athlete.account, 'programs'));
+      if (!program || random.chance(0.2))
+        command.create(athlete.account, 'programs', { ...sampleProgram(), id: device.newId() });
+      else if (random.chance(0.25)) command.delete(athlete.account, 'programs', program.id);
+      else command.edit(athlete.account, 'programs', program.id, { weeks: random.integer(1, 52) });
+    },
+    ({ command, device, athlete, random }) => {
+      const program = random.pick(device.rows(athlete.account, 'programs'));
+      if (program)
+        command.create(
+          athlete.account,
+          'programDays',
+          sampleDay(program.id, { id: device.newId() }),
+        );
+    },
+    ({ command, device, athlete, random }) => {
+      const day = random.pick(device.rows(athlete.account, 'programDays'));
+      if (day && random.chance(0.3)) command.delete(athlete.account, 'programDays', day.id);
+      else if (day)
+        command.edit(athlete.account, 'programDays', day.id, { day: random.integer(1, 7) });
+    },
+  ],
+};

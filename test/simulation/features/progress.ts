@@ -1,0 +1,25 @@
+import { manualMeasurement } from '@coached/domain/progress/measurement';
+import { addDays } from '@coached/domain/time/day';
+import type { SimulatedFeature } from '../move.ts';
+
+export const feature: SimulatedFeature = {
+  athleteMoves: [
+    // Few ids, so that creates, edits and deletes from different devices meet.
+    ({ command, athlete, random }) => {
+      const date = addDays(athlete.today(), -random.integer(0, 60));
+      command.create(
+        athlete.scope,
+        'measurements',
+        manualMeasurement(`m${random.integer(1, 4)}`, date, { weightKg: random.integer(50, 120) }),
+      );
+    },
+    ({ command, athlete, random }) => {
+      const fields = random.chance(0.5)
+        ? { waistCm: random.integer(60, 120) }
+        : { weightKg: random.integer(50, 120) };
+      command.edit(athlete.scope, 'measurements', `m${random.integer(1, 4)}`, fields);
+    },
+    ({ command, athlete, random }) =>
+      command.delete(athlete.scope, 'measurements', `m${random.integer(1, 6)}`),
+  ],
+};
