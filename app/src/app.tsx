@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountGate } from './accounts/account-gate.tsx';
 import { type Platform, PlatformContext } from './platform/platform.ts';
+import { Appearance } from './ui/appearance.tsx';
 import { Root } from './ui/root';
 
 export function App({ platform }: { platform: Platform }): ReactNode {
@@ -14,10 +15,12 @@ export function App({ platform }: { platform: Platform }): ReactNode {
     <PlatformContext value={platform}>
       <I18nextProvider i18n={translator}>
         <SafeAreaProvider>
-          <Root>
-            <StatusBar />
-            <AccountGate />
-          </Root>
+          <Appearance>
+            <Root>
+              <StatusBar />
+              <AccountGate />
+            </Root>
+          </Appearance>
         </SafeAreaProvider>
       </I18nextProvider>
     </PlatformContext>

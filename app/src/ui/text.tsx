@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type Color, FONT_FAMILY, useColors } from './theme.ts';
+import { type Color, FONT_FAMILY, makeStyles } from './theme.ts';
 
 const variants = StyleSheet.create({
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
@@ -18,6 +19,8 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   grow: { flex: 1 },
 });
+
+const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -50,7 +53,7 @@ export function Text({
         figures && styles.figures,
         centered && styles.centered,
         grow && styles.grow,
-        { color: useColors()[color] },
+        useInks()[color],
         style,
       ]}
     />

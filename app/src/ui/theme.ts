@@ -1,10 +1,9 @@
+import { createContext, use } from 'react';
 import {
   type ImageStyle,
   Platform,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
-  useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
 
@@ -68,19 +67,21 @@ export const FONT_FAMILY = Platform.select({
   web: 'Inter, "Inter Extended", system-ui, sans-serif',
 });
 
-const WIDE_FROM = 900;
+/** Contexts, because nearly every element reads them, and each would otherwise listen to the system. */
+export const SchemeContext = createContext<'light' | 'dark'>('light');
+export const WideContext = createContext(false);
 
 export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {
   return useScheme() === 'dark' ? dark : light;
 }
 
-/** From this width the tabs become a sidebar, and lists sit beside their detail. */
+/** In a wide window the tabs become a sidebar, and lists sit beside their detail. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return use(WideContext);
 }
 
 /** Makes a hook that gives these styles in the current theme. */
