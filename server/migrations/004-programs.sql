@@ -11,7 +11,12 @@ create table exercises (
   secondary_muscles text[] not null,
   equipment text not null,
   level level not null,
+  pattern text,
+  setup text not null,
   cues text[] not null,
+  mistake text not null,
+  easier_ids text[] not null,
+  harder_ids text[] not null,
   video_key text,
   poster_key text
 );

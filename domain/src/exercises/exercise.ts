@@ -31,6 +31,33 @@ const EQUIPMENT = [
   'bodyweight',
 ] as const;
 
+const PATTERNS = [
+  'squat',
+  'lunge',
+  'hinge',
+  'hipExtension',
+  'hipSideways',
+  'kneeExtension',
+  'kneeFlexion',
+  'calfRaise',
+  'horizontalPush',
+  'verticalPush',
+  'horizontalPull',
+  'verticalPull',
+  'fly',
+  'shoulderRaise',
+  'curl',
+  'armExtension',
+  'brace',
+  'trunkFlexion',
+  'rotation',
+  'carry',
+  'jump',
+  'cardio',
+  'mobility',
+  'stretch',
+] as const;
+
 /** What a log needs in order to be read without the exercise itself. */
 export const exerciseFacts = {
   name: requiredText(100),
@@ -47,7 +74,14 @@ const schema = record({
   secondaryMuscles: list(choice(MUSCLES), MUSCLES.length),
   equipment: choice(EQUIPMENT),
   level: choice(LEVELS),
+  pattern: choice(PATTERNS).nullable(),
+  setup: text(300),
   cues: list(requiredText(300), 10),
+  /** The fault that coaches most often correct. */
+  mistake: text(300),
+  /** Alternatives, which are always exercises of the library. */
+  easierIds: list(rowId, 5),
+  harderIds: list(rowId, 5),
   videoKey: text(200).nullable(),
   posterKey: text(200).nullable(),
 });
