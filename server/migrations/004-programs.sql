@@ -38,6 +38,7 @@ create table program_days (
   day smallint not null check (day between 1 and 7),
   title text not null,
   notes text not null,
+  follow_along boolean not null,
   items jsonb not null
 );
 call make_synced('program_days');
@@ -66,6 +67,7 @@ create table scheduled_workouts (
   day smallint not null check (day between 1 and 7),
   title text not null,
   notes text not null,
+  follow_along boolean not null,
   items jsonb not null
 );
 call make_synced('scheduled_workouts');

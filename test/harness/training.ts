@@ -81,6 +81,7 @@ export function sampleDay(programId: string, rest: Partial<ProgramDay> = {}): Pr
     day: 1,
     title: 'Squats',
     notes: '',
+    followAlong: false,
     items,
     ...rest,
   };

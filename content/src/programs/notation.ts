@@ -59,6 +59,7 @@ export function defineProgram<const Step extends { note: string }>({
       day,
       title,
       notes: step.note,
+      followAlong: false,
       items: items.map((item, position) => ({ id: `item-${position + 1}`, ...item })),
     })),
   );

@@ -1,8 +1,19 @@
 import { partition, sumBy } from 'es-toolkit';
-import { type Infer, record, rowId, text } from '../contract/fields.ts';
+import {
+  choice,
+  flag,
+  type Infer,
+  integer,
+  list,
+  record,
+  rowId,
+  stringWhere,
+  text,
+} from '../contract/fields.ts';
 import type { Exercise } from '../exercises/exercise.ts';
+import { message } from '../strings/message.ts';
 import { type Quantity, quantitySchema } from '../units/quantity.ts';
-import { SET_QUANTITIES } from '../workouts/set.ts';
+import { rpe, SET_QUANTITIES } from '../workouts/set.ts';
 
 export const PRESCRIBED_QUANTITIES = {
   sets: { dimension: 'sets', min: 1, max: 30 },
@@ -10,23 +21,73 @@ export const PRESCRIBED_QUANTITIES = {
   targetSeconds: { ...SET_QUANTITIES.seconds, min: 1 },
   targetMeters: SET_QUANTITIES.distanceMeters,
   weightKg: SET_QUANTITIES.weightKg,
+  percentOfMax: { dimension: 'percent', min: 1, max: 150 },
   restSeconds: { dimension: 'duration', min: 0, max: 1800 },
+  everySeconds: { dimension: 'duration', min: 10, max: 1800 },
 } as const satisfies Record<string, Quantity>;
 
 export type PrescribedField = keyof typeof PRESCRIBED_QUANTITIES;
+
+/** What may differ from set to set. The load is the first given of weight, percentage and RPE. */
+const setTarget = {
+  targetReps: quantitySchema(PRESCRIBED_QUANTITIES.targetReps).optional(),
+  /** Makes a range, from `targetReps` up to this. */
+  maxReps: quantitySchema(PRESCRIBED_QUANTITIES.targetReps).optional(),
+  /** Alone, it makes any exercise a timed one: 40 seconds of push-ups. With rest, an interval. */
+  targetSeconds: quantitySchema(PRESCRIBED_QUANTITIES.targetSeconds).optional(),
+  targetMeters: quantitySchema(PRESCRIBED_QUANTITIES.targetMeters).optional(),
+  weightKg: quantitySchema(PRESCRIBED_QUANTITIES.weightKg).optional(),
+  /** Of the lifter's training max, or else of their estimated max. */
+  percentOfMax: quantitySchema(PRESCRIBED_QUANTITIES.percentOfMax).optional(),
+  rpe: rpe.optional(),
+};
+
+const progression = record({
+  /** `load` adds a step once every rep is made. `reps` first climbs to the top of the range. */
+  rule: choice(['load', 'reps']),
+  stepKg: quantitySchema({ dimension: 'weight', min: 0.1, max: 50 }),
+  /** Takes this share off the load after so many workouts in a row with missed reps. */
+  backOff: record({ afterMisses: integer(1, 5), percent: integer(1, 50) }).optional(),
+});
+
+const whichSets = choice(['last', 'all']);
 
 /** One exercise of a program's day, and what to do with it. */
 export const prescription = record({
   id: rowId,
   exerciseId: rowId,
+  /** Working sets. In a superset or circuit, the rounds. */
   sets: quantitySchema(PRESCRIBED_QUANTITIES.sets),
-  targetReps: quantitySchema(PRESCRIBED_QUANTITIES.targetReps).optional(),
-  targetSeconds: quantitySchema(PRESCRIBED_QUANTITIES.targetSeconds).optional(),
-  targetMeters: quantitySchema(PRESCRIBED_QUANTITIES.targetMeters).optional(),
-  weightKg: quantitySchema(PRESCRIBED_QUANTITIES.weightKg).optional(),
+  ...setTarget,
+  /** For a pyramid or a wave: the nth entry overrides the targets above for the nth working set. */
+  perSet: list(record(setTarget), PRESCRIBED_QUANTITIES.sets.max).optional(),
+  /** Extra sets before the working ones. The player ramps their loads up. */
+  warmupSets: integer(1, 6).optional(),
+  /** Extra sets straight after the last working one, each lighter. */
+  dropSets: integer(1, 5).optional(),
+  /** As many reps as possible; `targetReps` is then the least. */
+  amrap: whichSets.optional(),
+  toFailure: whichSets.optional(),
+  /** Seconds down, at the bottom, up and at the top, with X for "fast": `31X0`. */
+  tempo: stringWhere((value) => /^[\dX]{4}$/.test(value), message('programs.badTempo')).optional(),
+  /** The reps or the time are for each side. */
+  perSide: flag.optional(),
+  /** After each set. In a superset or circuit, before the next exercise: 0 goes straight on. */
   restSeconds: quantitySchema(PRESCRIBED_QUANTITIES.restSeconds),
+  /** A set and its rest together take this long, whatever `restSeconds` says: 60 for an EMOM. */
+  everySeconds: quantitySchema(PRESCRIBED_QUANTITIES.everySeconds).optional(),
+  /** Neighbours with the same group take turns, a set each: two are a superset, more a circuit. */
+  group: rowId.optional(),
+  progression: progression.optional(),
+  /** The exercises that the coach would have it swapped for, best first. */
+  alternativeIds: list(rowId, 10).optional(),
   notes: text(500).optional(),
-});
+}).test('range', message('programs.badRange'), (item) =>
+  [item, ...(Array.isArray(item.perSet) ? item.perSet : [])].every((each) => {
+    const { targetReps, maxReps } = { ...item, ...each };
+    return maxReps === undefined || (targetReps !== undefined && maxReps >= targetReps);
+  }),
+);
 
 export type Prescription = Infer<typeof prescription>;
 
@@ -62,14 +123,18 @@ export function movedItem(items: Prescription[], id: string, step: number): Pres
 const SECONDS_PER_REP = 4;
 const SECONDS_PER_METER = 0.36;
 const SET_UP_SECONDS = 90;
+const EXTRA_SET_SECONDS = 60;
 
 /** Roughly how long these take, rounded up to five minutes. */
 export function estimatedMinutes(items: readonly Prescription[]): number {
-  const seconds = sumBy(items, ({ sets, restSeconds, ...target }) => {
+  const seconds = sumBy(items, ({ sets, restSeconds, everySeconds, ...target }) => {
     const work =
       target.targetSeconds ??
       (target.targetReps ?? 0) * SECONDS_PER_REP + (target.targetMeters ?? 0) * SECONDS_PER_METER;
-    return SET_UP_SECONDS + sets * (work + restSeconds);
+    const extraSets = (target.warmupSets ?? 0) + (target.dropSets ?? 0);
+    const setUp = target.group || target.targetSeconds ? 0 : SET_UP_SECONDS;
+    const each = everySeconds ?? work * (target.perSide ? 2 : 1) + restSeconds;
+    return setUp + extraSets * EXTRA_SET_SECONDS + sets * each;
   });
   return Math.ceil(seconds / 300) * 5;
 }

@@ -2,6 +2,7 @@ import { groupBy, range, sortBy } from 'es-toolkit';
 import { GOALS, LEVELS } from '../accounts/profile.ts';
 import {
   choice,
+  flag,
   type Infer,
   integer,
   list,
@@ -38,6 +39,8 @@ export const dayContent = {
   day: integer(1, 7),
   title,
   notes: description,
+  /** The player opens hands-free, and runs the sets against the clock. */
+  followAlong: flag,
   items: list(prescription, MAX_EXERCISES_PER_WORKOUT),
 };
 
@@ -65,7 +68,7 @@ export const programDays = defineEntity({
     by: ['owner'],
     role: 'coach',
     create: 'append',
-    edit: ['week', 'day', 'title', 'notes', 'items'],
+    edit: ['week', 'day', 'title', 'notes', 'followAlong', 'items'],
     delete: true,
   },
   parent: { entity: programs, field: 'programId' },

@@ -57,7 +57,7 @@ export function scheduleWorkouts(
     enrollmentId: enrollment.id,
     date: dateOf(day),
     time: enrollment.time,
-    ...pick(day, ['week', 'day', 'title', 'notes', 'items']),
+    ...pick(day, ['week', 'day', 'title', 'notes', 'followAlong', 'items']),
   }));
 }
 

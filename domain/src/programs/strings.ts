@@ -33,6 +33,9 @@ export const programs = {
     abandoned: 'Abandoned',
   },
 
+  badTempo: 'Write a tempo as four digits, such as 3010. X means fast.',
+  badRange: 'A rep range goes from the lower number to the higher.',
+
   start: 'Start',
   startProgram: 'Start program',
   when: 'Choose when to train',
@@ -98,7 +101,9 @@ export const programs = {
       targetSeconds: 'Time',
       targetMeters: 'Distance ({{unit}})',
       weightKg: 'Load ({{unit}})',
+      percentOfMax: '% of max',
       restSeconds: 'Rest',
+      everySeconds: 'Every',
     },
   },
 };

@@ -1,4 +1,4 @@
-import { choice, type Infer, record, rowId } from '../contract/fields.ts';
+import { choice, decimal, type Infer, record, rowId } from '../contract/fields.ts';
 import type { ExerciseKind } from '../exercises/exercise.ts';
 import { type Quantity, quantitySchema } from '../units/quantity.ts';
 
@@ -14,6 +14,9 @@ export type SetValues = Partial<Record<SetField, number>>;
 
 export const MAX_SETS_PER_EXERCISE = 100;
 
+/** Rating of perceived exertion: 10 leaves no rep to spare, 8 leaves two. */
+export const rpe = decimal(1, 10);
+
 export const loggedSet = record({
   id: rowId,
   /** Left out for a working set. */
@@ -22,6 +25,7 @@ export const loggedSet = record({
   reps: quantitySchema(SET_QUANTITIES.reps).optional(),
   seconds: quantitySchema(SET_QUANTITIES.seconds).optional(),
   distanceMeters: quantitySchema(SET_QUANTITIES.distanceMeters).optional(),
+  rpe: rpe.optional(),
 });
 
 export type LoggedSet = Infer<typeof loggedSet>;

@@ -36,7 +36,9 @@ function Editor({ program, days }: OpenProgram): ReactNode {
   function addWorkout({ week, days: taken }: ProgramWeek): void {
     const title = t('programs.editor.workoutNumber', { number: taken.length + 1 });
     attempt(
-      editor.addDay({ week, day: nextFreeDay(taken), title, notes: '', items: [] }).then(setOpenId),
+      editor
+        .addDay({ week, day: nextFreeDay(taken), title, notes: '', followAlong: false, items: [] })
+        .then(setOpenId),
     );
   }
 
