@@ -2,7 +2,8 @@ import type { Storage } from '@coached/client/storage/storage';
 import type { Tabs } from '@coached/client/store/store';
 import type { Network } from '@coached/client/sync/keep-in-sync';
 import type { Account, Transport } from '@coached/domain/accounts/routes';
-import type { Clock } from '@coached/domain/time/instant';
+import type { Notification } from '@coached/domain/notifications/notification';
+import type { Clock, Instant } from '@coached/domain/time/instant';
 import { createRequiredContext } from '../ui/required-context.ts';
 
 /** Who is signed in on this device. */
@@ -19,9 +20,20 @@ export interface Passkeys {
   get(options: object): Promise<{ id: string } | null>;
 }
 
+export interface LocalNotification extends Notification {
+  id: string;
+  at: Instant;
+}
+
 export interface Notifications {
   /** Call it from a tap. Tells whether they are now allowed. */
   requestPermission(): Promise<boolean>;
+  /**
+   * Replaces any with the same id, and does nothing while they are not allowed. A browser shows it
+   * only if the page is then open and out of sight.
+   */
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
 }
 
 export interface Updates {

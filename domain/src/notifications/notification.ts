@@ -1,0 +1,15 @@
+import { choice, type Infer, record, rowId } from '../contract/fields.ts';
+
+export const REMINDER_KINDS = ['workout', 'meal', 'habit', 'measure'] as const;
+
+/** What a notification is about, which decides the screen that a tap opens. */
+export const subject = record({ kind: choice([...REMINDER_KINDS, 'rest']), id: rowId });
+
+export type Subject = Infer<typeof subject>;
+
+/** It shows on a locked screen and passes through a push service, so it holds no health value. */
+export interface Notification {
+  title: string;
+  body: string;
+  data: Subject;
+}
