@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLLS_BY_KEYBOARD } from './keyboard';
 import { Stack } from './layout.tsx';
@@ -25,7 +24,6 @@ const useStyles = makeStyles((colors) => ({
 
 interface Props<Item> {
   items: readonly Item[];
-  /** Rows are recycled, so they must keep no state of their own. */
   renderItem: (item: Item) => ReactNode;
   /** Says what to do next. */
   empty: ReactElement | null;
@@ -48,7 +46,7 @@ export function List<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const styles = useStyles();
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -66,11 +64,12 @@ export function List<Item extends { id: string }>({
           {renderItem(item)}
         </View>
       )}
-      ListEmptyComponent={empty}
-      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+      ListEmptyComponent={empty ?? undefined}
+      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : undefined}
       ListFooterComponent={<Stack>{footer}</Stack>}
       contentContainerStyle={{ paddingBottom: 12 + useSafeAreaInsets().bottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={spaced ? 5 : 11}
+      windowSize={5}
       {...SCROLLS_BY_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
