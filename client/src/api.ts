@@ -50,7 +50,7 @@ function encode(
   return { path: rest.length > 0 ? `${path}?${new URLSearchParams(rest)}` : path };
 }
 
-async function decode<Output>(response: Response): Promise<Output> {
+export async function decode<Output>(response: Response): Promise<Output> {
   const isProblem = response.headers.get('content-type')?.startsWith(PROBLEM_CONTENT_TYPE);
   if (!response.ok && !isProblem) throw new NoAnswer(response.status);
   const body: Output & Problem = await response.json().catch((cause: unknown) => {

@@ -4,6 +4,9 @@ import type { Clock } from '@coached/domain/time/instant';
 import { createNanoEvents } from 'nanoevents';
 import { v7 } from 'uuid';
 import { type Api, createApi } from './api.ts';
+import { createMediaCache, type MediaCache } from './media/cache.ts';
+import type { Files } from './media/files.ts';
+import { createUploadQueue, type UploadQueue, uploads } from './media/uploads.ts';
 import type { Storage } from './storage/storage.ts';
 import { type Draft, DRAFTS } from './store/drafts.ts';
 import { createDeviceStore, type Tabs } from './store/store.ts';
@@ -19,6 +22,7 @@ import { discard, retryFailed } from './sync/unsent.ts';
 export interface ClientParts {
   account: { userId: string; token?: string };
   storage: Storage;
+  files: Files;
   tabs?: Tabs;
   network: Network;
   clock: Clock;
@@ -32,6 +36,8 @@ export type Arrived = 'nothing' | 'workingSet' | 'everything';
 export interface Client extends Reading {
   userId: string;
   api: Api;
+  media: MediaCache;
+  uploads: UploadQueue;
   now: Clock;
   newId(): string;
   /** Calls back when anything that the client can tell has changed. */
@@ -65,17 +71,30 @@ export async function openClient(parts: ClientParts): Promise<Client> {
 
   // If this read fails, so will the next round of sync, which shows it.
   parts.tabs?.listen((operations) => void store.refresh(operations).catch(() => {}));
-  await store.load([outbox.name, heldScopes.name, DRAFTS].map((table) => ({ table })));
+  await store.load(
+    [outbox.name, uploads.name, heldScopes.name, DRAFTS].map((table) => ({ table })),
+  );
   const following = await startFollowing(device);
   const reading = createReading(store);
   const engine = createEngine(device, following, () => events.emit('change'));
   view.subscribe(() => events.emit('change'));
+  const mediaParts = { ...device, files: parts.files, serverUrl: network.serverUrl };
+  const media = createMediaCache(mediaParts);
+  const queue = createUploadQueue(mediaParts, () => events.emit('change'));
   let running: Running | undefined;
+
+  /** Files move beside sync, so that no write waits behind a long video. */
+  async function moveFiles(): Promise<void> {
+    const { contact, lost } = engine.status();
+    if (contact === 'online') await Promise.all([media.dropFilesOf(lost), queue.send()]);
+  }
 
   return {
     ...reading,
     userId: account.userId,
     api,
+    media,
+    uploads: { ...queue, add: (uri, kind) => queue.add(uri, kind).finally(() => running?.nudge()) },
     now: clock,
     newId,
     subscribe: (listener) => events.on('change', listener),
@@ -98,7 +117,7 @@ export async function openClient(parts: ClientParts): Promise<Client> {
     },
     outbox: () => outbox.all(view),
     async retryFailed() {
-      await retryFailed(store);
+      await Promise.all([retryFailed(store), queue.retryFailed()]);
       running?.nudge();
     },
     discard: (writeId) => discard(store, writeId),
@@ -110,12 +129,14 @@ export async function openClient(parts: ClientParts): Promise<Client> {
         view,
         network,
         onEvent: (event) => events.emit('live', event),
+        // It fails only with the device's storage, and is tried again after the next round.
+        afterRound: () => void moveFiles().catch(() => {}),
       });
     },
     async stop() {
       running?.stop();
       running = undefined;
-      await engine.halt();
+      await Promise.all([engine.halt(), queue.halt()]);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { TableDeclarations } from './database/catalogue.ts';
+import type { Database } from './database/schema.ts';
 import type { Handler } from './http/handler.ts';
 import type { Job } from './jobs/job.ts';
 import type { Services } from './services.ts';
@@ -12,6 +13,8 @@ export interface Feature {
   effects?: Effects;
   /** Its tables that are not synced. A synced table is declared by its entity. */
   tables?: TableDeclarations;
+  /** Whether it lets a user see a file. Synced rows need none: their readers see what they name. */
+  grantsMedia?(db: Database, userId: string, key: string): Promise<boolean>;
   /** For what the contract cannot describe: files, sockets, and paths that others dictate. */
   mount?(http: FastifyInstance, services: Services): void | Promise<void>;
 }

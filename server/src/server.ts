@@ -40,6 +40,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     log: http.log,
     t,
     db,
+    features,
     effects: Object.fromEntries(features.flatMap(({ effects = {} }) => Object.entries(effects))),
     signals: starting.use(await connectSignals(pool, http.log)),
     mailer: createMailer(settings),

@@ -2,6 +2,7 @@ import type { Clock } from '@coached/domain/time/instant';
 import type { FastifyBaseLogger } from 'fastify';
 import type { i18n } from 'i18next';
 import type { Database } from './database/schema.ts';
+import type { Feature } from './feature.ts';
 import type { Limiter } from './http/limiter.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Settings } from './settings.ts';
@@ -15,6 +16,7 @@ export interface Services {
   log: FastifyBaseLogger;
   t: i18n['t'];
   db: Database;
+  features: readonly Feature[];
   effects: Effects;
   signals: Signals;
   mailer: Mailer;

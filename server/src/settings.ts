@@ -1,5 +1,6 @@
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { cleanEnv, makeValidator, port, str, url } from 'envalid';
+import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
 
 export interface Settings {
   databaseUrl: string;
@@ -13,6 +14,8 @@ export interface Settings {
   logLevel: string;
   /** The exported web app, or null where something else serves it. */
   webRoot: string | null;
+  mediaFolder: string;
+  mediaMegabytesPerAccount: number;
   appleAppIds: string[];
   androidPackage: string;
   androidFingerprints: string[];
@@ -38,6 +41,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     HOST: str({ default: 'localhost' }),
     PORT: port({ default: 3000 }),
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
+    MEDIA_FOLDER: str({ default: fileURLToPath(new URL('../../data/media', import.meta.url)) }),
+    MEDIA_MB_PER_ACCOUNT: num({ default: 10_240 }),
     APPLE_APP_IDS: commaList({ default: [] }),
     ANDROID_PACKAGE: str({ default: 'app.coached' }),
     ANDROID_FINGERPRINTS: commaList({ default: [] }),
@@ -52,6 +57,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mailFrom: env.MAIL_FROM,
     logLevel: env.LOG_LEVEL,
     webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
+    mediaFolder: resolve(env.MEDIA_FOLDER),
+    mediaMegabytesPerAccount: env.MEDIA_MB_PER_ACCOUNT,
     appleAppIds: env.APPLE_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidFingerprints: env.ANDROID_FINGERPRINTS,

@@ -4,6 +4,7 @@ import { type Client, type ClientParts, openClient } from '@coached/client/clien
 import { openSqliteStorage, type SqliteFile } from '@coached/client/storage/sqlite';
 import type { StoredRecord } from '@coached/client/storage/storage';
 import type { Network } from '@coached/client/sync/keep-in-sync';
+import { newFiles } from './media.ts';
 import type { Host } from './people.ts';
 
 /** SQLite in memory. It outlives the storages opened on it, as a phone's disk outlives its app. */
@@ -21,7 +22,7 @@ export function newDisk(): SqliteFile {
   };
 }
 
-interface Options extends Partial<Pick<ClientParts, 'clock' | 'tabs' | 'storage'>> {
+interface Options extends Partial<Pick<ClientParts, 'clock' | 'tabs' | 'storage' | 'files'>> {
   disk?: SqliteFile;
   network?: Partial<Network>;
 }
@@ -35,6 +36,7 @@ export async function openDevice(
   return openClient({
     account,
     storage: await openSqliteStorage(disk),
+    files: newFiles(),
     clock: server.services.clock,
     randomBytes,
     network: {

@@ -1,3 +1,6 @@
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createThrowawayDatabase } from '@coached/dev/databases';
 import { startMailbox } from '@coached/dev/mail/mailbox';
 import { localSettings } from '@coached/dev/settings';
@@ -48,6 +51,7 @@ export async function startServer({ now, beside, environment }: Options = {}) {
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     SMTP_URL: mailbox.url,
+    MEDIA_FOLDER: stack.use(await mkdtempDisposable(join(tmpdir(), 'coached-media-'))).path,
     LOG_LEVEL: 'error',
     ...environment,
   });

@@ -15,7 +15,10 @@ export function SignOutButton(): ReactNode {
   const { signOut } = useSession();
   const attempt = useAttempt();
   const count = useSelected(
-    (client) => client.outbox().filter(isUnsent).length + (client.draft(runningWorkout) ? 1 : 0),
+    (client) =>
+      client.outbox().filter(isUnsent).length +
+      client.uploads.waiting().length +
+      (client.draft(runningWorkout) ? 1 : 0),
   );
   const [isAsking, setAsking] = useState(false);
   return (

@@ -25,10 +25,12 @@ export async function openApp(
   account: Account,
   storage: Storage,
 ): Promise<Opened> {
+  const files = platform.openFiles(account.userId);
   const client = await openClient({
     ...platform,
     account,
     storage,
+    files,
     tabs: platform.openTabs?.(account.userId),
   });
 
@@ -44,7 +46,7 @@ export async function openApp(
           if (!isRefusal(error, signedOut)) throw error;
         });
         await client.stop();
-        await storage.erase().finally(onLeave);
+        await Promise.all([storage.erase(), files.erase()]).finally(onLeave);
       },
     };
     return (

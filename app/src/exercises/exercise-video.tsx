@@ -6,7 +6,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { useMediaUrl } from '../media/use-media-url.ts';
+import { useMedia } from '../media/use-media.ts';
 import { useSelected } from '../sync/use-client.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -26,10 +26,20 @@ interface Props {
   videoKey: string;
 }
 
-function Clip({ name, videoKey }: Props): ReactNode {
+function Missing(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row style={useStyles().missing}>
+      <Icon glyph={VideoOff} color="muted" />
+      <Text color="muted">{t('exercises.videoOffline')}</Text>
+    </Row>
+  );
+}
+
+function Clip({ name, uri }: { name: string; uri: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const player = useVideoPlayer(useMediaUrl(videoKey), (created) => {
+  const player = useVideoPlayer(uri, (created) => {
     created.loop = true;
     created.muted = true;
     created.audioMixingMode = 'mixWithOthers';
@@ -46,14 +56,7 @@ function Clip({ name, videoKey }: Props): ReactNode {
     return () => void (isShown = false);
   }, [player, isReady]);
 
-  if (status === 'error') {
-    return (
-      <Row style={styles.missing}>
-        <Icon glyph={VideoOff} color="muted" />
-        <Text color="muted">{t('exercises.videoOffline')}</Text>
-      </Row>
-    );
-  }
+  if (status === 'error') return <Missing />;
   return (
     <View style={styles.stage}>
       <VideoView
@@ -75,11 +78,18 @@ function Clip({ name, videoKey }: Props): ReactNode {
   );
 }
 
+function LocatedClip({ name, videoKey }: Props): ReactNode {
+  const styles = useStyles();
+  const { uri, error } = useMedia(videoKey);
+  if (uri) return <Clip name={name} uri={uri} />;
+  return error ? <Missing /> : <View style={styles.stage} />;
+}
+
 /** A silent loop of the movement. It is tried afresh when the connection returns. */
 export function ExerciseVideo(props: Props): ReactNode {
   const isOffline = useSelected((client) => client.status().contact === 'offline');
   const [seen, setSeen] = useState({ isOffline, returns: 0 });
   if (seen.isOffline !== isOffline)
     setSeen({ isOffline, returns: seen.returns + (isOffline ? 0 : 1) });
-  return <Clip key={seen.returns} {...props} />;
+  return <LocatedClip key={seen.returns} {...props} />;
 }

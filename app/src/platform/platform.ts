@@ -1,3 +1,4 @@
+import type { Files } from '@coached/client/media/files';
 import type { Storage } from '@coached/client/storage/storage';
 import type { Tabs } from '@coached/client/store/store';
 import type { Network } from '@coached/client/sync/keep-in-sync';
@@ -49,6 +50,7 @@ export interface Platform {
   transport: Transport;
   savedAccount: SavedAccount;
   openStorage(userId: string): Promise<Storage>;
+  openFiles(userId: string): Files;
   openTabs?(userId: string): Tabs;
   passkeys?: Passkeys;
   notifications?: Notifications;

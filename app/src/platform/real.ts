@@ -4,6 +4,7 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
 import { passkeys } from './passkeys.ts';
+import { openFiles } from './phone/files.ts';
 import { network } from './phone/network.ts';
 import { notifications } from './phone/notifications.ts';
 import { savedAccount } from './phone/saved-account.ts';
@@ -17,6 +18,7 @@ export const platform: Platform = {
   transport: 'token',
   savedAccount,
   openStorage,
+  openFiles,
   passkeys,
   notifications,
 };

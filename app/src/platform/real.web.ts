@@ -1,6 +1,7 @@
 import { toInstant } from '@coached/domain/time/instant';
 import { passkeys } from './passkeys.ts';
 import type { Platform } from './platform.ts';
+import { openFiles } from './web/files.ts';
 import { network } from './web/network.ts';
 import { notifications } from './web/notifications.ts';
 import { savedAccount } from './web/saved-account.ts';
@@ -14,6 +15,7 @@ export const platform: Platform = {
   transport: 'cookie',
   savedAccount,
   openStorage,
+  openFiles,
   openTabs,
   passkeys,
   notifications,

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadRow } from '../media/upload-row.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { Button } from '../ui/button.tsx';
@@ -19,8 +20,12 @@ export function SyncScreen(): ReactNode {
   const client = useClient();
   const attempt = useAttempt();
   const { label, advice, icon, tone } = useSyncSummary();
-  const unsent = sortBy(useSelected(() => client.outbox()).filter(isUnsent), ['sequence']);
-  const [discarding, setDiscarding] = useState<string>();
+  const writes = sortBy(useSelected(() => client.outbox()).filter(isUnsent), ['sequence']);
+  const unsent = [
+    ...writes.map((entry) => ({ ...entry, id: entry.write.writeId })),
+    ...useSelected(() => client.uploads.waiting()).map((upload) => ({ ...upload, id: upload.key })),
+  ];
+  const [discarding, setDiscarding] = useState<(typeof unsent)[number]>();
   const anyFailed = unsent.some(hasFailed);
 
   return (
@@ -37,11 +42,15 @@ export function SyncScreen(): ReactNode {
       }
     >
       <List
-        items={unsent.map((entry) => ({ id: entry.write.writeId, entry }))}
+        items={unsent}
         header={unsent.length > 0 && <Banner text={advice} icon={icon} tone={tone} />}
-        renderItem={({ id, entry }) => (
-          <UnsentRow entry={entry} onDiscard={() => setDiscarding(id)} />
-        )}
+        renderItem={(item) =>
+          'write' in item ? (
+            <UnsentRow entry={item} onDiscard={() => setDiscarding(item)} />
+          ) : (
+            <UploadRow upload={item} onDiscard={() => setDiscarding(item)} />
+          )
+        }
         empty={<Empty icon={icon} tone={tone} title={label} text={advice} />}
       />
       {discarding !== undefined && (
@@ -51,7 +60,7 @@ export function SyncScreen(): ReactNode {
           confirm={t('app.discard')}
           destructive
           onClose={() => setDiscarding(undefined)}
-          onConfirm={() => client.discard(discarding)}
+          onConfirm={() => ('write' in discarding ? client : client.uploads).discard(discarding.id)}
         />
       )}
     </DetailScreen>

@@ -32,9 +32,10 @@ export function useSyncSummary(): SyncSummary {
   const state = useSelected((client): SyncSummary['state'] => {
     const { contact } = client.status();
     if (contact !== 'online' && contact !== 'offline' && contact !== 'untried') return contact;
-    if (client.outbox().some(hasFailed)) return 'failed';
+    const unsent = [...client.outbox().filter(isUnsent), ...client.uploads.waiting()];
+    if (unsent.some(hasFailed)) return 'failed';
     if (contact === 'offline') return contact;
-    return contact === 'untried' || client.outbox().some(isUnsent) ? 'sending' : 'synced';
+    return contact === 'untried' || unsent.length > 0 ? 'sending' : 'synced';
   });
   return {
     state,

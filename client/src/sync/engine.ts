@@ -5,9 +5,10 @@ import pLimit from 'p-limit';
 import { NoAnswer } from '../api.ts';
 import { StorageFailure } from '../storage/failure.ts';
 import type { Device } from './device.ts';
+import { statusOf } from './failures.ts';
 import type { Following } from './following.ts';
 import { pull } from './pull.ts';
-import { push, statusOf } from './push.ts';
+import { push } from './push.ts';
 
 /** How the last round of sync ended. */
 export type Contact =

@@ -28,10 +28,11 @@ interface Parts {
   view: View;
   network: Network & Connection;
   onEvent(event: LiveEvent): void;
+  afterRound(): void;
 }
 
 /** Decides when to sync: on the socket's word, on waking, soon after a failure, and on a timer. */
-export function keepInSync({ engine, view, network, onEvent }: Parts): Running {
+export function keepInSync({ engine, view, network, onEvent, afterRound }: Parts): Running {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failedRounds = 0;
   let hasSocket = false;
@@ -53,7 +54,10 @@ export function keepInSync({ engine, view, network, onEvent }: Parts): Running {
   }
 
   function nudge(): void {
-    void engine.sync().finally(scheduleNext);
+    void engine
+      .sync()
+      .then(() => !stopped && afterRound())
+      .finally(scheduleNext);
   }
 
   function connect(): () => void {

@@ -3,27 +3,10 @@ import type { Receipt } from '@coached/domain/sync/write';
 import { callFor } from '@coached/domain/sync/write-routes';
 import { NoAnswer } from '../api.ts';
 import type { Device } from './device.ts';
-import { type Delivery, type Entry, outbox, settle, withDelivery } from './outbox.ts';
+import { afterFailure, onlyWaits, statusOf } from './failures.ts';
+import { type Entry, outbox, settle, withDelivery } from './outbox.ts';
 import { heldScopes } from './rows.ts';
 import { learnServerTime } from './stamps.ts';
-
-const MAX_TRIES = 3;
-
-/** Signed out, update required, and too many requests: none is the write's fault. */
-const WAITING_STATUSES = new Set([401, 426, 429]);
-
-export function statusOf(error: Refusal | NoAnswer): number | undefined {
-  return error instanceof Refusal ? error.problem.status : error.status;
-}
-
-function afterFailure(delivery: Delivery, error: Refusal | NoAnswer): Delivery {
-  if (error instanceof Refusal && error.problem.status < 500) {
-    return { state: 'refused', problem: error.problem };
-  }
-  if (delivery.state !== 'pending') return delivery;
-  const tries = delivery.tries + 1;
-  return tries < MAX_TRIES ? { state: 'pending', tries } : { state: 'failed' };
-}
 
 function recordReceipt({ store, clock }: Device, writeId: string, receipt: Receipt): Promise<void> {
   return store.write(async (reader) => {
@@ -59,10 +42,9 @@ async function send(device: Device, { write }: Entry): Promise<void> {
     await recordReceipt(device, write.writeId, await device.api.call(route, input));
   } catch (error) {
     if (!(error instanceof Refusal || error instanceof NoAnswer)) throw error;
-    const status = statusOf(error);
-    if (status === undefined ? !device.isOnline() : WAITING_STATUSES.has(status)) throw error;
+    if (onlyWaits(device, error)) throw error;
     await recordFailure(device, write.writeId, error);
-    if (status === undefined) throw error;
+    if (statusOf(error) === undefined) throw error;
   }
 }
 

@@ -4,7 +4,7 @@ import { type Entry, outbox, UNTRIED, withDelivery } from './outbox.ts';
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 
-export function hasFailed({ delivery }: Entry): boolean {
+export function hasFailed({ delivery }: Pick<Entry, 'delivery'>): boolean {
   return delivery.state === 'failed' || delivery.state === 'refused';
 }
 

@@ -7,6 +7,10 @@ export function bundledKey(fileName: string): string {
   return KEY_PREFIX + fileName;
 }
 
+export function isBundled(key: string): boolean {
+  return key.startsWith(KEY_PREFIX);
+}
+
 export function bundledPath(key: string): string {
   return BUNDLED_MEDIA_PATH + key.slice(KEY_PREFIX.length);
 }

@@ -5,6 +5,7 @@ import { coaching } from '../coaching/strings.ts';
 import { form, problems } from '../contract/strings.ts';
 import { dashboard } from '../dashboard/strings.ts';
 import { exercises } from '../exercises/strings.ts';
+import { media } from '../media/strings.ts';
 import { notifications } from '../notifications/strings.ts';
 import { programs } from '../programs/strings.ts';
 import { progress } from '../progress/strings.ts';
@@ -24,6 +25,7 @@ export const english = {
   dashboard,
   exercises,
   form,
+  media,
   notifications,
   problems,
   programs,

@@ -5,6 +5,7 @@ import { exercises } from '../exercises/exercise.ts';
 import { enrollments, scheduledWorkouts } from '../programs/enrollment.ts';
 import { programDays, programs } from '../programs/program.ts';
 import { measurements } from '../progress/measurement.ts';
+import { progressPhotos } from '../progress/photo.ts';
 import { workoutLogs } from '../workouts/log.ts';
 import type { Entity } from './entity.ts';
 import type { ScopeKind } from './scope.ts';
@@ -22,6 +23,7 @@ const entities = {
   personalBests,
   badges,
   measurements,
+  progressPhotos,
 };
 
 type Entities = typeof entities;

@@ -1,5 +1,6 @@
 import type { ObjectSchema } from 'yup';
 import type { Role } from '../accounts/profile.ts';
+import type { Claim } from '../contract/route.ts';
 import type { Relation, ScopeKind } from './scope.ts';
 
 export interface AnyRow {
@@ -14,6 +15,8 @@ export interface WriteRules<Editable> {
   create?: 'append' | 'lastWriteWins';
   edit: readonly Editable[];
   delete?: boolean;
+  /** What else a writer must be, to give these values to a row's fields. */
+  claims?(values: Record<string, unknown>): Claim[];
 }
 
 /**
@@ -34,7 +37,7 @@ export interface Entity<Row extends AnyRow = AnyRow, Editable = keyof Row & stri
   /** The row that this one belongs to. It is sent after its parent, and deleted with it. */
   parent?: { entity: { schema: unknown }; field: keyof Row & string };
   shelf?: Shelf<keyof Row & string>;
-  /** Fields that hold the key of a media file. */
+  /** Fields that hold the key of a media file, which the row's readers may see. Index each. */
   media?: readonly (keyof Row & string)[];
 }
 

@@ -39,6 +39,7 @@ export const sync = {
     profiles: 'profile',
     programDays: 'program day',
     programs: 'program',
+    progressPhotos: 'progress photo',
     scheduledWorkouts: 'planned workout',
     workoutLogs: 'workout log',
   },

@@ -1,6 +1,7 @@
 import { kebabCase, lowerCase } from 'es-toolkit';
 import { instant, record, rowId, uuid } from '../contract/fields.ts';
 import type { SignedInRoute } from '../contract/route.ts';
+import { claimsToName } from '../media/key.ts';
 import { message } from '../strings/message.ts';
 import { ACTION_NAMES, type ActionName, actionOf } from './actions.ts';
 import { ENTITY_NAMES, type EntityName, entityOf } from './entities.ts';
@@ -34,7 +35,7 @@ function writeInput(parts: Parts): WriteRoute['input'] {
 }
 
 function entityRoutes(entity: EntityName): WriteRoute[] {
-  const { schema, scopes, writes } = entityOf(entity);
+  const { schema, scopes, writes, media = [] } = entityOf(entity);
   if (!writes) return [];
   const path = `/api/scopes/:scope/${kebabCase(entity)}` as const;
   const home = scope.test('kind', message('form.invalid'), (value) =>
@@ -44,7 +45,14 @@ function entityRoutes(entity: EntityName): WriteRoute[] {
     output: receipt,
     access: {
       role: writes.role ?? 'any',
-      claims: (input) => [{ scope: input.scope, as: writes.by }],
+      claims(input) {
+        const values: Record<string, unknown> = { ...input.row, ...input.fields };
+        return [
+          { scope: input.scope, as: writes.by },
+          ...media.flatMap((field) => claimsToName(values[field])),
+          ...(writes.claims?.(values) ?? []),
+        ];
+      },
     },
   };
   // Rules that span fields are checked on the edited row, not on the edit.

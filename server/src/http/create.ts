@@ -28,7 +28,10 @@ export async function createHttp(settings: Settings, t: i18n['t']): Promise<Fast
     contentSecurityPolicy: {
       directives: {
         upgradeInsecureRequests: null,
-        connectSrc: ["'self'", settings.publicUrl.replace(/^http/, 'ws')],
+        // Files that are kept on the device are read through blob: URLs.
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', settings.publicUrl.replace(/^http/, 'ws')],
       },
     },
   });

@@ -1,5 +1,6 @@
 import { manualMeasurement } from '@coached/domain/progress/measurement';
 import { addDays } from '@coached/domain/time/day';
+import { samplePhoto } from '../../harness/progress.ts';
 import type { SimulatedFeature } from '../move.ts';
 
 export const feature: SimulatedFeature = {
@@ -21,5 +22,13 @@ export const feature: SimulatedFeature = {
     },
     ({ command, athlete, random }) =>
       command.delete(athlete.scope, 'measurements', `m${random.integer(1, 6)}`),
+    ({ command, athlete, random }) => {
+      const id = `p${random.integer(1, 3)}`;
+      if (random.chance(0.5))
+        command.create(athlete.scope, 'progressPhotos', samplePhoto(athlete, { id }));
+      else if (random.chance(0.6))
+        command.edit(athlete.scope, 'progressPhotos', id, { pose: 'side' });
+      else command.delete(athlete.scope, 'progressPhotos', id);
+    },
   ],
 };
