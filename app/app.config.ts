@@ -29,6 +29,10 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-localization',
     'expo-notifications',
     'expo-secure-store',

@@ -63,6 +63,7 @@ create table scheduled_workouts (
   enrollment_id row_id not null,
   date date,
   time time_of_day not null,
+  skipped boolean not null,
   week smallint not null check (week between 1 and 52),
   day smallint not null check (day between 1 and 7),
   title text not null,

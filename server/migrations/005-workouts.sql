@@ -6,6 +6,7 @@ create table workout_logs (
   source text not null check (source in ('manual', 'watch', 'device', 'import')),
   scheduled_workout_id row_id,
   note text not null,
+  effort smallint check (effort between 1 and 5),
   exercises jsonb not null
 );
 call make_synced('workout_logs');
@@ -19,7 +20,9 @@ create table exercise_records (
   bests jsonb not null,
   new_best_count integer not null check (new_best_count >= 0),
   last_started_at timestamptz not null,
-  last_sets jsonb not null
+  last_sets jsonb not null,
+  last_target jsonb,
+  miss_streak integer not null check (miss_streak >= 0)
 );
 call make_synced('exercise_records');
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { library } from '@coached/content/library';
 import { NEW_PROGRAM, type ProgramDay } from '@coached/domain/programs/program';
-import { startProgram } from '@coached/domain/programs/routes';
+import { assignProgram, startProgram } from '@coached/domain/programs/routes';
 import { defaultWeekdays } from '@coached/domain/programs/schedule';
+import type { ActionInput } from '@coached/domain/sync/actions';
 import { createRow } from '@coached/domain/sync/change';
 import { type Day, toDay } from '@coached/domain/time/day';
 import { addMs, HOUR_MS, toInstant } from '@coached/domain/time/instant';
@@ -43,6 +44,7 @@ export function squatLog(
     source: 'manual',
     scheduledWorkoutId: null,
     note: '',
+    effort: null,
     exercises: [
       {
         id: 'item-1',
@@ -65,6 +67,35 @@ export async function saveLog(person: TestPerson, log: WorkoutLog) {
   await person.write(person.scope, createRow('workoutLogs', log));
   return log;
 }
+
+/** Has the coach write a program of one workout, and assign it for today. */
+export async function assignDay(
+  coach: TestPerson,
+  client: TestPerson,
+  content: Partial<ProgramDay>,
+) {
+  const program = sampleProgram();
+  const day = sampleDay(program.id, content);
+  await coach.write(coach.account, createRow('programs', program));
+  await coach.write(coach.account, createRow('programDays', day));
+  const startDate = client.today();
+  await coach.api.call(assignProgram, {
+    programId: program.id,
+    enrollmentId: randomUUID(),
+    clientIds: [client.userId],
+    timetable: { startDate, weekdays: defaultWeekdays([day], startDate), time: '18:00' },
+    pauseCurrent: true,
+  });
+}
+
+export const OWN_EXERCISE = {
+  id: 'own-1',
+  name: 'Belt squat',
+  measure: 'reps',
+  load: 'weighted',
+  equipment: 'machine',
+  muscleGroups: [],
+} satisfies ActionInput<'saveOwnExercise'>;
 
 export function sampleProgram() {
   return { ...NEW_PROGRAM, id: randomUUID(), title: 'Own program' };

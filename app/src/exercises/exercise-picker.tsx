@@ -1,28 +1,45 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
 import { createExerciseSearch } from '@coached/domain/exercises/search';
-import { LIBRARY } from '@coached/domain/sync/scope';
+import { LIBRARY, type Scope } from '@coached/domain/sync/scope';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { facts } from '../strings/facts.ts';
-import { useRows } from '../sync/use-rows.ts';
-import { Card } from '../ui/card.tsx';
+import { Button } from '../ui/button.tsx';
 import { Icon } from '../ui/icon.tsx';
 import { Stack } from '../ui/layout.tsx';
-import { ListRow } from '../ui/list-row.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { Caption } from '../ui/text.tsx';
-import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
+import { type ExerciseGroup, ExerciseRows } from './exercise-rows.tsx';
+import { useExercises } from './use-exercises.ts';
 
-const SHOWN_MATCHES = 5;
+interface Props {
+  /** Whose exercises are offered beside the library's. */
+  scope?: Scope;
+  label?: string;
+  mostMatches?: number;
+  /** Shown until something is typed. */
+  suggestions?: readonly ExerciseGroup[];
+  onPick: (exercise: Exercise) => void;
+  /** Offers to make an exercise, named as typed. */
+  onCreate?: (name: string) => void;
+}
 
 /** Finds an exercise as its name is typed. Enter takes the first match. */
-export function ExercisePicker({ onPick }: { onPick: (exercise: Exercise) => void }): ReactNode {
+export function ExercisePicker({
+  scope = LIBRARY,
+  label,
+  mostMatches = 5,
+  suggestions = [],
+  onPick,
+  onCreate,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const exercises = useRows(LIBRARY, 'exercises');
-  const search = useMemo(() => createExerciseSearch(exercises), [exercises]);
+  const exercises = useExercises(scope);
+  const search = useMemo(() => createExerciseSearch([...exercises.values()]), [exercises]);
   const [query, setQuery] = useState('');
-  const matches = query.trim() === '' ? [] : search(query).slice(0, SHOWN_MATCHES);
+  const isBlank = query.trim() === '';
+  const matches = isBlank ? [] : search(query).slice(0, mostMatches);
+  const groups: readonly ExerciseGroup[] = isBlank ? suggestions : [{ exercises: matches }];
 
   function pick(exercise: Exercise | undefined): void {
     if (!exercise) return;
@@ -33,30 +50,29 @@ export function ExercisePicker({ onPick }: { onPick: (exercise: Exercise) => voi
   return (
     <Stack gap={8}>
       <SearchField
-        label={t('exercises.add')}
+        label={label ?? t('exercises.add')}
         value={query}
         onChangeText={setQuery}
         blurOnSubmit={false}
         onSubmitEditing={() => pick(matches[0])}
       />
-      {matches.length === 0 ? (
-        <Caption>{t(query.trim() === '' ? 'exercises.searchHint' : 'exercises.noMatch')}</Caption>
-      ) : (
-        <Card flush>
-          {matches.map((exercise) => (
-            <ListRow
-              key={exercise.id}
-              leading={<ExerciseThumbnail exercise={exercise} />}
-              title={exercise.name}
-              detail={facts(
-                t(`exercises.equipment.${exercise.equipment}`),
-                ...exercise.muscleGroups.map((muscle) => t(`exercises.muscles.${muscle}`)),
-              )}
-              trailing={<Icon glyph={Plus} color="accent" />}
-              onPress={() => pick(exercise)}
-            />
-          ))}
-        </Card>
+      {matches.length === 0 && (
+        <Caption>{t(isBlank ? 'exercises.searchHint' : 'exercises.noMatch')}</Caption>
+      )}
+      {groups.map((group) => (
+        <ExerciseRows
+          key={group.title ?? ''}
+          {...group}
+          trailing={<Icon glyph={Plus} color="accent" />}
+          onPress={pick}
+        />
+      ))}
+      {onCreate && (
+        <Button
+          label={t('workouts.ownExercise.create')}
+          kind="plain"
+          onPress={() => onCreate(query.trim())}
+        />
       )}
     </Stack>
   );

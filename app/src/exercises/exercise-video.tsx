@@ -16,6 +16,7 @@ import { makeStyles } from '../ui/theme.ts';
 
 const useStyles = makeStyles((colors) => ({
   stage: { width: '100%', aspectRatio: 16 / 9, maxHeight: 300, backgroundColor: colors.stage },
+  filling: { flex: 1, backgroundColor: colors.stage },
   video: { position: 'absolute', width: '100%', height: '100%' },
   control: { position: 'absolute', right: 8, bottom: 8 },
   missing: { padding: 16, justifyContent: 'center', backgroundColor: colors.fill },
@@ -24,6 +25,8 @@ const useStyles = makeStyles((colors) => ({
 interface Props {
   name: string;
   videoKey: string;
+  /** Takes all the room that its parent has. */
+  fill?: boolean;
 }
 
 function Missing(): ReactNode {
@@ -36,7 +39,7 @@ function Missing(): ReactNode {
   );
 }
 
-function Clip({ name, uri }: { name: string; uri: string }): ReactNode {
+function Clip({ name, uri, fill }: Omit<Props, 'videoKey'> & { uri: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const player = useVideoPlayer(uri, (created) => {
@@ -58,7 +61,7 @@ function Clip({ name, uri }: { name: string; uri: string }): ReactNode {
 
   if (status === 'error') return <Missing />;
   return (
-    <View style={styles.stage}>
+    <View style={fill ? styles.filling : styles.stage}>
       <VideoView
         player={player}
         nativeControls={false}
@@ -78,11 +81,11 @@ function Clip({ name, uri }: { name: string; uri: string }): ReactNode {
   );
 }
 
-function LocatedClip({ name, videoKey }: Props): ReactNode {
+function LocatedClip({ videoKey, ...props }: Props): ReactNode {
   const styles = useStyles();
   const { uri, error } = useMedia(videoKey);
-  if (uri) return <Clip name={name} uri={uri} />;
-  return error ? <Missing /> : <View style={styles.stage} />;
+  if (uri) return <Clip {...props} uri={uri} />;
+  return error ? <Missing /> : <View style={props.fill ? styles.filling : styles.stage} />;
 }
 
 /** A silent loop of the movement. It is tried afresh when the connection returns. */

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../platform/platform.ts';
 import { facts } from '../strings/facts.ts';
 import { useColors, useScheme } from '../ui/theme.ts';
+import { useReopenPlayer } from '../workouts/player/use-stay-open.ts';
 import { Guarded } from './guarded.tsx';
 import { screens, tabs } from './screens.ts';
 import { Shell } from './shell.tsx';
@@ -29,6 +30,7 @@ const HOME = { routes: [{ name: 'Tabs' }] };
 function Tabs(): ReactNode {
   const { t } = useTranslation();
   const [home] = useState(HOME_TABS[useRole()]);
+  useReopenPlayer();
   return (
     <Tab.Navigator
       initialRouteName={home}

@@ -1,7 +1,10 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { useIsWide } from '../ui/theme.ts';
+import { Alarm } from '../workouts/alarm/alarm.tsx';
+import { RunningNotice } from '../workouts/running-notice.tsx';
 import { Notices } from './notices.tsx';
 import { screens } from './screens.ts';
 import { Sidebar } from './sidebar.tsx';
@@ -31,8 +34,10 @@ export function Shell({
       {isFramed && <Sidebar current={top?.under ?? [tab]} />}
       <View role="main" style={styles.main}>
         {children}
-        {isFramed && <Notices />}
+        {isFramed ? <Notices /> : top && !top.immersive && <RunningNotice atEdge />}
       </View>
+      <Alarm />
+      <KeepVideos />
     </View>
   );
 }

@@ -10,6 +10,8 @@ export interface Go {
   to(...destination: Destination<typeof screens>): void;
   /** Opens a screen in place of this one, so that Back skips it. */
   instead(...destination: Destination<typeof screens>): void;
+  /** Goes back to a screen that is open under this one, or else opens it. */
+  backTo(...destination: Destination<typeof screens>): void;
   /** Closes whatever is open over the tabs, and shows one. */
   toTab(...destination: Destination<typeof tabs>): void;
   back(): void;
@@ -27,6 +29,8 @@ export function useGo(): Go {
       to: (name: string, params?: object) => dispatch(CommonActions.navigate(name, given(params))),
       instead: (name: string, params?: object) =>
         dispatch(StackActions.replace(name, given(params))),
+      backTo: (name: string, params?: object) =>
+        dispatch(CommonActions.navigate(name, given(params), { pop: true })),
       toTab: (screen: string, params?: object) =>
         dispatch(CommonActions.navigate('Tabs', { screen, params: given(params) }, { pop: true })),
       back: () => goBack(),

@@ -26,6 +26,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
+  tall: { height: 720 },
   floating: { borderRadius: 24, borderWidth: 1, borderColor: colors.line },
   header: { paddingLeft: 20, paddingRight: 8, paddingTop: 12 },
   content: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, gap: 16 },
@@ -39,10 +40,12 @@ interface Props {
   /** Buttons that stay in sight while the content scrolls. */
   actions?: ReactNode;
   large?: boolean;
+  /** Keeps one height, so that a search field stays put while its results change. */
+  tall?: boolean;
 }
 
 /** A sheet on a phone, and a window at a desk. It is open while it is rendered. */
-export function Dialog({ title, onClose, children, actions, large }: Props): ReactNode {
+export function Dialog({ title, onClose, children, actions, large, tall }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -62,7 +65,7 @@ export function Dialog({ title, onClose, children, actions, large }: Props): Rea
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={[styles.panel, isWide && styles.floating, size]}>
+        <View style={[styles.panel, isWide && styles.floating, tall && styles.tall, size]}>
           <Row style={styles.header}>
             <Text variant="heading" level={2} grow>
               {title}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScroll } from './keyboard';
+import { FormScroll, type FormScrollProps } from './keyboard';
 import { Row, Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { makeStyles, useIsWide } from './theme.ts';
@@ -39,6 +39,27 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+function useColumn(width: keyof typeof WIDTHS): ViewStyle {
+  return {
+    width: '100%',
+    maxWidth: WIDTHS[width],
+    alignSelf: 'center',
+    paddingHorizontal: useIsWide() ? 24 : 16,
+  };
+}
+
+/** The bar at the foot of a screen. */
+export function Footer({
+  width = 'column',
+  children,
+}: Pick<ScreenProps, 'width' | 'children'>): ReactNode {
+  return (
+    <View style={[useStyles().footer, { paddingBottom: 12 + useSafeAreaInsets().bottom }]}>
+      <Stack style={useColumn(width)}>{children}</Stack>
+    </View>
+  );
+}
+
 export function Screen({
   title,
   eyebrow,
@@ -54,12 +75,7 @@ export function Screen({
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const column = {
-    width: '100%',
-    maxWidth: WIDTHS[width],
-    alignSelf: 'center',
-    paddingHorizontal: isWide ? 24 : 16,
-  } as const;
+  const column = useColumn(width);
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Stack style={[column, styles.header, isWide && styles.roomy]}>
@@ -85,19 +101,15 @@ export function Screen({
           <Stack style={[column, { paddingBottom: 24 + (footer ? 0 : bottom) }]}>{children}</Stack>
         </FormScroll>
       )}
-      {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>
-          <Stack style={column}>{footer}</Stack>
-        </View>
-      )}
+      {Boolean(footer) && <Footer width={width}>{footer}</Footer>}
     </View>
   );
 }
 
 /** Scrolling content for one section of a screen that is set to `fill`. */
-export function Section({ children }: { children: ReactNode }): ReactNode {
+export function Section({ children, ref }: Pick<FormScrollProps, 'children' | 'ref'>): ReactNode {
   return (
-    <FormScroll>
+    <FormScroll ref={ref}>
       <Stack style={{ paddingBottom: 24 + useSafeAreaInsets().bottom }}>{children}</Stack>
     </FormScroll>
   );

@@ -6,6 +6,7 @@ import { useAmounts } from './use-amounts.ts';
 
 interface Props {
   label: string;
+  hint?: string;
   quantity: Quantity;
   value: number | undefined;
   optional?: boolean;
@@ -14,7 +15,14 @@ interface Props {
 }
 
 /** A stored number, typed and shown in the viewer's units. */
-export function QuantityField({ label, quantity, value, optional, onChange }: Props): ReactNode {
+export function QuantityField({
+  label,
+  hint,
+  quantity,
+  value,
+  optional,
+  onChange,
+}: Props): ReactNode {
   const amounts = useAmounts();
   const [typing, setTyping] = useState<{ text: string; before: number | undefined }>();
   const read = (text: string): Partial<Parsed> =>
@@ -33,6 +41,7 @@ export function QuantityField({ label, quantity, value, optional, onChange }: Pr
     <TextField
       {...keypadFor(quantity.dimension)}
       label={label}
+      hint={hint}
       value={typing?.text ?? amounts.bare(value, quantity.dimension)}
       error={error}
       grow

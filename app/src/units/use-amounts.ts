@@ -45,8 +45,9 @@ export function useAmounts(): Amounts {
         if (dimension === 'duration' && value >= 60) return formatClock(value);
         if (dimension === 'reps' || dimension === 'sets')
           return t(`units.${dimension}`, { count: value });
-        const amount = grouped.format(toShown(value, unitOf(dimension, system), decimals));
-        return t('units.amount', { amount, symbol: symbol(dimension) });
+        const shown = dimension === 'distance' && value < 1000 ? 'shortDistance' : dimension;
+        const amount = grouped.format(toShown(value, unitOf(shown, system), decimals));
+        return t('units.amount', { amount, symbol: symbol(shown) });
       },
       minutes(seconds) {
         const count = Math.max(1, Math.round(seconds / 60));

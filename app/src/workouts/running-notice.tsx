@@ -1,22 +1,36 @@
-import { runningWorkout } from '@coached/client/workouts/player';
+import { formatClock } from '@coached/domain/units/clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../navigation/notice.tsx';
 import { useGo } from '../navigation/use-go.ts';
-import { useSelected } from '../sync/use-client.ts';
+import { facts } from '../strings/facts.ts';
+import { useSecondsLeft, useWorkout } from './player/use-workout.ts';
 
-export function RunningNotice(): ReactNode {
+/** Leads back to the running workout. `atEdge` keeps it clear of the home bar. */
+export function RunningNotice({ atEdge }: { atEdge?: boolean }): ReactNode {
+  const title = useWorkout((workout) => workout.title);
+  const { bottom } = useSafeAreaInsets();
+  if (title === undefined) return null;
+  return (
+    <View style={atEdge && { paddingBottom: bottom }}>
+      <WayBack title={title} />
+    </View>
+  );
+}
+
+function WayBack({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const title = useSelected((client) => client.draft(runningWorkout)?.title);
-  if (title === undefined) return null;
+  const left = useSecondsLeft(useWorkout(({ countdown }) => countdown));
   return (
     <Notice
       tone="accent"
       icon={Dumbbell}
-      text={t('workouts.inProgress', { title })}
-      action={{ label: t('workouts.return'), onPress: () => go.to('Player') }}
+      text={facts(t('workouts.inProgress', { title }), left > 0 && formatClock(left))}
+      action={{ label: t('workouts.return'), onPress: () => go.backTo('Player') }}
     />
   );
 }

@@ -1,8 +1,12 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { ExerciseScreen } from '../exercises/page/exercise-screen.tsx';
 import { defineScreen, defineTab } from '../navigation/define.ts';
-import { LogScreen } from './log-screen.tsx';
+import { CorrectionScreen } from './log/correction-screen.tsx';
+import { LogScreen } from './log/log-screen.tsx';
+import { SummaryScreen } from './log/summary-screen.tsx';
+import { MusclesScreen } from './muscles/muscles-screen.tsx';
 import { PlayerScreen } from './player/player-screen.tsx';
-import { SummaryScreen } from './summary-screen.tsx';
+import { WorkoutSettingsScreen } from './settings/settings-screen.tsx';
 import { TrainScreen } from './train-screen.tsx';
 
 export const trainTab = defineTab({
@@ -32,5 +36,29 @@ export const workoutScreens = {
     title: 'workouts.workout',
     under: ['Train', 'Clients'],
     component: LogScreen,
+  }),
+  CorrectLog: defineScreen({
+    path: 'workouts/:logId/correct',
+    title: 'workouts.correction.title',
+    role: 'client',
+    under: ['Train'],
+    component: CorrectionScreen,
+  }),
+  Exercise: defineScreen({
+    path: 'exercises/:exerciseId',
+    title: 'workouts.exercise.title',
+    component: ExerciseScreen,
+  }),
+  Muscles: defineScreen({
+    path: 'muscles',
+    title: 'workouts.muscles.weekly',
+    under: ['Train', 'Clients'],
+    component: MusclesScreen,
+  }),
+  WorkoutSettings: defineScreen({
+    path: 'settings/workouts',
+    title: 'workouts.settings.title',
+    role: 'client',
+    component: WorkoutSettingsScreen,
   }),
 };

@@ -1,30 +1,27 @@
-import type { ScheduledWorkout } from '@coached/domain/programs/enrollment';
 import { clientScope } from '@coached/domain/sync/scope';
 import type { Day } from '@coached/domain/time/day';
-import { beginWorkout, type RunningWorkout, toLog } from '@coached/domain/workouts/running';
-import { achievementsOf } from '../achievements/achievements.ts';
+import { beginWorkout, type Outline } from '@coached/domain/workouts/running/begin';
+import { toLog } from '@coached/domain/workouts/running/logging';
+import type { RunningWorkout } from '@coached/domain/workouts/running/workout';
 import type { Client } from '../client.ts';
-import { defineDraft } from '../store/drafts.ts';
+import { defineDraft, type Draft } from '../store/drafts.ts';
+import { findExercise, standingsOf } from './standings.ts';
 
 export const runningWorkout = defineDraft<RunningWorkout>('running-workout');
 
 /** Does nothing while another workout is running. */
-export function startWorkout(
-  client: Client,
-  scheduled: ScheduledWorkout,
-  today: Day,
-): Promise<void> {
+export function startWorkout(client: Client, outline: Outline, today: Day): Promise<void> {
   return client.command(async (command) => {
     if (await command.readDraft(runningWorkout)) return;
-    const scope = clientScope(client.userId);
-    const { records } = achievementsOf(client, scope);
-    const workout = beginWorkout(scheduled, {
+    const standingAt = standingsOf(client);
+    const workout = beginWorkout(outline, {
       id: client.newId(),
       now: client.now(),
       today,
-      exerciseOf: (exerciseId) =>
-        client.rows(scope, 'exercises').find(({ id }) => id === exerciseId),
-      lastSetsOf: (exerciseId) => records.find(({ id }) => id === exerciseId)?.lastSets ?? [],
+      standingAt(exerciseId) {
+        const exercise = findExercise(client, exerciseId);
+        return exercise && standingAt(exercise);
+      },
     });
     command.setDraft(runningWorkout, workout);
   });
@@ -32,11 +29,12 @@ export function startWorkout(
 
 export function changeWorkout(
   client: Client,
+  draft: Draft<RunningWorkout>,
   change: (workout: RunningWorkout) => RunningWorkout,
 ): Promise<void> {
   return client.command(async (command) => {
-    const workout = await command.readDraft(runningWorkout);
-    if (workout) command.setDraft(runningWorkout, change(workout));
+    const workout = await command.readDraft(draft);
+    if (workout) command.setDraft(draft, change(workout));
   });
 }
 
@@ -50,6 +48,6 @@ export function finishWorkout(client: Client): Promise<void> {
   });
 }
 
-export function discardWorkout(client: Client): Promise<void> {
-  return client.command((command) => command.setDraft(runningWorkout, undefined));
+export function discardWorkout(client: Client, draft = runningWorkout): Promise<void> {
+  return client.command((command) => command.setDraft(draft, undefined));
 }

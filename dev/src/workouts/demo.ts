@@ -7,12 +7,22 @@ import { type Day, daysBetween } from '@coached/domain/time/day';
 import { addMs, MINUTE_MS } from '@coached/domain/time/instant';
 import { instantAt } from '@coached/domain/time/zone';
 import { completedIds, type WorkoutLog } from '@coached/domain/workouts/log';
-import { beginWorkout, toLog } from '@coached/domain/workouts/running';
+import { USUAL_RACKS } from '@coached/domain/workouts/rack';
+import { beginWorkout } from '@coached/domain/workouts/running/begin';
+import { toLog } from '@coached/domain/workouts/running/logging';
+import { withShares } from '@coached/domain/workouts/running/sets';
+import { isWorking } from '@coached/domain/workouts/set';
 import { readRows } from '@coached/server/sync/read';
 import { v7 as newId } from 'uuid';
 import { commit, type Demo, type Member } from '../demo/step.ts';
 import { seededRandom } from '../random.ts';
 import { perform } from './performance.ts';
+
+const NOTES = [
+  'Felt strong today.',
+  'Slept badly, so the last sets were slow.',
+  'Gym was busy; long rests.',
+];
 
 /** Whether and how a member trained on a day follows from the two alone, so every start agrees. */
 function train(
@@ -28,24 +38,28 @@ function train(
     instantAt(member.timezone, date, workout.time),
     random.integer(-40, 40) * MINUTE_MS,
   );
-  const running = beginWorkout(workout, {
-    id: newId(),
-    now,
-    today: date,
-    exerciseOf: (exerciseId) => exercises.find(({ id }) => id === exerciseId),
-    lastSetsOf: () => [],
-  });
-  for (const { exercise, sets } of running.exercises) {
-    for (const set of sets) {
-      set.values = perform(exercise, set.values, { ...member, daysTrained, random });
-      set.doneAt = now;
-    }
+  const rack = USUAL_RACKS[member.units ?? 'metric'];
+  const running = beginWorkout(
+    { ...workout, scheduledWorkoutId: workout.id },
+    {
+      id: newId(),
+      now,
+      today: date,
+      standingAt(exerciseId) {
+        const exercise = exercises.find(({ id }) => id === exerciseId);
+        return exercise && { exercise, record: undefined, trainingMaxKg: undefined, rack };
+      },
+    },
+  );
+  for (const each of running.exercises) {
+    for (const set of each.sets.filter(isWorking))
+      set.values = perform(each.exercise, set.values, { ...member, daysTrained, random });
+    each.sets = withShares(each.sets, each.exercise, rack).map((set) => ({ ...set, doneAt: now }));
   }
+  const minutes = estimatedMinutes(workout.items) + random.integer(-3, 9);
+  const note = random.chance(0.25) ? (random.pick(NOTES) ?? '') : '';
   return [
-    toLog(
-      running,
-      addMs(now, (estimatedMinutes(workout.items) + random.integer(-3, 9)) * MINUTE_MS),
-    ),
+    { ...toLog(running, addMs(now, minutes * MINUTE_MS)), effort: random.integer(2, 4), note },
   ];
 }
 
@@ -66,6 +80,25 @@ async function catchUp({ services }: Demo, member: Member): Promise<void> {
   );
 }
 
+const INTERVAL = { sets: 3, targetSeconds: 30, restSeconds: 15, group: 'circuit' };
+
+/** Gives the first member a routine to follow along with, a pinned note and a training max. */
+async function settleIn({ services, members: [first] }: Demo): Promise<void> {
+  const scope = first && clientScope(first.id);
+  if (!scope || (await readRows(services.db, scope, 'trainingMaxes')).length > 0) return;
+  const items = ['push-up', 'walking-lunge', 'plank'].map((id) => ({
+    ...INTERVAL,
+    id,
+    exerciseId: id,
+  }));
+  await commit(services, scope, [
+    createRow('routines', { id: 'hotel', title: 'Hotel room circuit', items }),
+    createRow('exerciseNotes', { id: 'back-squat', note: 'Hooks at 9, safety bars at 4.' }),
+    createRow('trainingMaxes', { id: 'back-squat', weightKg: 70 }),
+  ]);
+}
+
 export async function logWorkouts(demo: Demo): Promise<void> {
+  await settleIn(demo);
   await Promise.all(demo.members.map((member) => catchUp(demo, member)));
 }

@@ -1,5 +1,10 @@
-import { pick, sortBy, uniqBy } from 'es-toolkit';
-import type { LoggedExercise, WorkoutLog } from '../workouts/log.ts';
+import { pick, sortBy } from 'es-toolkit';
+import {
+  distinctExercises,
+  type LoggedExercise,
+  missedTarget,
+  type WorkoutLog,
+} from '../workouts/log.ts';
 import { BEST_KINDS, type ExerciseRecord, type PersonalBest } from './record.ts';
 import { beats, bestScore } from './score.ts';
 
@@ -14,16 +19,31 @@ export interface Folded {
   newBests: PersonalBest[];
 }
 
-/** An exercise that comes twice in a workout is judged once, on all its sets. */
-function distinctExercises(log: FoldedLog): LoggedExercise[] {
-  return uniqBy(log.exercises, ({ exerciseId }) => exerciseId)
-    .map((first) => ({
-      ...first,
-      sets: log.exercises.flatMap((each) =>
-        each.exerciseId === first.exerciseId ? each.sets : [],
-      ),
-    }))
-    .filter(({ sets }) => sets.length > 0);
+type Latest = Pick<
+  ExerciseRecord,
+  'name' | 'measure' | 'load' | 'lastStartedAt' | 'lastSets' | 'lastTarget' | 'missStreak'
+>;
+
+/** What the next workout's proposals start from. */
+function latest(
+  before: ExerciseRecord | undefined,
+  exercise: LoggedExercise,
+  log: FoldedLog,
+): Latest {
+  // A device may fold an unsent log that was back-dated to before what the server has seen.
+  if (before && before.lastStartedAt > log.startedAt) return before;
+  const [thenKg, nowKg] = [before?.lastSets ?? [], exercise.sets].map((sets) =>
+    bestScore('maxWeight', exercise, sets),
+  );
+  const wasEased = beats('maxWeight', exercise, thenKg ?? 0, nowKg ?? 0);
+  const earlierMisses = wasEased ? 0 : (before?.missStreak ?? 0);
+  return {
+    ...pick(exercise, ['name', 'measure', 'load']),
+    lastStartedAt: log.startedAt,
+    lastSets: exercise.sets,
+    lastTarget: exercise.target ?? null,
+    missStreak: missedTarget(exercise) ? earlierMisses + 1 : 0,
+  };
 }
 
 function foldExercise(
@@ -52,12 +72,10 @@ function foldExercise(
     return best;
   });
   const record = {
+    ...latest(before, exercise, log),
     id: exerciseId,
-    ...pick(exercise, ['name', 'measure', 'load']),
     bests,
     newBestCount: (before?.newBestCount ?? 0) + newBests.length,
-    lastStartedAt: log.startedAt,
-    lastSets: exercise.sets,
   };
   return { record, newBests };
 }
@@ -70,7 +88,7 @@ export function foldLogs(records: readonly ExerciseRecord[], logs: readonly Fold
   const byExercise = new Map(records.map((record) => [record.id, record]));
   const newBests: PersonalBest[] = [];
   for (const log of sortBy(logs, ['startedAt', 'id'])) {
-    for (const exercise of distinctExercises(log)) {
+    for (const exercise of distinctExercises(log.exercises)) {
       const folded = foldExercise(byExercise.get(exercise.exerciseId), exercise, log);
       byExercise.set(exercise.exerciseId, folded.record);
       newBests.push(...folded.newBests);

@@ -11,6 +11,7 @@ import {
 } from '../contract/fields.ts';
 import { exerciseFacts } from '../exercises/exercise.ts';
 import { defineEntity } from '../sync/entity.ts';
+import { loggedTarget } from '../workouts/log.ts';
 import { loggedSet } from '../workouts/set.ts';
 
 export const BEST_KINDS = ['maxWeight', 'estOneRepMax', 'maxReps', 'longestTime'] as const;
@@ -30,6 +31,9 @@ const exerciseRecord = record({
   newBestCount: count,
   lastStartedAt: instant,
   lastSets: list(loggedSet, Infinity),
+  lastTarget: loggedTarget.nullable(),
+  /** The latest workouts that fell short of their target, since the load was last eased. */
+  missStreak: count,
 });
 
 /** One time that a stored best was beaten. */

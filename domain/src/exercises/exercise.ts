@@ -2,7 +2,7 @@ import { LEVELS } from '../accounts/profile.ts';
 import { choice, type Infer, list, record, requiredText, rowId, text } from '../contract/fields.ts';
 import { defineEntity } from '../sync/entity.ts';
 
-const MUSCLES = [
+export const MUSCLES = [
   'chest',
   'lats',
   'upperBack',
@@ -21,7 +21,7 @@ const MUSCLES = [
   'calves',
 ] as const;
 
-const EQUIPMENT = [
+export const EQUIPMENT = [
   'barbell',
   'dumbbell',
   'kettlebell',

@@ -9,17 +9,19 @@ export type DayMark = (typeof DAY_MARKS)[number];
 export interface PlannedDay {
   date: Day | null;
   done: boolean;
+  skipped?: boolean;
 }
 
-export function markOf({ date, done }: PlannedDay, today: Day): Exclude<DayMark, 'rest'> {
+export function markOf({ date, done, skipped }: PlannedDay, today: Day): Exclude<DayMark, 'rest'> {
   if (done) return 'done';
-  return date !== null && date < today ? 'missed' : 'planned';
+  return skipped || (date !== null && date < today) ? 'missed' : 'planned';
 }
 
 /** A day is done only when all of its workouts are. */
 export function dayMark(workouts: readonly PlannedDay[], date: Day, today: Day): DayMark {
   const due = workouts.filter((workout) => workout.date === date);
-  return due.length === 0 ? 'rest' : markOf({ date, done: due.every(({ done }) => done) }, today);
+  const marks = due.map((workout) => markOf(workout, today));
+  return (['planned', 'missed', 'done'] as const).find((mark) => marks.includes(mark)) ?? 'rest';
 }
 
 /** Today and the 13 days before it, oldest first. */

@@ -1,6 +1,7 @@
 import {
   choice,
   day,
+  flag,
   type Infer,
   integer,
   list,
@@ -42,6 +43,8 @@ const scheduledWorkout = record({
   /** Null while it is off the calendar. */
   date: day.nullable(),
   time: timeOfDay,
+  /** It stays on the calendar and counts as not done, but is no longer coming. */
+  skipped: flag,
   ...dayContent,
 });
 

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { Day } from '../time/day.ts';
+import { addDays, type Day } from '../time/day.ts';
 import { type Enrollment, type ScheduledWorkout, type Standing, standingOf } from './enrollment.ts';
 import type { Plan } from './plan.ts';
 
@@ -15,6 +15,12 @@ export interface PlanOverview {
   /** In order of date. */
   workouts: CalendarWorkout[];
   enrollments: (Enrollment & { standing: Standing })[];
+}
+
+/** Today, unless today's workout is already done or skipped. */
+export function firstFreeDay(workouts: readonly CalendarWorkout[], today: Day): Day {
+  const isTaken = workouts.some(({ date, done, skipped }) => date === today && (done || skipped));
+  return isTaken ? addDays(today, 1) : today;
 }
 
 export function planOverview(plan: Plan, today: Day): PlanOverview {

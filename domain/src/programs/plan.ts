@@ -8,11 +8,11 @@ export const PLAN_TABLES = ['enrollments', 'scheduledWorkouts', 'workoutLogs'] a
 /** What one person is to do, and has lately done. */
 export type Plan = Tables<(typeof PLAN_TABLES)[number]>;
 
-/** The workouts that have not happened: dated `from` or later, with no log. */
+/** The workouts that have not happened: dated `from` or later, neither done nor skipped. */
 export function comingWorkouts(plan: Plan, from: Day): ScheduledWorkout[] {
   const done = completedIds(plan.workoutLogs);
   return plan.scheduledWorkouts.filter(
-    ({ id, date }) => date !== null && date >= from && !done.has(id),
+    ({ id, date, skipped }) => date !== null && date >= from && !skipped && !done.has(id),
   );
 }
 

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, pick, range, sumBy } from 'es-toolkit';
 import {
   choice,
   flag,
@@ -50,6 +50,8 @@ const progression = record({
   backOff: record({ afterMisses: integer(1, 5), percent: integer(1, 50) }).optional(),
 });
 
+export const MAX_EXTRA_SETS = 6;
+
 const whichSets = choice(['last', 'all']);
 
 /** One exercise of a program's day, and what to do with it. */
@@ -62,9 +64,9 @@ export const prescription = record({
   /** For a pyramid or a wave: the nth entry overrides the targets above for the nth working set. */
   perSet: list(record(setTarget), PRESCRIBED_QUANTITIES.sets.max).optional(),
   /** Extra sets before the working ones. The player ramps their loads up. */
-  warmupSets: integer(1, 6).optional(),
+  warmupSets: integer(1, MAX_EXTRA_SETS).optional(),
   /** Extra sets straight after the last working one, each lighter. */
-  dropSets: integer(1, 5).optional(),
+  dropSets: integer(1, MAX_EXTRA_SETS).optional(),
   /** As many reps as possible; `targetReps` is then the least. */
   amrap: whichSets.optional(),
   toFailure: whichSets.optional(),
@@ -90,6 +92,41 @@ export const prescription = record({
 );
 
 export type Prescription = Infer<typeof prescription>;
+export type SetTarget = Pick<Prescription, keyof typeof setTarget>;
+
+// Object.keys forgets the keys' type.
+const SET_TARGET_FIELDS = Object.keys(setTarget) as (keyof SetTarget)[];
+
+/** What is asked of each working set. */
+export function setTargets(item: Prescription): SetTarget[] {
+  return range(item.sets).map((nth) => ({
+    ...pick(item, SET_TARGET_FIELDS),
+    ...item.perSet?.[nth],
+  }));
+}
+
+/** What the sets are measured in: time if nothing else is asked, and otherwise the exercise's own. */
+export function measureOf(target: SetTarget, exercise: Exercise): Exercise['measure'] {
+  return target.targetSeconds && !target.targetReps && !target.targetMeters
+    ? 'time'
+    : exercise.measure;
+}
+
+/** Gathers neighbours of one group into a block. Any other exercise is a block by itself. */
+export function blocksOf<Item>(
+  items: readonly Item[],
+  groupOf: (item: Item) => string | undefined,
+): Item[][] {
+  const blocks: Item[][] = [];
+  let previous: string | undefined;
+  for (const item of items) {
+    const group = groupOf(item);
+    if (group !== undefined && group === previous) blocks.at(-1)?.push(item);
+    else blocks.push([item]);
+    previous = group;
+  }
+  return blocks;
+}
 
 const TARGET_FIELDS = {
   reps: 'targetReps',
@@ -109,7 +146,10 @@ const USUAL = {
   distance: { sets: 1, targetMeters: 2000, restSeconds: 0 },
 };
 
-export function usualPrescription(id: string, exercise: Exercise): Prescription {
+export function usualPrescription(
+  id: string,
+  exercise: Pick<Exercise, 'id' | 'measure'>,
+): Prescription {
   return { id, exerciseId: exercise.id, ...USUAL[exercise.measure] };
 }
 
@@ -125,15 +165,19 @@ const SECONDS_PER_METER = 0.36;
 const SET_UP_SECONDS = 90;
 const EXTRA_SET_SECONDS = 60;
 
+/** How long one set takes: its time, or else an estimate. */
+export function workSeconds(target: SetTarget & Pick<Prescription, 'perSide'>): number {
+  const { targetSeconds, targetReps = 0, targetMeters = 0, perSide } = target;
+  const estimate = Math.round(targetReps * SECONDS_PER_REP + targetMeters * SECONDS_PER_METER);
+  return (targetSeconds ?? estimate) * (perSide ? 2 : 1);
+}
+
 /** Roughly how long these take, rounded up to five minutes. */
 export function estimatedMinutes(items: readonly Prescription[]): number {
   const seconds = sumBy(items, ({ sets, restSeconds, everySeconds, ...target }) => {
-    const work =
-      target.targetSeconds ??
-      (target.targetReps ?? 0) * SECONDS_PER_REP + (target.targetMeters ?? 0) * SECONDS_PER_METER;
     const extraSets = (target.warmupSets ?? 0) + (target.dropSets ?? 0);
     const setUp = target.group || target.targetSeconds ? 0 : SET_UP_SECONDS;
-    const each = everySeconds ?? work * (target.perSide ? 2 : 1) + restSeconds;
+    const each = everySeconds ?? workSeconds(target) + restSeconds;
     return setUp + extraSets * EXTRA_SET_SECONDS + sets * each;
   });
   return Math.ceil(seconds / 300) * 5;

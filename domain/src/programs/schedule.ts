@@ -57,6 +57,7 @@ export function scheduleWorkouts(
     enrollmentId: enrollment.id,
     date: dateOf(day),
     time: enrollment.time,
+    skipped: false,
     ...pick(day, ['week', 'day', 'title', 'notes', 'followAlong', 'items']),
   }));
 }

@@ -1,7 +1,7 @@
 import type { Schema } from '../contract/fields.ts';
 import type { Change } from './change.ts';
 import type { EntityName, Row } from './entities.ts';
-import type { Relation } from './scope.ts';
+import type { Relation, ScopeKind } from './scope.ts';
 
 export type Tables<Name extends EntityName> = { [Table in Name]: readonly Row<Table>[] };
 
@@ -14,6 +14,8 @@ export interface Action<Input = object, Reads extends EntityName = EntityName> {
   summary: string;
   input: Schema<Input>;
   by: readonly Relation[];
+  /** Where it may be done. Left out, in a client's scope. */
+  scopes?: readonly ScopeKind[];
   /** `run` gets the working set of these. */
   reads: readonly Reads[];
   /** The id of the row that it is about, so that writes to that row are sent in order. */

@@ -1,8 +1,16 @@
+import { deleteOwnExercise, saveOwnExercise } from '../exercises/own.ts';
 import { pauseEnrollment } from '../programs/pause.ts';
+import { endEnrollment, moveWorkout, replanEnrollment, skipWorkout } from '../programs/replan.ts';
 import type { Action } from './action.ts';
 
 const actions = {
   pauseEnrollment,
+  replanEnrollment,
+  endEnrollment,
+  moveWorkout,
+  skipWorkout,
+  saveOwnExercise,
+  deleteOwnExercise,
 };
 
 export type ActionName = keyof typeof actions;

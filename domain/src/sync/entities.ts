@@ -7,6 +7,9 @@ import { programDays, programs } from '../programs/program.ts';
 import { measurements } from '../progress/measurement.ts';
 import { progressPhotos } from '../progress/photo.ts';
 import { workoutLogs } from '../workouts/log.ts';
+import { exerciseNotes, trainingMaxes } from '../workouts/per-exercise.ts';
+import { routines } from '../workouts/routine.ts';
+import { trainingSettings } from '../workouts/settings.ts';
 import type { Entity } from './entity.ts';
 import type { ScopeKind } from './scope.ts';
 
@@ -19,6 +22,10 @@ const entities = {
   enrollments,
   scheduledWorkouts,
   workoutLogs,
+  routines,
+  trainingMaxes,
+  exerciseNotes,
+  trainingSettings,
   exerciseRecords,
   personalBests,
   badges,

@@ -6,7 +6,7 @@ import { message } from '../strings/message.ts';
 import { ACTION_NAMES, type ActionName, actionOf } from './actions.ts';
 import { ENTITY_NAMES, type EntityName, entityOf } from './entities.ts';
 import type { AnyRow } from './entity.ts';
-import { kindOf, scope } from './scope.ts';
+import { kindOf, scope, type ScopeKind } from './scope.ts';
 import { type Intent, type Receipt, receipt, type Write } from './write.ts';
 
 /** The union of all write routes' inputs; each route's schema holds the parts that it reads. */
@@ -34,13 +34,15 @@ function writeInput(parts: Parts): WriteRoute['input'] {
   }) as unknown as WriteRoute['input'];
 }
 
+function scopeOfKind(kinds: readonly ScopeKind[]): typeof scope {
+  return scope.test('kind', message('form.invalid'), (value) => kinds.includes(kindOf(value)));
+}
+
 function entityRoutes(entity: EntityName): WriteRoute[] {
   const { schema, scopes, writes, media = [] } = entityOf(entity);
   if (!writes) return [];
   const path = `/api/scopes/:scope/${kebabCase(entity)}` as const;
-  const home = scope.test('kind', message('form.invalid'), (value) =>
-    scopes.includes(kindOf(value)),
-  );
+  const home = scopeOfKind(scopes);
   const shared: Pick<WriteRoute, 'output' | 'access'> = {
     output: receipt,
     access: {
@@ -92,13 +94,13 @@ function entityRoutes(entity: EntityName): WriteRoute[] {
 }
 
 function actionRoute(action: ActionName): WriteRoute {
-  const { summary, input, by } = actionOf(action);
+  const { summary, input, by, scopes = ['client'] } = actionOf(action);
   return {
     name: `action ${action}`,
     summary,
     method: 'POST',
     path: `/api/scopes/:scope/actions/${kebabCase(action)}`,
-    input: writeInput({ input }),
+    input: writeInput({ scope: scopeOfKind(scopes), input }),
     output: receipt,
     access: { role: 'any', claims: (write) => [{ scope: write.scope, as: by }] },
     intentOf: (write) => ({ kind: 'action', action, input: write.input }),

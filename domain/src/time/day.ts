@@ -29,6 +29,14 @@ export function addDays(day: Day, days: number): Day {
   return fromPlainDate(Temporal.PlainDate.from(day).add({ days }));
 }
 
+export function addMonths(day: Day, months: number): Day {
+  return fromPlainDate(Temporal.PlainDate.from(day).add({ months }));
+}
+
+export function startOfMonth(day: Day): Day {
+  return fromPlainDate(Temporal.PlainDate.from(day).with({ day: 1 }));
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return Temporal.PlainDate.from(from).until(to).days;
 }

@@ -18,3 +18,11 @@ export function instantAt(timezone: string, day: Day, time: string): Instant {
   });
   return toInstant(zoned.epochMilliseconds);
 }
+
+/** What clocks in the zone show at that moment, as `HH:MM`. */
+export function timeIn(timezone: string, instant: Instant): string {
+  return Temporal.Instant.from(instant)
+    .toZonedDateTimeISO(timezone)
+    .toPlainTime()
+    .toString({ smallestUnit: 'minute' });
+}

@@ -5,6 +5,7 @@ export const units = {
     lb: 'lb',
     cm: 'cm',
     in: 'in',
+    m: 'm',
     km: 'km',
     mi: 'mi',
     percent: '%',

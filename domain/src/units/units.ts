@@ -9,6 +9,7 @@ const SIZES = {
   lb: 0.45359237,
   cm: 1,
   in: 2.54,
+  m: 1,
   km: 1000,
   mi: 1609.344,
   percent: 1,
@@ -23,6 +24,8 @@ const UNITS = {
   weight: { metric: 'kg', imperial: 'lb' },
   length: { metric: 'cm', imperial: 'in' },
   distance: { metric: 'km', imperial: 'mi' },
+  // Tracks and rowing machines are marked in metres everywhere.
+  shortDistance: { metric: 'm', imperial: 'm' },
   percent: { metric: 'percent', imperial: 'percent' },
   reps: { metric: 'reps', imperial: 'reps' },
   sets: { metric: 'sets', imperial: 'sets' },

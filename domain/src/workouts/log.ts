@@ -1,9 +1,11 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import {
   choice,
   day,
   type Infer,
   instant,
+  flag,
+  integer,
   list,
   record,
   requiredText,
@@ -13,9 +15,23 @@ import {
 import { exerciseFacts } from '../exercises/exercise.ts';
 import { message } from '../strings/message.ts';
 import { defineEntity } from '../sync/entity.ts';
-import { counts, loggedSet, MAX_SETS_PER_EXERCISE } from './set.ts';
+import { quantitySchema } from '../units/quantity.ts';
+import { counts, isWorking, loggedSet, MAX_SETS_PER_EXERCISE, rpe, SET_QUANTITIES } from './set.ts';
 
 export const MAX_EXERCISES_PER_WORKOUT = 60;
+
+export const EFFORTS = [1, 2, 3, 4, 5] as const;
+
+export const workoutNote = text(2000);
+export const exerciseNote = text(500);
+
+/** What was asked: so many working sets of at least so many reps. */
+export const loggedTarget = record({
+  sets: integer(1, MAX_SETS_PER_EXERCISE),
+  reps: quantitySchema(SET_QUANTITIES.reps),
+  weightKg: quantitySchema(SET_QUANTITIES.weightKg).optional(),
+  rpe: rpe.optional(),
+});
 
 const loggedExercise = record({
   /** The id of the prescription that it answers, where there was one. */
@@ -23,6 +39,12 @@ const loggedExercise = record({
   exerciseId: rowId,
   ...exerciseFacts,
   sets: list(loggedSet, MAX_SETS_PER_EXERCISE),
+  target: loggedTarget.optional(),
+  /** Neighbours with the same group were a superset or circuit. */
+  group: rowId.optional(),
+  perSide: flag.optional(),
+  restSeconds: integer(0, 1800).optional(),
+  note: exerciseNote.optional(),
 });
 
 const schema = record({
@@ -35,7 +57,9 @@ const schema = record({
   source: choice(['manual', 'watch', 'device', 'import']),
   /** Not a foreign key: a log is accepted even if its day has left the plan. */
   scheduledWorkoutId: rowId.nullable(),
-  note: text(2000),
+  note: workoutNote,
+  /** How hard it was, from 1 (easy) to 5 (all out). */
+  effort: integer(1, EFFORTS.length).nullable(),
   exercises: list(loggedExercise, MAX_EXERCISES_PER_WORKOUT),
 }).test('order', message('workouts.endsBeforeStart'), (log) => !(log.endedAt < log.startedAt));
 
@@ -48,7 +72,7 @@ export const workoutLogs = defineEntity({
   writes: {
     by: ['owner'],
     create: 'append',
-    edit: ['date', 'startedAt', 'endedAt', 'title', 'note', 'exercises'],
+    edit: ['date', 'startedAt', 'endedAt', 'title', 'note', 'effort', 'exercises'],
     delete: true,
   },
   shelf: { kind: 'history', field: 'date' },
@@ -59,11 +83,28 @@ export function setCount(log: WorkoutLog): number {
 }
 
 /** Weight times reps over the sets that count. Assistance is not weight lifted. */
-export function volumeKg(log: WorkoutLog): number {
+export function volumeKg(log: Pick<WorkoutLog, 'exercises'>): number {
   const sets = log.exercises
     .filter(({ load }) => load !== 'assisted')
     .flatMap((exercise) => exercise.sets.filter((set) => counts(set, exercise)));
   return sumBy(sets, ({ weightKg = 0, reps = 0 }) => weightKg * reps);
+}
+
+/** An exercise that comes twice in a workout is judged once, on all its sets. */
+export function distinctExercises(exercises: readonly LoggedExercise[]): LoggedExercise[] {
+  return uniqBy(exercises, ({ exerciseId }) => exerciseId)
+    .map((first) => ({
+      ...first,
+      sets: exercises.flatMap((each) => (each.exerciseId === first.exerciseId ? each.sets : [])),
+    }))
+    .filter(({ sets }) => sets.length > 0);
+}
+
+export function missedTarget({ target, sets }: LoggedExercise): boolean {
+  if (!target) return false;
+  return (
+    sets.filter((set) => isWorking(set) && (set.reps ?? 0) >= target.reps).length < target.sets
+  );
 }
 
 /** The ids of the scheduled workouts that these logs complete. */

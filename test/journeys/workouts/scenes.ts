@@ -1,7 +1,16 @@
-import { button, field, goOffline, untilSynced } from '../../harness/steps.ts';
+import { button, field } from '../../harness/steps.ts';
 import { saveLog, squatLog } from '../../harness/training.ts';
 import type { Scene } from '../../screens/scene.ts';
-import { enrolledClient, logSet, quickWorkout, setRow } from './steps.ts';
+import {
+  chooseFromMenu,
+  enrolledClient,
+  followAlongClient,
+  logSet,
+  quickWorkout,
+  setRow,
+  supersetClient,
+  withoutVideos,
+} from './steps.ts';
 
 export const scenes: Record<string, Scene> = {
   player: {
@@ -17,13 +26,69 @@ export const scenes: Record<string, Scene> = {
     as: enrolledClient,
     path: '/',
     async act(page) {
-      await untilSynced(page);
-      await goOffline(page);
+      await withoutVideos(page);
       await button(page, 'Start workout').click();
       await field(setRow(page, 1), 'Weight (kg)').fill('-40');
     },
     shows: 'Video unavailable offline',
   },
+  superset: {
+    as: supersetClient,
+    path: '/',
+    async act(page) {
+      await button(page, 'Start workout').click();
+      await field(setRow(page, 1), 'Weight (kg)').fill('650');
+      await setRow(page, 1).getByRole('checkbox').click();
+    },
+    shows: "It's right",
+  },
+  plates: {
+    as: supersetClient,
+    path: '/',
+    async act(page) {
+      await button(page, 'Start workout').click();
+      await button(page, /^Each side/).click();
+      await field(page.getByRole('dialog'), 'Weight (kg)').fill('138');
+    },
+    shows: /Nearest load/,
+  },
+  swap: {
+    as: supersetClient,
+    path: '/',
+    async act(page) {
+      await button(page, 'Start workout').click();
+      await chooseFromMenu(page, 'Back squat', 'Swap exercise');
+    },
+    shows: 'Similar exercises',
+  },
+  'follow-along': {
+    as: followAlongClient,
+    path: '/',
+    async act(page) {
+      await button(page, 'Start workout').click();
+      await button(page, 'Pause').click();
+    },
+    shows: 'Paused',
+  },
+  'own-exercise': {
+    as: 'newClient',
+    path: '/train',
+    async act(page) {
+      await button(page, /^Start an empty workout/).click();
+      await button(page, 'Add an exercise').click();
+      await button(page, 'Create an exercise').click();
+    },
+    shows: 'Main muscles',
+  },
+  exercise: { as: 'demoClient', path: '/exercises/back-squat', shows: 'Volume' },
+  'exercise-how-to': { as: 'demoCoach', path: '/exercises/deadlift', shows: 'How to do it' },
+  muscles: {
+    as: 'demoClient',
+    path: '/muscles',
+    act: (page) => button(page, 'Earlier week').click(),
+    shows: 'Muscles worked',
+  },
+  settings: { as: 'demoClient', path: '/settings/workouts', shows: 'Bar and plates' },
   summary: {
     async as(stage) {
       const client = await enrolledClient(stage);

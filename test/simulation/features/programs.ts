@@ -9,10 +9,34 @@ function pause({ command, device, athlete, random }: Turn) {
     command.act(athlete.scope, 'pauseEnrollment', { enrollmentId: enrollment.id, from });
 }
 
+function replan({ command, device, athlete, random }: Turn) {
+  const { scope } = athlete;
+  const workout = random.pick(device.rows(scope, 'scheduledWorkouts'));
+  if (!workout) return;
+  const { id: workoutId, enrollmentId, time } = workout;
+  const from = addDays(athlete.today(), random.integer(0, 20));
+  const date = addDays(from, random.integer(0, 10));
+  command.act(scope, 'replanEnrollment', {
+    enrollmentId,
+    from,
+    startDate: date,
+    weekdays: [2, 4, 6],
+    time,
+  });
+  command.act(scope, 'moveWorkout', { workoutId, from, date, time });
+  command.act(scope, 'skipWorkout', { workoutId, skipped: random.chance(0.5) });
+  command.act(scope, 'endEnrollment', {
+    enrollmentId,
+    from: addDays(from, 30),
+    state: 'completed',
+  });
+}
+
 export const feature: SimulatedFeature = {
   prepare: ({ athlete }) => enroll(athlete),
-  coachMoves: [pause],
+  coachMoves: [pause, replan],
   athleteMoves: [
+    replan,
     pause,
     ({ command, device, athlete, random }) => {
       const program = random.pick(device.rows(athlete.account, 'programs'));

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { foldLogs } from '@coached/domain/achievements/fold';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
+import { DEFAULT_SETTINGS } from '@coached/domain/workouts/settings';
 import { readRows } from '@coached/server/sync/read';
 import { sortBy } from 'es-toolkit';
-import { squatLog } from '../../harness/training.ts';
+import { OWN_EXERCISE, squatLog } from '../../harness/training.ts';
 import type { SimulatedFeature, Turn } from '../move.ts';
 
 function randomLog({ server, device, random }: Turn) {
@@ -27,8 +28,30 @@ function correct(turn: Turn) {
   else if (log) command.edit(athlete.scope, 'workoutLogs', log.id, fields);
 }
 
+function setMax({ command, athlete, random }: Turn) {
+  command.create(athlete.scope, 'trainingMaxes', {
+    id: 'back-squat',
+    weightKg: random.integer(60, 200),
+  });
+}
+
+function customise(turn: Turn) {
+  const { command, random } = turn;
+  const { scope, account, userId } = turn.athlete;
+  const words = `Pin ${random.integer(1, 99)}`;
+  setMax(turn);
+  command.create(scope, 'exerciseNotes', { id: 'back-squat', note: words });
+  command.create(account, 'trainingSettings', { ...DEFAULT_SETTINGS, id: userId });
+  command.edit(account, 'trainingSettings', userId, { logsRpe: random.chance(0.5) });
+  command.create(scope, 'routines', { id: `r${random.integer(1, 3)}`, title: words, items: [] });
+  command.delete(scope, 'routines', `r${random.integer(1, 3)}`);
+  command.act(scope, 'saveOwnExercise', { ...OWN_EXERCISE, name: words });
+  command.act(scope, 'deleteOwnExercise', { id: `own-${random.integer(1, 3)}` });
+}
+
 export const feature: SimulatedFeature = {
-  athleteMoves: [finish, finish, correct],
+  coachMoves: [setMax],
+  athleteMoves: [finish, finish, correct, customise],
   async check({
     server: {
       services: { db },

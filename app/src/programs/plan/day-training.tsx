@@ -22,11 +22,18 @@ export function DayTraining({ day }: { day: Day }): ReactNode {
   if (due.length > 0)
     return due.map((workout) => <WorkoutCard key={workout.id} workout={workout} />);
 
-  const next = workouts.find(({ date }) => date > day && date >= today);
+  const next = workouts.find(
+    ({ date, done, skipped }) => date > day && date >= today && !done && !skipped,
+  );
   if (!next) return <NoPlan />;
   const last = workouts.findLast(({ date }) => date < today);
   const missed =
-    day === today && last && !last.done && last.date >= addDays(today, -CATCH_UP_DAYS) && last;
+    day === today &&
+    last &&
+    !last.done &&
+    !last.skipped &&
+    last.date >= addDays(today, -CATCH_UP_DAYS) &&
+    last;
   return (
     <Card flush>
       <ListRow

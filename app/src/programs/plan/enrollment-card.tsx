@@ -1,4 +1,8 @@
-import type { CalendarWorkout, PlanOverview } from '@coached/domain/programs/overview';
+import {
+  type CalendarWorkout,
+  firstFreeDay,
+  type PlanOverview,
+} from '@coached/domain/programs/overview';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
@@ -6,14 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
-import { useClient } from '../../sync/use-client.ts';
+import { useAct } from '../../sync/use-command.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Confirm } from '../../ui/dialog.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
+import { useAttempt } from '../../ui/use-attempt.ts';
+import { EnrollmentMenu } from './enrollment-menu.tsx';
+import { PauseDialog } from './pause-dialog.tsx';
 
 interface Props {
   enrollment: PlanOverview['enrollments'][number];
@@ -23,32 +29,41 @@ interface Props {
 export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const client = useClient();
+  const attempt = useAttempt();
   const { scope, today, clientId } = usePerson();
+  const act = useAct(scope);
   const [isPausing, setPausing] = useState(false);
-  const { id: enrollmentId, title, standing, stateFrom } = enrollment;
+  const { id: enrollmentId, title, standing, stateFrom, weekdays, time } = enrollment;
   const progress = { done: workouts.filter(({ done }) => done).length, total: workouts.length };
   const date = useDates().day(stateFrom, 'short');
+  const isOnBreak = standing === 'upcoming' && enrollment.startDate <= today;
+  const freeDay = firstFreeDay(workouts, today);
+  const nextStart = standing === 'upcoming' ? stateFrom : freeDay;
+
+  function resume(): void {
+    if (isOnBreak)
+      attempt(
+        act('replanEnrollment', { enrollmentId, from: today, startDate: freeDay, weekdays, time }),
+      );
+    else go.to('ResumeProgram', { enrollmentId, clientId });
+  }
+
   return (
     <Card role="group" aria-label={title}>
-      <Row>
+      <Row gap={4}>
         <Stack gap={2} grow>
           <Text variant="strong" level={2}>
             {title}
           </Text>
           <Caption>
             {facts(
-              t(`programs.standings.${standing}`, { date }),
+              t(isOnBreak ? 'programs.pause.until' : `programs.standings.${standing}`, { date }),
               standing === 'active' && t('app.doneOf', progress),
             )}
           </Caption>
         </Stack>
-        {standing === 'paused' ? (
-          <Button
-            label={t('programs.resume')}
-            icon={Play}
-            onPress={() => go.to('ResumeProgram', { enrollmentId, clientId })}
-          />
+        {standing === 'paused' || isOnBreak ? (
+          <Button label={t('programs.resume')} icon={Play} onPress={resume} />
         ) : (
           <Button
             label={t('programs.pause.action')}
@@ -56,6 +71,10 @@ export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
             onPress={() => setPausing(true)}
           />
         )}
+        <EnrollmentMenu
+          enrollment={enrollment}
+          startDate={standing === 'paused' ? undefined : nextStart}
+        />
       </Row>
       {standing === 'active' && (
         <ProgressBar
@@ -64,19 +83,7 @@ export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
           max={progress.total}
         />
       )}
-      {isPausing && (
-        <Confirm
-          title={t('programs.pause.title', { title })}
-          text={t('programs.pause.text')}
-          confirm={t('programs.pause.action')}
-          onConfirm={() =>
-            client.command((command) =>
-              command.act(scope, 'pauseEnrollment', { enrollmentId, from: today }),
-            )
-          }
-          onClose={() => setPausing(false)}
-        />
-      )}
+      {isPausing && <PauseDialog enrollment={enrollment} onClose={() => setPausing(false)} />}
     </Card>
   );
 }

@@ -12,5 +12,6 @@ const LOOKS = { done: { tone: 'accent', icon: Check }, missed: { tone: 'red', ic
 export function MarkPill({ workout }: { workout: PlannedDay }): ReactNode {
   const { t } = useTranslation();
   const mark = markOf(workout, usePerson().today);
+  if (workout.skipped && !workout.done) return <Pill label={t('programs.skipped')} />;
   return mark !== 'planned' && <Pill label={t(`programs.marks.${mark}`)} {...LOOKS[mark]} />;
 }

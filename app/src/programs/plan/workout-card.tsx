@@ -14,6 +14,7 @@ import { Caption, Text } from '../../ui/text.tsx';
 import { StartButton } from '../../workouts/start-button.tsx';
 import { ItemLines } from '../item-lines.tsx';
 import { MarkPill } from './mark-pill.tsx';
+import { WorkoutMenu } from './workout-menu.tsx';
 
 export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNod
           </Text>
           {logId !== undefined && <SyncPill entity="workoutLogs" id={logId} quiet />}
           <MarkPill workout={workout} />
+          <WorkoutMenu workout={workout} />
         </Row>
       </Stack>
       <ItemLines items={items} scope={scope} />

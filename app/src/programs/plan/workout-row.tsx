@@ -1,3 +1,4 @@
+import { markOf } from '@coached/domain/programs/adherence';
 import type { CalendarWorkout } from '@coached/domain/programs/overview';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export function WorkoutRow({ workout }: { workout: CalendarWorkout }): ReactNode
     <ListRow
       title={workout.title}
       detail={facts(useDates().near(date, today), t('programs.week', { week }))}
-      trailing={workout.done || date < today ? <MarkPill workout={workout} /> : undefined}
+      trailing={markOf(workout, today) === 'planned' ? undefined : <MarkPill workout={workout} />}
       onPress={() =>
         logId
           ? go.to('WorkoutLog', { logId, clientId })

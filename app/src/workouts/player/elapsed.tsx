@@ -9,5 +9,5 @@ import { Caption } from '../../ui/text.tsx';
 export function Elapsed({ since }: { since: Instant }): ReactNode {
   const { t } = useTranslation();
   const seconds = useClock(SECOND_MS, (now) => Math.max(0, secondsBetween(since, now)));
-  return <Caption figures>{facts(formatClock(seconds), t('workouts.savedHere'))}</Caption>;
+  return <Caption figures>{facts(formatClock(seconds), t('workouts.player.savedHere'))}</Caption>;
 }

@@ -1,49 +1,45 @@
 import { discardWorkout, finishWorkout } from '@coached/client/workouts/player';
-import { progressOf, type RunningWorkout } from '@coached/domain/workouts/running';
-import { openExercise } from '@coached/domain/workouts/running-place';
-import { exerciseToCorrect } from '@coached/domain/workouts/running-sets';
+import { progressOf, type RunningWorkout } from '@coached/domain/workouts/running/workout';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '../../navigation/use-go.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { Confirm } from '../../ui/dialog.tsx';
-import { toast } from '../../ui/toast';
-import { useAttempt } from '../../ui/use-attempt.ts';
-import { useChange } from './use-change.ts';
+import { useIfLoggable } from './use-if-loggable.ts';
 
-export function FinishButton({ workout }: { workout: RunningWorkout }): ReactNode {
+function untickedIn(workout: RunningWorkout): number {
+  const { done, total } = progressOf(workout);
+  return total - done;
+}
+
+export function FinishButton({ large }: { large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const client = useClient();
-  const attempt = useAttempt();
-  const change = useChange();
-  const [isAsking, setAsking] = useState(false);
-  const { done, total } = progressOf(workout);
-  const finish = (): Promise<void> =>
-    finishWorkout(client).then(() => go.instead('Summary', { logId: workout.id }));
-
-  function check(): void {
-    const faulty = exerciseToCorrect(workout);
-    if (faulty) {
-      change((each) => openExercise(each, faulty.prescription.id));
-      toast.error(t('workouts.correctFirst', { name: faulty.exercise.name }));
-    } else if (done === 0) toast(t('workouts.tickFirst'));
-    else if (done < total) setAsking(true);
-    else attempt(finish());
-  }
+  const ifLoggable = useIfLoggable();
+  const [asked, setAsked] = useState<RunningWorkout>();
+  const finish = ({ id }: RunningWorkout): Promise<void> =>
+    finishWorkout(client).then(() => go.instead('Summary', { logId: id }));
 
   return (
     <>
-      <Button label={t('workouts.finish')} kind="primary" onPress={check} />
-      {isAsking && (
+      <Button
+        label={t('workouts.finish')}
+        kind="primary"
+        large={large}
+        onPress={() =>
+          ifLoggable((workout) => (untickedIn(workout) > 0 ? setAsked(workout) : finish(workout)))
+        }
+      />
+      {asked && (
         <Confirm
           title={t('workouts.unticked.title')}
-          text={t('workouts.unticked.text', { count: total - done })}
+          text={t('workouts.unticked.text', { count: untickedIn(asked) })}
           confirm={t('workouts.unticked.confirm')}
           cancel={t('workouts.keepGoing')}
-          onConfirm={finish}
-          onClose={() => setAsking(false)}
+          onConfirm={() => finish(asked)}
+          onClose={() => setAsked(undefined)}
         />
       )}
     </>
@@ -57,7 +53,12 @@ export function DiscardButton(): ReactNode {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button label={t('workouts.discard.action')} kind="quiet" onPress={() => setAsking(true)} />
+      <Button
+        label={t('workouts.discard.action')}
+        kind="quiet"
+        grow
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
         <Confirm
           title={t('workouts.discard.title')}

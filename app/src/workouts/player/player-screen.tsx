@@ -1,73 +1,98 @@
-import { runningWorkout } from '@coached/client/workouts/player';
-import { progressOf, type RunningWorkout } from '@coached/domain/workouts/running';
-import { currentExercise, openExercise } from '@coached/domain/workouts/running-place';
+import { canFollowAlong, followAlong } from '@coached/domain/workouts/running/follow-along';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
-import { useDraft } from '../../sync/use-client.ts';
+import { Banner } from '../../ui/banner.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Empty } from '../../ui/empty.tsx';
-import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { FollowAlong } from '../follow-along/follow-along.tsx';
+import { CountdownBar } from './countdown-bar.tsx';
 import { Elapsed } from './elapsed.tsx';
-import { ClosedExercise, OpenExercise } from './exercise-card.tsx';
+import { ExerciseList } from './exercise-list.tsx';
 import { DiscardButton, FinishButton } from './finish-buttons.tsx';
-import { RestBar, useIsResting } from './rest-bar.tsx';
-import { useChange } from './use-change.ts';
+import { SetsDone } from './sets-done.tsx';
+import { useStayOpen } from './use-stay-open.ts';
+import { useChange, useWorkout } from './use-workout.ts';
 
-function Player({ workout }: { workout: RunningWorkout }): ReactNode {
+function Opening(): ReactNode {
+  const { t } = useTranslation();
+  const change = useChange();
+  const notes = useWorkout((workout) => workout.notes);
+  const isPaced = useWorkout(canFollowAlong);
+  return (
+    <>
+      {notes ? <Banner icon={MessageSquareText} text={notes} /> : null}
+      {isPaced && (
+        <Button
+          label={t('workouts.player.along.start')}
+          icon={Play}
+          onPress={() => change(followAlong)}
+        />
+      )}
+    </>
+  );
+}
+
+function Closing(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const change = useChange();
-  const { done, total } = progressOf(workout);
-  const current = currentExercise(workout);
   return (
-    <Screen
-      title={workout.title}
-      subtitle={<Elapsed since={workout.startedAt} />}
-      leading={
-        <IconButton
-          label={t('workouts.minimize')}
-          kind="bare"
-          icon={ChevronDown}
-          onPress={go.back}
-        />
-      }
-      actions={<FinishButton workout={workout} />}
-      toolbar={<ProgressBar label={t('workouts.setsDone')} value={done} max={total} />}
-      footer={useIsResting(workout) && <RestBar rest={workout.rest} />}
-      width="form"
-    >
-      {workout.exercises.map((running) => {
-        const { id } = running.prescription;
-        return running === current ? (
-          <OpenExercise key={id} running={running} />
-        ) : (
-          <ClosedExercise
-            key={id}
-            running={running}
-            onOpen={() => change((each) => openExercise(each, id))}
-          />
-        );
-      })}
+    <Row wrap>
+      <Button
+        label={t('workouts.settings.title')}
+        kind="quiet"
+        grow
+        onPress={() => go.to('WorkoutSettings')}
+      />
       <DiscardButton />
-    </Screen>
+    </Row>
   );
 }
 
 export function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const workout = useDraft(runningWorkout);
-  if (workout) return <Player workout={workout} />;
+  const workout = useWorkout(({ title, startedAt, mode }) => ({ title, startedAt, mode }));
+  useStayOpen(workout !== undefined);
+
+  if (!workout) {
+    return (
+      <DetailScreen title={t('workouts.workout')}>
+        <Empty icon={Dumbbell} title={t('workouts.noneRunning')}>
+          <Button label={t('today.go')} kind="primary" onPress={() => go.toTab('Today')} />
+        </Empty>
+      </DetailScreen>
+    );
+  }
+  if (workout.mode === 'followAlong') return <FollowAlong />;
   return (
-    <DetailScreen title={t('workouts.workout')}>
-      <Empty icon={Dumbbell} title={t('workouts.noneRunning')}>
-        <Button label={t('today.go')} kind="primary" onPress={() => go.toTab('Today')} />
-      </Empty>
-    </DetailScreen>
+    <Stack gap={0} grow>
+      <Screen
+        title={workout.title}
+        subtitle={<Elapsed since={workout.startedAt} />}
+        leading={
+          <IconButton
+            label={t('workouts.player.minimise')}
+            kind="bare"
+            icon={ChevronDown}
+            onPress={go.back}
+          />
+        }
+        actions={<FinishButton />}
+        toolbar={<SetsDone />}
+        width="form"
+        fill
+      >
+        <ExerciseList header={<Opening />} footer={<Closing />} />
+      </Screen>
+      <CountdownBar />
+    </Stack>
   );
 }

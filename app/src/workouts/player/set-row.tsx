@@ -1,114 +1,117 @@
 import type { ExerciseKind } from '@coached/domain/exercises/exercise';
-import type { RunningSet } from '@coached/domain/workouts/running';
-import { setProblem, toggleSet } from '@coached/domain/workouts/running-sets';
-import { type LoggedSet, setFields } from '@coached/domain/workouts/set';
+import { timeSet } from '@coached/domain/workouts/running/countdown';
+import type { SetLine } from '@coached/domain/workouts/running/lines';
+import { toggleSet } from '@coached/domain/workouts/running/tick';
+import { setFields } from '@coached/domain/workouts/set';
 import { impactAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import Play from 'lucide-react-native/icons/play';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { useViewer } from '../../accounts/person.tsx';
-import { useClient } from '../../sync/use-client.ts';
-import { FieldError } from '../../ui/field.tsx';
+import { Keyboard, View } from 'react-native';
+import { useTargetText } from '../../programs/use-prescription-text.ts';
+import { IconButton } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
-import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { readyChime } from '../alarm/chime';
 import { useSetText } from '../use-set-text.ts';
-import { SET_INPUT_WIDTH, SetInput, useFieldHeading } from './set-input.tsx';
-import { useChange } from './use-change.ts';
+import { RpeCell } from './rpe-cell.tsx';
+import { SetInput } from './set-input.tsx';
+import { SetMark } from './set-mark.tsx';
+import { SetObstacle } from './set-obstacle.tsx';
+import { useSetStyles } from './set-styles.ts';
+import { useChange } from './use-workout.ts';
 
-const useStyles = makeStyles((colors) => ({
-  row: { paddingHorizontal: 16, paddingVertical: 4 },
-  done: { backgroundColor: colors.accentSoft },
-  number: { minWidth: 28 },
-  heading: { width: SET_INPUT_WIDTH },
-  headings: { paddingRight: 16 + 8 + TARGET },
-  tick: {
-    width: TARGET,
-    height: TARGET,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.fill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  ticked: { backgroundColor: colors.accent },
-}));
-
-export function SetHeadings({ exercise }: { exercise: ExerciseKind }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const headingOf = useFieldHeading();
-  return (
-    <Row aria-hidden style={[styles.row, styles.headings]}>
-      <Caption style={styles.number}>{t('workouts.set')}</Caption>
-      <Caption grow>{t('workouts.lastTime')}</Caption>
-      {setFields(exercise).map((field) => (
-        <Caption key={field} centered style={styles.heading}>
-          {headingOf(field, exercise)}
-        </Caption>
-      ))}
-    </Row>
-  );
-}
-
-interface Props {
-  set: RunningSet;
-  number: number;
-  last: LoggedSet | undefined;
+export interface Columns {
+  itemId: string;
   exercise: ExerciseKind;
+  hasRpe: boolean;
+  hasTimer: boolean;
+  /** The sets are not all prescribed alike, so each shows its own target. */
+  hasTargets: boolean;
 }
 
-export function SetRow({ set, number, last, exercise }: Props): ReactNode {
+export const SetRow = memo(function SetRow({
+  line,
+  itemId,
+  exercise,
+  ...columns
+}: Columns & { line: SetLine }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const client = useClient();
+  const styles = useSetStyles();
   const change = useChange();
   const setText = useSetText();
-  const { units } = useViewer();
+  const targetText = useTargetText();
   const [wasTapped, setTapped] = useState(false);
+  const { set, series, number, last, obstacle } = line;
   const isDone = set.doneAt !== null;
-  const problem = setProblem(set, exercise, units);
-  // An empty field is no fault until the lifter says that the set is done.
-  const shown =
-    problem && (wasTapped || isDone || problem.field in set.unreadable) ? problem : undefined;
+  // A field that is empty or half typed is no fault until the lifter says that the set is done.
+  const shown = wasTapped || isDone || obstacle?.kind === 'unreadable' ? obstacle : undefined;
 
-  function tick(): void {
-    setTapped(true);
+  function act(action: typeof toggleSet): void {
+    setTapped(obstacle !== undefined);
     Keyboard.dismiss();
     void impactAsync();
-    change((workout) => toggleSet(workout, set.id, client.now()));
+    readyChime();
+    change((workout, now) => action(workout, set.id, now));
   }
 
   return (
     <Stack
       role="group"
-      aria-label={t('workouts.setNumber', { number })}
+      aria-label={t(`workouts.setNames.${series}`, { number })}
       gap={4}
-      style={[styles.row, isDone && styles.done]}
+      style={[styles.row, isDone && styles.doneRow]}
     >
-      <Row>
-        <Text variant="label" figures style={styles.number}>
-          {number}
-        </Text>
-        <Caption grow figures>
-          {last ? setText(last, exercise, 'bare') : t('app.none')}
-        </Caption>
+      <Row gap={4}>
+        <SetMark itemId={itemId} setId={set.id} kind={set.kind} number={number} />
+        <Row gap={4} grow>
+          <Stack gap={0} style={styles.past}>
+            <Caption figures>{last ? setText(last, exercise, 'bare') : t('app.none')}</Caption>
+            {series === 'working' && (columns.hasTargets || set.target.amrap) && (
+              <Text variant="tag" color="accent" figures>
+                {targetText(set.target)}
+              </Text>
+            )}
+          </Stack>
+          {line.isBest && (
+            <View role="img" aria-label={t('workouts.player.newBest')}>
+              <Icon glyph={Trophy} color="gold" size={16} />
+            </View>
+          )}
+        </Row>
+        {columns.hasTimer && !isDone && (
+          <IconButton
+            label={t('workouts.player.startTimer')}
+            kind="plain"
+            icon={Play}
+            onPress={() => act(timeSet)}
+          />
+        )}
         {setFields(exercise).map((field) => (
-          <SetInput key={field} set={set} field={field} invalid={shown?.field === field} />
+          <SetInput
+            key={field}
+            set={set}
+            field={field}
+            exercise={exercise}
+            invalid={shown?.field === field}
+          />
         ))}
+        {columns.hasRpe && <RpeCell set={set} />}
         <Touchable
           role="checkbox"
           aria-label={t('app.done')}
           aria-checked={isDone}
-          onPress={tick}
-          style={[styles.tick, isDone && styles.ticked]}
+          onPress={() => act(toggleSet)}
+          style={[styles.square, isDone ? styles.ticked : styles.filled]}
         >
           <Icon glyph={Check} color={isDone ? 'onAccent' : 'muted'} size={22} />
         </Touchable>
       </Row>
-      <FieldError error={shown?.message} />
+      {shown && <SetObstacle set={set} obstacle={shown} />}
     </Stack>
   );
-}
+});

@@ -23,7 +23,21 @@ async function pausing({ owner }: Cast) {
   return { kind: 'action', action: 'pauseEnrollment', input } as const;
 }
 
+const from = '2027-03-01';
+const PLAN_ACTIONS = [
+  ['moveWorkout', { workoutId: 'a:b', from, date: from, time: '07:00' }],
+  ['skipWorkout', { workoutId: 'a:b', skipped: true }],
+  ['replanEnrollment', { enrollmentId: 'a', from, startDate: from, weekdays: [1], time: '07:00' }],
+  ['endEnrollment', { enrollmentId: 'a', from, state: 'abandoned' }],
+] as const;
+
 export const cases: AccessCase[] = [
+  ...PLAN_ACTIONS.map(([action, input]) =>
+    writeCase(`action ${action}`, ['owner', 'coach'], ({ owner }) => [
+      owner.scope,
+      { kind: 'action', action, input },
+    ]),
+  ),
   { route: routes.startProgram, allowed: CLIENTS, input: enrolling },
   {
     route: routes.assignProgram,

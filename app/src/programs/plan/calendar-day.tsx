@@ -1,0 +1,72 @@
+import type { DayMark } from '@coached/domain/programs/adherence';
+import type { Day } from '@coached/domain/time/day';
+import Check from 'lucide-react-native/icons/check';
+import CircleSmall from 'lucide-react-native/icons/circle-small';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { useDates } from '../../time/use-dates.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+
+export const MARKS = {
+  done: { glyph: Check, color: 'accent' },
+  missed: { glyph: X, color: 'red' },
+  planned: { glyph: CircleSmall, color: 'text' },
+} as const;
+
+const useStyles = makeStyles((colors) => ({
+  day: {
+    flex: 1,
+    minHeight: TARGET,
+    paddingTop: 4,
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+  },
+  today: { backgroundColor: colors.accentSoft },
+  selected: { backgroundColor: colors.text },
+}));
+
+interface Props {
+  day: Day;
+  mark: DayMark;
+  isSelected: boolean;
+  isInMonth: boolean;
+  onSelect: (day: Day) => void;
+}
+
+export const CalendarDay = memo(function CalendarDay({
+  day,
+  mark,
+  isSelected,
+  isInMonth,
+  onSelect,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const isToday = usePerson().today === day;
+  const ink = isInMonth ? 'text' : 'muted';
+  return (
+    <Touchable
+      role="button"
+      aria-label={t('app.labelled', {
+        label: dates.day(day, 'full'),
+        value: t(`programs.marks.${mark}`),
+      })}
+      aria-current={isSelected && 'date'}
+      onPress={() => onSelect(day)}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+    >
+      <Text variant={isInMonth ? 'label' : 'body'} color={isSelected ? 'background' : ink}>
+        {dates.day(day, 'dayOfMonth')}
+      </Text>
+      {mark !== 'rest' && (
+        <Icon {...MARKS[mark]} {...(isSelected && { color: 'background' })} size={14} />
+      )}
+    </Touchable>
+  );
+});

@@ -1,0 +1,95 @@
+import { dayMark } from '@coached/domain/programs/adherence';
+import {
+  addMonths,
+  type Day,
+  daysBetween,
+  daysFrom,
+  startOfMonth,
+  startOfWeek,
+} from '@coached/domain/time/day';
+import { chunk } from 'es-toolkit';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePerson } from '../../accounts/person.tsx';
+import { useRows, useShelf } from '../../sync/use-rows.ts';
+import { useDates } from '../../time/use-dates.ts';
+import { Card } from '../../ui/card.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Pager } from '../../ui/pager.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { LogRow } from '../../workouts/log/log-row.tsx';
+import { CalendarDay } from './calendar-day.tsx';
+import { usePlan } from './use-plan.ts';
+import { WorkoutRow } from './workout-row.tsx';
+
+const styles = StyleSheet.create({ month: { padding: 8, paddingBottom: 0 } });
+
+function weeksOf(month: Day, firstWeekday: number): Day[][] {
+  const first = startOfWeek(month, firstWeekday);
+  return chunk(daysFrom(first, Math.ceil(daysBetween(first, addMonths(month, 1)) / 7) * 7), 7);
+}
+
+/** A month of planned, done and missed workouts, and below it those of the chosen day. */
+export function Calendar(): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { scope, today, firstWeekday } = usePerson();
+  const [selected, setSelected] = useState(today);
+  const [month, setMonth] = useState(startOfMonth(today));
+  const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
+  useShelf(scope, 'scheduledWorkouts', startOfWeek(month, firstWeekday));
+  useShelf(scope, 'workoutLogs', startOfWeek(month, firstWeekday));
+  const { workouts } = usePlan();
+  const plannedLogIds = new Set(workouts.map(({ logId }) => logId));
+  const extras = useRows(scope, 'workoutLogs').filter(({ id }) => !plannedLogIds.has(id));
+  const marked = [...workouts, ...extras.map(({ date }) => ({ date, done: true }))];
+  const rows = [
+    ...workouts
+      .filter(({ date }) => date === selected)
+      .map((workout) => <WorkoutRow key={workout.id} workout={workout} />),
+    ...extras
+      .filter(({ date }) => date === selected)
+      .map((log) => <LogRow key={log.id} log={log} />),
+  ];
+
+  return (
+    <Card flush role="group" aria-label={t('programs.calendar.title')}>
+      <Stack gap={0} style={styles.month}>
+        <Pager
+          title={dates.day(month, 'month')}
+          earlier={t('programs.calendar.earlier')}
+          later={t('programs.calendar.later')}
+          onStep={(step) => setMonth(addMonths(month, step))}
+        />
+        <Row gap={0} aria-hidden>
+          {weeks[0]?.map((day) => (
+            <Caption key={day} grow centered>
+              {dates.day(day, 'weekdayLetter')}
+            </Caption>
+          ))}
+        </Row>
+        {weeks.map((week) => (
+          <Row key={week[0]} gap={0}>
+            {week.map((day) => (
+              <CalendarDay
+                key={day}
+                day={day}
+                mark={dayMark(marked, day, today)}
+                isSelected={day === selected}
+                isInMonth={startOfMonth(day) === month}
+                onSelect={setSelected}
+              />
+            ))}
+          </Row>
+        ))}
+      </Stack>
+      {rows.length > 0 ? (
+        rows
+      ) : (
+        <ListRow title={t('programs.marks.rest')} detail={dates.near(selected, today)} />
+      )}
+    </Card>
+  );
+}

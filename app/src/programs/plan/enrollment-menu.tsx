@@ -1,0 +1,84 @@
+import { type Enrollment, timetableForm } from '@coached/domain/programs/enrollment';
+import type { Day } from '@coached/domain/time/day';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { useAct } from '../../sync/use-command.ts';
+import { Confirm } from '../../ui/dialog.tsx';
+import { useSchemaForm } from '../../ui/form.tsx';
+import { Menu, type MenuItem } from '../../ui/menu.tsx';
+import { SaveDialog } from '../../ui/save-dialog.tsx';
+import { TimetableCard } from '../placing/timetable-card.tsx';
+
+interface Props {
+  enrollment: Enrollment;
+  /** The first day that a new timetable would use. A paused program has none. */
+  startDate: Day | undefined;
+}
+
+function TimetableDialog({
+  enrollment: { id: enrollmentId, weekdays, time },
+  startDate,
+  onClose,
+}: Props & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { scope, today } = usePerson();
+  const act = useAct(scope);
+  const form = useSchemaForm(timetableForm(weekdays.length), { startDate, weekdays, time });
+  return (
+    <SaveDialog
+      title={t('programs.replan')}
+      form={form}
+      onSave={(timetable) => act('replanEnrollment', { enrollmentId, from: today, ...timetable })}
+      onClose={onClose}
+    >
+      <TimetableCard control={form.control} earliest={today} outcome={t('programs.replanHint')} />
+    </SaveDialog>
+  );
+}
+
+export function EnrollmentMenu(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const { scope, today } = usePerson();
+  const act = useAct(scope);
+  const { id: enrollmentId, title } = props.enrollment;
+
+  function ending(state: 'completed' | 'abandoned'): MenuItem {
+    const label = t(`programs.end.${state}`);
+    const destructive = state === 'abandoned';
+    return {
+      label,
+      icon: destructive ? X : Check,
+      destructive,
+      dialog: (close) => (
+        <Confirm
+          title={title}
+          text={t('programs.end.text')}
+          confirm={label}
+          destructive={destructive}
+          onConfirm={() => act('endEnrollment', { enrollmentId, from: today, state })}
+          onClose={close}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Menu
+      label={t('app.optionsFor', { name: title })}
+      title={title}
+      items={[
+        props.startDate !== undefined && {
+          label: t('programs.replan'),
+          icon: CalendarDays,
+          dialog: (close) => <TimetableDialog {...props} onClose={close} />,
+        },
+        ending('completed'),
+        ending('abandoned'),
+      ]}
+    />
+  );
+}

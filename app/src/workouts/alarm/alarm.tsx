@@ -1,0 +1,47 @@
+import { msBetween, SECOND_MS } from '@coached/domain/time/instant';
+import { notificationAsync } from 'expo-haptics';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../platform/platform.ts';
+import { useAttempt } from '../../ui/use-attempt.ts';
+import { useWorkout } from '../player/use-workout.ts';
+import { playChime } from './chime';
+
+/** One id for every countdown, so that each replaces the last. */
+const ID = 'countdown';
+/** A timer that fires later than this was asleep, and the notification has done its job. */
+const LATE_MS = 2 * SECOND_MS;
+
+/** Marks the end of a rest or a timed set, whichever screen is open. */
+export function Alarm(): ReactNode {
+  const { t } = useTranslation();
+  const { clock, notifications } = usePlatform();
+  const attempt = useAttempt();
+  const countdown = useWorkout((workout) => workout.countdown);
+
+  useEffect(() => {
+    if (!countdown || countdown.pausedAt || countdown.endsAt <= clock()) return undefined;
+    const { phase, endsAt } = countdown;
+    const timer = setTimeout(
+      () => {
+        if (msBetween(endsAt, clock()) < LATE_MS)
+          attempt(Promise.all([playChime(), notificationAsync()]));
+      },
+      msBetween(clock(), endsAt),
+    );
+    const words = {
+      title: t(`workouts.player.countdown.over.${phase}`),
+      body: t(`workouts.player.countdown.overHint.${phase}`),
+    };
+    if (notifications)
+      attempt(
+        notifications.schedule({ ...words, id: ID, at: endsAt, data: { kind: 'rest', id: ID } }),
+      );
+    return () => {
+      clearTimeout(timer);
+      if (notifications) attempt(notifications.cancel(ID));
+    };
+  }, [attempt, clock, countdown, notifications, t]);
+
+  return null;
+}

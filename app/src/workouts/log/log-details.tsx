@@ -1,0 +1,66 @@
+import { secondsBetween } from '@coached/domain/time/instant';
+import { setCount, volumeKg, type WorkoutLog } from '@coached/domain/workouts/log';
+import { setsPerMuscle } from '@coached/domain/workouts/muscles';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePerson } from '../../accounts/person.tsx';
+import { LogAchievements } from '../../achievements/log-achievements.tsx';
+import { useExercises } from '../../exercises/use-exercises.ts';
+import { useGo } from '../../navigation/use-go.ts';
+import { useBlockTags } from '../../programs/use-block-tags.ts';
+import { facts } from '../../strings/facts.ts';
+import { Card } from '../../ui/card.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Stats } from '../../ui/stats.tsx';
+import { useAmounts } from '../../units/use-amounts.ts';
+import { MuscleBars } from '../muscles/muscle-bars.tsx';
+import { Feedback } from './feedback.tsx';
+import { LoggedSets } from './logged-sets.tsx';
+
+const styles = StyleSheet.create({ sets: { paddingHorizontal: 16, paddingBottom: 16 } });
+
+export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  const amounts = useAmounts();
+  const { scope, clientId } = usePerson();
+  const tags = useBlockTags(log.exercises);
+  const volume = volumeKg(log);
+  const muscles = setsPerMuscle([log], useExercises(scope));
+  return (
+    <>
+      <Stats
+        stats={compact([
+          {
+            label: t('workouts.duration'),
+            value: amounts.minutes(secondsBetween(log.startedAt, log.endedAt)),
+          },
+          volume > 0 && { label: t('workouts.volume'), value: amounts.full(volume, 'weight', 0) },
+          { label: t('workouts.sets'), value: amounts.bare(setCount(log), 'sets') },
+        ])}
+      />
+      <LogAchievements log={log} />
+      <Feedback key={log.id} log={log} />
+      {log.exercises.map((exercise) => (
+        <Card key={exercise.id} flush role="group" aria-label={exercise.name}>
+          <ListRow
+            title={exercise.name}
+            detail={
+              facts(
+                tags.get(exercise.id)?.label,
+                exercise.perSide && t('workouts.terms.perSide.name'),
+              ) || undefined
+            }
+            onPress={() => go.to('Exercise', { exerciseId: exercise.exerciseId, clientId })}
+          />
+          <View style={styles.sets}>
+            <LoggedSets exercise={exercise} />
+          </View>
+        </Card>
+      ))}
+      {muscles.length > 0 && <MuscleBars muscles={muscles} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { beginCorrection } from '@coached/client/workouts/correction';
+import type { WorkoutLog } from '@coached/domain/workouts/log';
+import { itemOf } from '@coached/domain/workouts/routine';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { useGo } from '../../navigation/use-go.ts';
+import { SyncPill } from '../../sync/sync-pill.tsx';
+import { useClient } from '../../sync/use-client.ts';
+import { Menu } from '../../ui/menu.tsx';
+import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
+import { SaveRoutineDialog } from '../routines/save-routine-dialog.tsx';
+import { useStart } from '../use-start.ts';
+import { DetailsDialog } from './details-dialog.tsx';
+
+/** Whether a log has synced, and what its owner can do with it. */
+export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  const client = useClient();
+  const start = useStart();
+  const attempt = useAttempt();
+  const undoable = useUndoable();
+  const { scope } = usePerson();
+  const outline = { title: log.title, items: log.exercises.map(itemOf) };
+
+  function correct(): void {
+    attempt(beginCorrection(client, log).then(() => go.to('CorrectLog', { logId: log.id })));
+  }
+
+  function remove(): void {
+    go.back();
+    undoable(
+      client.command((command) => command.delete(scope, 'workoutLogs', log.id)),
+      t('app.removed', { name: log.title }),
+      () => client.command((command) => command.create(scope, 'workoutLogs', log)),
+    );
+  }
+
+  return (
+    <>
+      <SyncPill entity="workoutLogs" id={log.id} />
+      <Menu
+        label={t('app.optionsFor', { name: log.title })}
+        title={log.title}
+        items={[
+          { label: t('workouts.repeat'), icon: Repeat, onPress: () => start(outline) },
+          {
+            label: t('workouts.routines.save'),
+            icon: Bookmark,
+            dialog: (close) => <SaveRoutineDialog {...outline} onClose={close} />,
+          },
+          { label: t('workouts.correction.title'), icon: Pencil, onPress: correct },
+          {
+            label: t('workouts.details.title'),
+            icon: CalendarDays,
+            dialog: (close) => <DetailsDialog log={log} onClose={close} />,
+          },
+          { label: t('workouts.delete'), icon: Trash, destructive: true, onPress: remove },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { secondsBetween } from '@coached/domain/time/instant';
+import { setCount, type WorkoutLog } from '@coached/domain/workouts/log';
+import type { ReactNode } from 'react';
+import { usePerson } from '../../accounts/person.tsx';
+import { useGo } from '../../navigation/use-go.ts';
+import { facts } from '../../strings/facts.ts';
+import { SyncPill } from '../../sync/sync-pill.tsx';
+import { useDates } from '../../time/use-dates.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { useAmounts } from '../../units/use-amounts.ts';
+
+export function LogRow({ log, currentId }: { log: WorkoutLog; currentId?: string }): ReactNode {
+  const go = useGo();
+  const dates = useDates();
+  const amounts = useAmounts();
+  const { today, clientId, isViewer } = usePerson();
+  return (
+    <ListRow
+      title={log.title}
+      detail={facts(
+        dates.near(log.date, today),
+        amounts.minutes(secondsBetween(log.startedAt, log.endedAt)),
+        amounts.full(setCount(log), 'sets'),
+      )}
+      trailing={
+        isViewer ? (
+          <SyncPill entity="workoutLogs" id={log.id} quiet={currentId !== undefined} />
+        ) : undefined
+      }
+      current={log.id === currentId}
+      onPress={() => go.to('WorkoutLog', { logId: log.id, clientId })}
+    />
+  );
+}

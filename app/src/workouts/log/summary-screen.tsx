@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGo } from '../../navigation/use-go.ts';
+import { Button } from '../../ui/button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { LogDetails } from './log-details.tsx';
+import { LogMenu } from './log-menu.tsx';
+import { WithLog } from './with-log.tsx';
+
+export function SummaryScreen({ logId }: { logId: string }): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <WithLog logId={logId}>
+      {(log) => (
+        <Screen
+          eyebrow={log.title}
+          title={t('workouts.done')}
+          actions={<LogMenu log={log} />}
+          footer={
+            <Button label={t('app.done')} kind="primary" large onPress={() => go.toTab('Today')} />
+          }
+        >
+          <LogDetails log={log} />
+        </Screen>
+      )}
+    </WithLog>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Routine } from '@coached/domain/workouts/routine';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { ItemLines } from '../../programs/item-lines.tsx';
+import { useClient } from '../../sync/use-client.ts';
+import { Button } from '../../ui/button.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { useUndoable } from '../../ui/use-attempt.ts';
+import { useStart } from '../use-start.ts';
+
+export function RoutineDialog({
+  routine,
+  onClose,
+}: {
+  routine: Routine;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const start = useStart();
+  const undoable = useUndoable();
+  const { scope } = usePerson();
+
+  function begin(): void {
+    onClose();
+    start(routine);
+  }
+
+  function remove(): void {
+    onClose();
+    undoable(
+      client.command((command) => command.delete(scope, 'routines', routine.id)),
+      t('app.removed', { name: routine.title }),
+      () => client.command((command) => command.create(scope, 'routines', routine)),
+    );
+  }
+
+  return (
+    <Dialog
+      title={routine.title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={t('app.delete')} kind="danger" onPress={remove} />
+          <Button label={t('workouts.start')} kind="primary" icon={Play} grow onPress={begin} />
+        </>
+      }
+    >
+      <ItemLines items={routine.items} scope={scope} />
+    </Dialog>
+  );
+}

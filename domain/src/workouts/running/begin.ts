@@ -1,0 +1,138 @@
+import { compact, pick, range } from 'es-toolkit';
+import type { BestKind } from '../../achievements/record.ts';
+import { measureOf, type Prescription, setTargets } from '../../programs/prescription.ts';
+import type { Day } from '../../time/day.ts';
+import type { Instant } from '../../time/instant.ts';
+import { propose, type Standing } from '../proposal.ts';
+import { type SetField, setFields, type SetValues } from '../set.ts';
+import { followAlong } from './follow-along.ts';
+import { withShares } from './sets.ts';
+import type { RunningExercise, RunningSet, RunningWorkout } from './workout.ts';
+
+/** What a workout starts from: a day of the plan, a routine, an old log, or nothing but a title. */
+export interface Outline {
+  title: string;
+  items: readonly Prescription[];
+  notes?: string;
+  followAlong?: boolean;
+  scheduledWorkoutId?: string;
+}
+
+export interface Start {
+  id: string;
+  now: Instant;
+  today: Day;
+  standingAt(exerciseId: string): Standing | undefined;
+}
+
+const WARMUP_SHARES = { lightest: 0.4, heaviest: 0.8, only: 0.6 };
+const DROP_SHARE = 0.8;
+
+const UNTOUCHED = { unreadable: {}, doneAt: null };
+
+/** They climb towards the working weight, with fewer reps as they do. */
+function warmups({ id, warmupSets = 0 }: Prescription, first: SetValues): RunningSet[] {
+  const { lightest, heaviest, only } = WARMUP_SHARES;
+  return range(warmupSets).map((nth) => {
+    const share =
+      warmupSets === 1 ? only : lightest + ((heaviest - lightest) * nth) / (warmupSets - 1);
+    const reps = first.reps && Math.min(Math.max(first.reps, 5), Math.round(13 - 12.5 * share));
+    return {
+      ...UNTOUCHED,
+      id: `${id}:w${nth + 1}`,
+      kind: 'warmup',
+      share,
+      target: {},
+      values: { ...first, reps },
+    };
+  });
+}
+
+function drops({ id, dropSets = 0 }: Prescription, values: SetValues): RunningSet[] {
+  return range(1, dropSets + 1).map((nth) => ({
+    ...UNTOUCHED,
+    id: `${id}:d${nth}`,
+    kind: 'drop',
+    share: DROP_SHARE ** nth,
+    target: {},
+    values,
+  }));
+}
+
+function believable({ record }: Standing, sets: readonly RunningSet[]): SetValues {
+  if (!record) return {};
+  function most(field: SetField, kind?: BestKind): number | undefined {
+    const seen = [...(record?.lastSets ?? []), ...sets.map(({ values }) => values)].map(
+      (each) => each[field],
+    );
+    const known = compact([record?.bests.find((best) => best.kind === kind)?.value, ...seen]);
+    return known.length > 0 ? Math.max(...known) : undefined;
+  }
+  return {
+    weightKg: most('weightKg', 'maxWeight'),
+    reps: most('reps', 'maxReps'),
+    seconds: most('seconds', 'longestTime'),
+    distanceMeters: most('distanceMeters'),
+  };
+}
+
+export function beginExercise(prescription: Prescription, standing: Standing): RunningExercise {
+  const { record, rack } = standing;
+  const exercise = { ...standing.exercise, measure: measureOf(prescription, standing.exercise) };
+  const targets = setTargets(prescription);
+  const proposals = targets.map((target, nth) =>
+    propose(target, nth, prescription.progression, standing),
+  );
+  const working = targets.map((target, nth): RunningSet => {
+    const isAmong = (which?: 'last' | 'all'): boolean =>
+      which === 'all' || (which === 'last' && nth === targets.length - 1);
+    const values = {
+      ...proposals[nth],
+      seconds: target.targetSeconds,
+      distanceMeters: target.targetMeters,
+    };
+    return {
+      ...UNTOUCHED,
+      id: `${prescription.id}:${nth + 1}`,
+      kind: isAmong(prescription.toFailure) ? 'failure' : undefined,
+      target: { ...target, amrap: isAmong(prescription.amrap) },
+      values: pick(values, setFields(exercise)),
+    };
+  });
+  const sets = [
+    ...warmups(prescription, working[0]?.values ?? {}),
+    ...working,
+    ...drops(prescription, working.at(-1)?.values ?? {}),
+  ];
+  const reps = Math.min(...targets.map(({ targetReps = 0 }) => targetReps));
+  return {
+    prescription,
+    exercise,
+    target: reps > 0 ? { reps, ...pick(prescription, ['sets', 'weightKg', 'rpe']) } : undefined,
+    lastSets: record?.measure === exercise.measure ? record.lastSets : [],
+    bests: record?.bests ?? [],
+    believable: believable(standing, working),
+    advice: proposals[0]?.advice,
+    note: '',
+    sets: withShares(sets, exercise, rack),
+  };
+}
+
+export function beginWorkout(outline: Outline, start: Start): RunningWorkout {
+  const workout: RunningWorkout = {
+    id: start.id,
+    date: start.today,
+    startedAt: start.now,
+    title: outline.title,
+    notes: outline.notes ?? '',
+    scheduledWorkoutId: outline.scheduledWorkoutId ?? null,
+    mode: 'list',
+    exercises: outline.items.flatMap((item) => {
+      const standing = start.standingAt(item.exerciseId);
+      return standing ? beginExercise(item, standing) : [];
+    }),
+    openId: null,
+    countdown: null,
+  };
+  return outline.followAlong ? followAlong(workout, start.now) : workout;
+}
