@@ -17,6 +17,9 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Without it, Android may show a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     intentFilters: [
       {
         action: 'VIEW',
@@ -34,6 +37,14 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     'expo-localization',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Coached uses the camera for the photos that you choose to take.',
+        photosPermission: 'Coached reads only the photos that you choose.',
+        microphonePermission: false,
+      },
+    ],
     'expo-notifications',
     'expo-secure-store',
     'expo-sqlite',

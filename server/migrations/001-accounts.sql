@@ -7,6 +7,7 @@ create table users (
 create table sessions (
   id uuid primary key,
   user_id uuid not null references users on delete cascade,
+  name text not null,
   token_hash bytea not null unique,
   created_at timestamptz not null,
   expires_at timestamptz not null
@@ -16,6 +17,7 @@ create index on sessions (user_id);
 create table passkeys (
   id text primary key,
   user_id uuid not null references users on delete cascade,
+  name text not null,
   public_key bytea not null,
   counter bigint not null,
   created_at timestamptz not null

@@ -50,6 +50,7 @@ create domain time_of_day as text check (value ~ '^([01]\d|2[0-3]):[0-5]\d$');
 
 create table profiles (
   display_name text not null,
+  picture_key text,
   roles text[] not null check (roles <@ '{client,coach}' and cardinality(roles) > 0),
   units text not null check (units in ('metric', 'imperial')),
   goal goal,
@@ -61,3 +62,4 @@ create table profiles (
 );
 call make_synced('profiles');
 create index on profiles (coach_id);
+create index on profiles (picture_key);

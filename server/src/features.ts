@@ -2,9 +2,12 @@ import { accounts } from './accounts/feature.ts';
 import { coaching } from './coaching/feature.ts';
 import { dashboard } from './dashboard/feature.ts';
 import type { Feature } from './feature.ts';
+import { habits } from './habits/feature.ts';
 import { http } from './http/feature.ts';
 import { media } from './media/feature.ts';
+import { notifications } from './notifications/feature.ts';
 import { programs } from './programs/feature.ts';
+import { reminders } from './reminders/feature.ts';
 import { sync } from './sync/feature.ts';
 import { workouts } from './workouts/feature.ts';
 
@@ -13,9 +16,12 @@ export const features: Feature[] = [
   accounts,
   coaching,
   dashboard,
+  habits,
   http,
   media,
+  notifications,
   programs,
+  reminders,
   sync,
   workouts,
 ];

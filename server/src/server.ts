@@ -11,6 +11,7 @@ import { serveWebApp } from './http/web-app.ts';
 import { startJobs } from './jobs/runner.ts';
 import { loadLibrary } from './library/load.ts';
 import { createMailer } from './mail/mailer.ts';
+import type { PushSender } from './notifications/sender.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { connectSignals } from './sync/signals.ts';
@@ -18,6 +19,7 @@ import { connectSignals } from './sync/signals.ts';
 export interface ServerParts {
   settings: Settings;
   clock: Clock;
+  pushSender: PushSender;
 }
 
 export interface Server {

@@ -5,6 +5,7 @@ import type { Database } from './database/schema.ts';
 import type { Feature } from './feature.ts';
 import type { Limiter } from './http/limiter.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PushSender } from './notifications/sender.ts';
 import type { Settings } from './settings.ts';
 import type { Signals } from './sync/signals.ts';
 import type { Effects } from './sync/writer.ts';
@@ -20,5 +21,6 @@ export interface Services {
   effects: Effects;
   signals: Signals;
   mailer: Mailer;
+  pushSender: PushSender;
   limiter: Limiter;
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
@@ -19,6 +20,9 @@ export interface Settings {
   appleAppIds: string[];
   androidPackage: string;
   androidFingerprints: string[];
+  /** `key` is the path of the .p8 file. */
+  apns: { bundleId: string; token: { key: string; keyId: string; teamId: string } } | null;
+  fcmKeyFile: string | null;
 }
 
 const MIN_SECRET_LENGTH = 32;
@@ -30,8 +34,16 @@ const secret = makeValidator((text) => {
   throw new Error(`Use at least ${MIN_SECRET_LENGTH} random characters`);
 });
 
+const file = makeValidator((path) => {
+  if (path === '' || existsSync(path)) return path;
+  throw new Error('There is no such file');
+});
+
 /** Names every problem at once and exits, if there is any. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const withApnsKey = environment.APNS_KEY_FILE
+    ? str({ desc: 'APNS_KEY_FILE needs it' })
+    : str({ default: '' });
   const env = cleanEnv(environment, {
     DATABASE_URL: url({ desc: "PostgreSQL's address" }),
     PUBLIC_URL: url({ desc: 'Where people reach this server' }),
@@ -46,6 +58,11 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     APPLE_APP_IDS: commaList({ default: [] }),
     ANDROID_PACKAGE: str({ default: 'app.coached' }),
     ANDROID_FINGERPRINTS: commaList({ default: [] }),
+    APNS_KEY_FILE: file({ default: '' }),
+    APNS_KEY_ID: withApnsKey,
+    APNS_TEAM_ID: withApnsKey,
+    APNS_BUNDLE_ID: str({ default: 'app.coached' }),
+    FCM_KEY_FILE: file({ default: '' }),
   });
   return {
     databaseUrl: env.DATABASE_URL,
@@ -62,5 +79,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     appleAppIds: env.APPLE_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidFingerprints: env.ANDROID_FINGERPRINTS,
+    apns: env.APNS_KEY_FILE
+      ? {
+          bundleId: env.APNS_BUNDLE_ID,
+          token: { key: env.APNS_KEY_FILE, keyId: env.APNS_KEY_ID, teamId: env.APNS_TEAM_ID },
+        }
+      : null,
+    fcmKeyFile: env.FCM_KEY_FILE || null,
   };
 }

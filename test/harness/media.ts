@@ -47,7 +47,7 @@ export async function upload(
 ) {
   const key = newKey(person.userId, randomUUID());
   const { path } = await person.api.call(beginUpload, { key, kind, bytes: body.length });
-  await decode(await fetch(url + path, { method: 'PUT', body }));
+  await decode(await fetch(url + path, { method: 'PUT', body: new Uint8Array(body) }));
   return key;
 }
 

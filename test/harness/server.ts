@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createThrowawayDatabase } from '@coached/dev/databases';
 import { startMailbox } from '@coached/dev/mail/mailbox';
+import { createFakePushSender } from '@coached/dev/notifications/fake-sender';
 import { localSettings } from '@coached/dev/settings';
 import { toInstant } from '@coached/domain/time/instant';
 import { createServer } from '@coached/server/server';
@@ -55,7 +56,8 @@ export async function startServer({ now, beside, environment }: Options = {}) {
     LOG_LEVEL: 'error',
     ...environment,
   });
-  const { http, services } = await createServer({ settings, clock });
+  const pushSender = createFakePushSender();
+  const { http, services } = await createServer({ settings, clock, pushSender });
   stack.defer(async () => {
     const closing = http.close();
     http.server.closeAllConnections();
@@ -69,6 +71,7 @@ export async function startServer({ now, beside, environment }: Options = {}) {
     services,
     clock,
     mailbox,
+    pushSender,
     [Symbol.asyncDispose]: () => stack.disposeAsync(),
   };
 }

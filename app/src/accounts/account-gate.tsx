@@ -58,6 +58,7 @@ export function AccountGate(): ReactNode {
         <OpenAccount
           account={who.account}
           followsLink={who.followsLink}
+          onChange={switchTo}
           onLeave={() => switchTo(null)}
         />
       ) : (

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@coached/domain/time/instant';
 import { type ReactNode, useEffect } from 'react';
 import { Navigator } from '../navigation/navigator.tsx';
 import { deviceTimezone } from '../platform/locale.ts';
+import { useSavedTheme } from '../settings/saved-theme.ts';
 import { Awaited } from '../sync/awaited.tsx';
 import { useClient } from '../sync/use-client.ts';
 import { useRow } from '../sync/use-rows.ts';
@@ -21,6 +22,7 @@ export function Home({ followsLink }: { followsLink: boolean }): ReactNode {
   const profile = useRow(clientScope(client.userId), 'profiles', client.userId);
   const timezone = useClock(MINUTE_MS, deviceTimezone);
   useEffect(() => attempt(followDeviceZone(client, timezone)), [attempt, client, timezone]);
+  useSavedTheme();
 
   if (!profile) {
     return (

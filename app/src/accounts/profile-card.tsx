@@ -1,36 +1,45 @@
-import { editProfile } from '@coached/client/accounts/profile';
-import { displayName } from '@coached/domain/accounts/profile';
-import { UNIT_SYSTEMS } from '@coached/domain/units/units';
+import { displayName, GOALS, LEVELS } from '@coached/domain/accounts/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptions } from '../strings/use-say.ts';
-import { useClient } from '../sync/use-client.ts';
 import { Card } from '../ui/card.tsx';
 import { ChoiceField } from '../ui/chips.tsx';
 import { SavedText } from '../ui/saved-text.tsx';
-import { useAttempt } from '../ui/use-attempt.ts';
 import { useViewer } from './person.tsx';
+import { PictureField } from './picture-field.tsx';
+import { useEditProfile } from './use-edit-profile.ts';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
-  const attempt = useAttempt();
   const viewer = useViewer();
-  const systems = useOptions(UNIT_SYSTEMS, (each) => `units.system.${each}`);
+  const edit = useEditProfile();
+  const goals = useOptions(GOALS, (each) => `accounts.goals.${each}`);
+  const levels = useOptions(LEVELS, (each) => `accounts.levels.${each}`);
   return (
     <Card title={t('settings.profile')}>
+      <PictureField />
       <SavedText
         label={t('accounts.displayName')}
         schema={displayName}
         value={viewer.displayName}
-        onSave={(name) => attempt(editProfile(client, { displayName: name }))}
+        onSave={(name) => edit({ displayName: name })}
       />
-      <ChoiceField
-        label={t('accounts.units')}
-        options={systems}
-        value={viewer.units}
-        onChange={(units) => attempt(editProfile(client, { units }))}
-      />
+      {viewer.roles.includes('client') && (
+        <>
+          <ChoiceField
+            label={t('accounts.goal')}
+            options={goals}
+            value={viewer.goal}
+            onChange={(goal) => edit({ goal })}
+          />
+          <ChoiceField
+            label={t('accounts.experience')}
+            options={levels}
+            value={viewer.level}
+            onChange={(level) => edit({ level })}
+          />
+        </>
+      )}
     </Card>
   );
 }

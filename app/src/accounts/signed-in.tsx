@@ -1,4 +1,5 @@
 import { openClient } from '@coached/client/client';
+import { cancelReminders } from '@coached/client/reminders/local';
 import type { Storage } from '@coached/client/storage/storage';
 import { type Account, signOut } from '@coached/domain/accounts/routes';
 import { isRefusal, signedOut } from '@coached/domain/contract/problem';
@@ -11,6 +12,7 @@ import { type Session, SessionContext } from './session.ts';
 export interface SignedInProps {
   account: Account;
   followsLink: boolean;
+  onChange: (account: Account) => Promise<void>;
   onLeave: () => Promise<void>;
 }
 
@@ -34,9 +36,10 @@ export async function openApp(
     tabs: platform.openTabs?.(account.userId),
   });
 
-  function App({ account: { email }, followsLink, onLeave }: SignedInProps): ReactNode {
+  function App({ account: { email }, followsLink, onChange, onLeave }: SignedInProps): ReactNode {
     const session: Session = {
       email,
+      noteEmail: (next) => onChange({ ...account, email: next }),
       async signInAgain() {
         await client.stop();
         await storage.close().finally(onLeave);
@@ -46,7 +49,12 @@ export async function openApp(
           if (!isRefusal(error, signedOut)) throw error;
         });
         await client.stop();
-        await Promise.all([storage.erase(), files.erase()]).finally(onLeave);
+        const alarms = platform.notifications?.alarms;
+        await Promise.all([
+          storage.erase(),
+          files.erase(),
+          alarms && cancelReminders(alarms),
+        ]).finally(onLeave);
       },
     };
     return (

@@ -3,10 +3,10 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../accounts/person.tsx';
+import { Portrait } from '../accounts/portrait.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { useAnswer } from '../sync/use-answer.ts';
 import { useCall } from '../sync/use-call.ts';
-import { Avatar } from '../ui/avatar.tsx';
 import { Button } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
 import { Confirm } from '../ui/dialog.tsx';
@@ -16,14 +16,14 @@ import { ListRow } from '../ui/list-row.tsx';
 function LinkedCoach(): ReactNode {
   const { t } = useTranslation();
   const { id: clientId } = useViewer();
-  const name =
-    useAnswer(getCoach, {}, { remember: true }).data?.coach?.displayName ?? t('coaching.yourCoach');
+  const coach = useAnswer(getCoach, {}, { remember: true }).data?.coach;
+  const name = coach?.displayName ?? t('coaching.yourCoach');
   const end = useCall(endCoachLink);
   const [isEnding, setEnding] = useState(false);
   return (
     <>
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={<Portrait of={coach ?? { displayName: name }} />}
         title={name}
         detail={t('coaching.yourCoach')}
         trailing={<Button label={t('coaching.link.end')} onPress={() => setEnding(true)} />}

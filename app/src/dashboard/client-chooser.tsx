@@ -1,8 +1,8 @@
 import type { DashboardClient } from '@coached/domain/dashboard/routes';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { Portrait } from '../accounts/portrait.tsx';
 import { facts } from '../strings/facts.ts';
-import { Avatar } from '../ui/avatar.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { List } from '../ui/list.tsx';
 import { useClientSearch } from './use-client-search.tsx';
@@ -30,7 +30,7 @@ export function ClientChooser({ header, clients, chosen, onChange }: Props): Rea
       }
       renderItem={(client) => (
         <ListRow
-          leading={<Avatar name={client.displayName} />}
+          leading={<Portrait of={client} />}
           title={client.displayName}
           detail={facts(wordsOf(client).program, wordsOf(client).week)}
           checked={chosen.includes(client.id)}

@@ -3,9 +3,9 @@ import { isLowAdherence } from '@coached/domain/programs/adherence';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Portrait } from '../accounts/portrait.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { facts } from '../strings/facts.ts';
-import { Avatar } from '../ui/avatar.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { Caption, Text } from '../ui/text.tsx';
@@ -61,7 +61,7 @@ export function TableRow({ client }: Props): ReactNode {
       onPress={() => go.to('Client', { clientId: client.id })}
     >
       <Row gap={12} style={columns.client}>
-        <Avatar name={client.displayName} />
+        <Portrait of={client} />
         <Text variant="label" numberOfLines={2}>
           {client.displayName}
         </Text>
@@ -86,7 +86,7 @@ export function CompactRow({ client, current }: Props & { current: boolean }): R
   const words = useClientWords()(client);
   return (
     <ListRow
-      leading={<Avatar name={client.displayName} />}
+      leading={<Portrait of={client} />}
       title={client.displayName}
       detail={
         <Stack gap={4}>

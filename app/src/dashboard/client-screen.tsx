@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
 import { EndCoaching } from '../coaching/end-coaching.tsx';
 import { ForPerson } from '../coaching/for-person.tsx';
+import { HabitsSection } from '../habits/habits-section.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
@@ -17,6 +18,7 @@ import { ClientList } from './client-list.tsx';
 const SECTIONS: Sections = [
   { name: 'logs', title: 'dashboard.logs', component: HistoryList },
   { name: 'plan', title: 'dashboard.plan', component: PlanSection },
+  { name: 'habits', title: 'habits.title', component: HabitsSection },
   ...PROGRESS_SECTIONS,
 ];
 

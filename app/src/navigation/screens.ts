@@ -1,8 +1,10 @@
 import { chatTab } from '../chat/screens.ts';
 import { coachingScreens } from '../coaching/screens.ts';
 import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
+import { habitScreens } from '../habits/screens.ts';
+import { notificationScreens } from '../notifications/screens.ts';
 import { programScreens, programsTab } from '../programs/screens.ts';
-import { progressTab } from '../progress/screens.ts';
+import { progressScreens, progressTab } from '../progress/screens.ts';
 import { settingsScreens } from '../settings/screens.ts';
 import { syncScreens } from '../sync/screens.ts';
 import { todayTab } from '../today/screens.ts';
@@ -23,7 +25,10 @@ export const tabs = {
 export const screens = {
   ...coachingScreens,
   ...dashboardScreens,
+  ...habitScreens,
+  ...notificationScreens,
   ...programScreens,
+  ...progressScreens,
   ...settingsScreens,
   ...syncScreens,
   ...workoutScreens,

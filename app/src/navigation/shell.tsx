@@ -1,7 +1,9 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOpenOnTap } from '../notifications/open.ts';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
+import { LocalReminders } from '../reminders/local-reminders.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { Alarm } from '../workouts/alarm/alarm.tsx';
 import { RunningNotice } from '../workouts/running-notice.tsx';
@@ -29,8 +31,10 @@ export function Shell({
   const home = HOME_TABS[useRole()];
   const tab = (base && getFocusedRouteNameFromRoute(base)) ?? home;
   const isFramed = useIsWide() && !top?.immersive;
+  useOpenOnTap();
   return (
     <View style={styles.shell}>
+      <LocalReminders />
       {isFramed && <Sidebar current={top?.under ?? [tab]} />}
       <View role="main" style={styles.main}>
         {children}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../accounts/person.tsx';
+import { Portrait } from '../accounts/portrait.tsx';
 import { SyncIndicator } from '../sync/sync-indicator.tsx';
-import { Avatar } from '../ui/avatar.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Screen, type ScreenProps } from '../ui/screen.tsx';
 import { RADIUS } from '../ui/theme.ts';
@@ -13,7 +13,7 @@ import { useGo } from './use-go.ts';
 export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { displayName } = useViewer();
+  const viewer = useViewer();
   return (
     <Screen
       {...props}
@@ -27,7 +27,7 @@ export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
             style={{ padding: 2, borderRadius: RADIUS.round }}
             onPress={() => go.to('Settings')}
           >
-            <Avatar name={displayName} />
+            <Portrait of={viewer} />
           </Touchable>
         </Row>
       }

@@ -1,10 +1,12 @@
 import type { Files } from '@coached/client/media/files';
+import type { Alarms } from '@coached/client/reminders/local';
 import type { Storage } from '@coached/client/storage/storage';
 import type { Tabs } from '@coached/client/store/store';
 import type { Network } from '@coached/client/sync/keep-in-sync';
 import type { Account, Transport } from '@coached/domain/accounts/routes';
-import type { Notification } from '@coached/domain/notifications/notification';
-import type { Clock, Instant } from '@coached/domain/time/instant';
+import type { LocalNotification, Subject } from '@coached/domain/notifications/notification';
+import type { PushAddress } from '@coached/domain/notifications/routes';
+import type { Clock } from '@coached/domain/time/instant';
 import { createRequiredContext } from '../ui/required-context.ts';
 
 /** Who is signed in on this device. */
@@ -21,14 +23,30 @@ export interface Passkeys {
   get(options: object): Promise<{ id: string } | null>;
 }
 
-export interface LocalNotification extends Notification {
-  id: string;
-  at: Instant;
+export interface Picture {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Each picker gives an upright JPEG of at most 2048 px with no metadata, or null if none was picked. */
+export interface Pictures {
+  take(): Promise<Picture | null>;
+  choose(): Promise<Picture | null>;
+  isCameraDenied(): Promise<boolean>;
+  /** A page cannot open its browser's settings. */
+  openSettings?(): Promise<void>;
 }
 
 export interface Notifications {
-  /** Call it from a tap. Tells whether they are now allowed. */
-  requestPermission(): Promise<boolean>;
+  permission(): Promise<NotificationPermission>;
+  /** Call it from a tap. */
+  requestPermission(): Promise<unknown>;
+  pushAddress(webPushKey: string): Promise<PushAddress>;
+  /** Calls back when one is tapped, even if that is what started the app. */
+  onOpen(listener: (subject: Subject) => void): () => void;
+  /** Only a phone can fire them while the app is closed. Android needs leave to do so on time. */
+  alarms?: Alarms & { areOnTime(): Promise<boolean>; askToBeOnTime(): Promise<unknown> };
   /**
    * Replaces any with the same id, and does nothing while they are not allowed. A browser shows it
    * only if the page is then open and out of sight.
@@ -53,7 +71,10 @@ export interface Platform {
   openFiles(userId: string): Files;
   openTabs?(userId: string): Tabs;
   passkeys?: Passkeys;
+  pictures: Pictures;
   notifications?: Notifications;
+  /** This is Safari on an iPhone, where only an app on the Home Screen has notifications. */
+  needsHomeScreen?: boolean;
   updates?: Updates;
 }
 

@@ -7,6 +7,7 @@ import { passkeys } from './passkeys.ts';
 import { openFiles } from './phone/files.ts';
 import { network } from './phone/network.ts';
 import { notifications } from './phone/notifications.ts';
+import { pictures } from './phone/pictures.ts';
 import { savedAccount } from './phone/saved-account.ts';
 import { openStorage } from './phone/storage.ts';
 import type { Platform } from './platform.ts';
@@ -20,5 +21,6 @@ export const platform: Platform = {
   openStorage,
   openFiles,
   passkeys,
+  pictures,
   notifications,
 };

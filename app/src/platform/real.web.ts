@@ -2,11 +2,15 @@ import { toInstant } from '@coached/domain/time/instant';
 import { passkeys } from './passkeys.ts';
 import type { Platform } from './platform.ts';
 import { openFiles } from './web/files.ts';
+import { carryInviteToHomeScreen, needsHomeScreen } from './web/home-screen.ts';
 import { network } from './web/network.ts';
 import { notifications } from './web/notifications.ts';
+import { pictures } from './web/pictures.ts';
 import { savedAccount } from './web/saved-account.ts';
 import { openStorage, openTabs } from './web/storage.ts';
 import { watchForUpdates } from './web/updates.ts';
+
+carryInviteToHomeScreen();
 
 export const platform: Platform = {
   clock: () => toInstant(Date.now()),
@@ -18,6 +22,8 @@ export const platform: Platform = {
   openFiles,
   openTabs,
   passkeys,
+  pictures,
   notifications,
+  needsHomeScreen,
   updates: watchForUpdates(),
 };

@@ -4,13 +4,27 @@ import { BadgesSection } from '../achievements/badges-section.tsx';
 import { BestsSection } from '../achievements/bests-section.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
+import { AddEntryButton } from './measurements/entry-dialog.tsx';
+import { MeasurementsSection } from './measurements/measurements-section.tsx';
+import { AddPhotoButton } from './photos/add-photo-button.tsx';
+import { PhotosSection } from './photos/photos-section.tsx';
 
 export const PROGRESS_SECTIONS: Sections = [
+  { name: 'measurements', title: 'progress.measurements', component: MeasurementsSection },
+  { name: 'photos', title: 'progress.photos.title', component: PhotosSection },
   { name: 'bests', title: 'achievements.bests', component: BestsSection },
   { name: 'badges', title: 'achievements.badges', component: BadgesSection },
 ];
 
-export function ProgressScreen({ section }: { section?: string }): ReactNode {
+export function ProgressScreen({ section = 'measurements' }: { section?: string }): ReactNode {
   const { t } = useTranslation();
-  return <TabScreen title={t('progress.title')} {...useSections(PROGRESS_SECTIONS, section)} />;
+  const add =
+    section === 'photos' ? <AddPhotoButton /> : section === 'measurements' && <AddEntryButton />;
+  return (
+    <TabScreen
+      title={t('progress.title')}
+      actions={add}
+      {...useSections(PROGRESS_SECTIONS, section)}
+    />
+  );
 }

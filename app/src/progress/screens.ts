@@ -1,5 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { defineTab } from '../navigation/define.ts';
+import { defineScreen, defineTab } from '../navigation/define.ts';
+import { CompareScreen } from './photos/compare-screen.tsx';
+import { PhotoScreen } from './photos/photo-screen.tsx';
 import { ProgressScreen } from './progress-screen.tsx';
 
 export const progressTab = defineTab({
@@ -9,3 +11,18 @@ export const progressTab = defineTab({
   icon: ChartLine,
   component: ProgressScreen,
 });
+
+export const progressScreens = {
+  Photo: defineScreen({
+    path: 'photos/:photoId',
+    title: 'progress.photos.photo',
+    under: ['Progress', 'Clients'],
+    component: PhotoScreen,
+  }),
+  ComparePhotos: defineScreen({
+    path: 'photos/:photoId/beside/:otherId',
+    title: 'progress.photos.compare',
+    under: ['Progress', 'Clients'],
+    component: CompareScreen,
+  }),
+};

@@ -1,4 +1,6 @@
+import { SecurityScreen } from '../accounts/security/security-screen.tsx';
 import { defineScreen } from '../navigation/define.ts';
+import { RemindersScreen } from '../reminders/reminders-screen.tsx';
 import { SettingsScreen } from './settings-screen.tsx';
 
 export const settingsScreens = {
@@ -7,5 +9,17 @@ export const settingsScreens = {
     title: 'settings.title',
     under: ['Settings'],
     component: SettingsScreen,
+  }),
+  Reminders: defineScreen({
+    path: 'settings/reminders',
+    title: 'reminders.title',
+    under: ['Settings'],
+    component: RemindersScreen,
+  }),
+  Security: defineScreen({
+    path: 'settings/sign-in',
+    title: 'accounts.security.title',
+    under: ['Settings'],
+    component: SecurityScreen,
   }),
 };

@@ -1,3 +1,5 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../accounts/person.tsx';
@@ -7,14 +9,40 @@ import { useSession } from '../accounts/session.ts';
 import { SignOutButton } from '../accounts/sign-out-button.tsx';
 import { CoachCard } from '../coaching/coach-card.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
+import { useGo } from '../navigation/use-go.ts';
+import { HomeScreenOffer } from '../notifications/home-screen-offer.tsx';
+import { Card } from '../ui/card.tsx';
+import { IconTile } from '../ui/icon.tsx';
+import { ListRow } from '../ui/list-row.tsx';
+import { PreferencesCard } from './preferences-card.tsx';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const go = useGo();
+  const isClient = useViewer().roles.includes('client');
   return (
     <DetailScreen title={t('settings.title')} subtitle={useSession().email} width="form">
+      <HomeScreenOffer />
       <RoleCard />
+      <Card flush>
+        {isClient && (
+          <ListRow
+            leading={<IconTile glyph={Bell} size={40} />}
+            title={t('reminders.title')}
+            detail={t('reminders.hint')}
+            onPress={() => go.to('Reminders')}
+          />
+        )}
+        <ListRow
+          leading={<IconTile glyph={ShieldCheck} size={40} />}
+          title={t('accounts.security.title')}
+          detail={t('accounts.security.hint')}
+          onPress={() => go.to('Security')}
+        />
+      </Card>
+      {isClient && <CoachCard />}
       <ProfileCard />
-      {useViewer().roles.includes('client') && <CoachCard />}
+      <PreferencesCard />
       <SignOutButton />
     </DetailScreen>
   );

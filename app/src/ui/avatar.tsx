@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
 
 const useStyles = makeStyles((colors) => ({
   avatar: {
-    width: 40,
-    height: 40,
+    overflow: 'hidden',
     borderRadius: RADIUS.round,
     backgroundColor: colors.fill,
     alignItems: 'center',
@@ -22,12 +21,21 @@ function initialsOf(name: string): string {
   return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({ name }: { name: string }): ReactNode {
+export function Avatar({
+  name,
+  uri,
+  size = 40,
+}: {
+  name: string;
+  uri?: string;
+  size?: number;
+}): ReactNode {
   return (
-    <View aria-hidden style={useStyles().avatar}>
-      <Text variant="tag" allowFontScaling={false}>
+    <View aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
+      <Text variant={size > 48 ? 'heading' : 'tag'} allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
+      {uri !== undefined && <Image source={{ uri }} alt="" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Button } from './button.tsx';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from './button.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -11,9 +13,17 @@ interface Props {
   tone?: Tone;
   icon?: Glyph;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
-export function Banner({ text, tone = 'neutral', icon = CircleAlert, action }: Props): ReactNode {
+export function Banner({
+  text,
+  tone = 'neutral',
+  icon = CircleAlert,
+  action,
+  onDismiss,
+}: Props): ReactNode {
+  const { t } = useTranslation();
   const { ink, surface } = TONES[tone];
   const backgroundColor = useColors()[surface];
   return (
@@ -31,6 +41,7 @@ export function Banner({ text, tone = 'neutral', icon = CircleAlert, action }: P
         {text}
       </Text>
       {action && <Button kind="bare" {...action} />}
+      {onDismiss && <IconButton label={t('app.dismiss')} icon={X} onPress={onDismiss} />}
     </Row>
   );
 }

@@ -59,6 +59,14 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+/** Badges are bronze, silver, gold and then emerald, in both themes. */
+export const METALS = [
+  { shine: '#F7C9A0', shade: '#A35A26', face: '#4A250D' },
+  { shine: '#E9EEF3', shade: '#7D8A97', face: '#27313B' },
+  { shine: '#FFE491', shade: '#C4860E', face: '#4B3200' },
+  { shine: '#A8F5D4', shade: '#0E9467', face: '#06352A' },
+];
+
 export const RADIUS = { card: 16, control: 12, round: 999 };
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;

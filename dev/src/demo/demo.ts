@@ -1,11 +1,15 @@
 import type { Services } from '@coached/server/services';
 import { gatherPeople } from '../accounts/demo.ts';
+import { keepHabits } from '../habits/demo.ts';
 import { assignPrograms } from '../programs/demo.ts';
+import { recordProgress } from '../progress/demo.ts';
 import { logWorkouts } from '../workouts/demo.ts';
 import type { Demo, DemoStep } from './step.ts';
 
 const STEPS: DemoStep[] = [
   // A step may build on those before it.
+  keepHabits,
+  recordProgress,
   assignPrograms,
   logWorkouts,
 ];

@@ -9,6 +9,7 @@ import {
   timezone,
   uuid,
 } from '../contract/fields.ts';
+import { uploadKey } from '../media/key.ts';
 import { defineEntity } from '../sync/entity.ts';
 import { UNIT_SYSTEMS } from '../units/units.ts';
 
@@ -26,6 +27,7 @@ const schema = record({
   /** The user's id. */
   id: uuid,
   displayName,
+  pictureKey: uploadKey.nullable(),
   roles: list(choice(ROLES), ROLES.length),
   units: choice(UNIT_SYSTEMS),
   goal: choice(GOALS).nullable(),
@@ -44,6 +46,16 @@ export const profiles = defineEntity({
   scopes: ['client'],
   writes: {
     by: ['owner'],
-    edit: ['displayName', 'units', 'goal', 'level', 'timezone', 'firstWeekday', 'onboarded'],
+    edit: [
+      'displayName',
+      'units',
+      'goal',
+      'level',
+      'timezone',
+      'firstWeekday',
+      'onboarded',
+      'pictureKey',
+    ],
   },
+  media: ['pictureKey'],
 });

@@ -27,7 +27,7 @@ export const accounts = {
   },
   mail: {
     subject: '{{code}} is your Coached code',
-    text: "Enter this code in Coached to sign in:\n\n{{code}}\n\nIt works once, for {{minutes}} minutes. If you didn't ask for it, you can ignore this e-mail.",
+    text: "Enter this code in Coached:\n\n{{code}}\n\nIt works once, for {{minutes}} minutes. If you didn't ask for it, you can ignore this e-mail.",
   },
   passkey: {
     signIn: 'Sign in with a passkey',
@@ -36,6 +36,46 @@ export const accounts = {
     create: 'Create a passkey',
     refused: 'No passkey was used. Try again, or go on without one.',
     rejected: "That passkey isn't known here. Sign in with a mailed code instead.",
+  },
+  picture: {
+    add: 'Add a picture',
+    change: 'Change picture',
+    remove: 'Remove picture',
+    removed: 'Picture removed',
+  },
+  changeEmail: {
+    action: 'Change e-mail',
+    new: 'New e-mail',
+    taken: 'That address already has an account.',
+    mailSubject: 'Your Coached address has changed',
+    mailText:
+      "Your Coached account now uses {{email}}.\n\nIf you didn't change it, open Settings on a device that is signed in, change it back, and remove any passkey or device that you don't know.",
+  },
+  security: {
+    title: 'Signing in',
+    hint: 'E-mail, passkeys and devices',
+    passkeys: 'Passkeys',
+    sessions: 'Signed-in devices',
+    thisDevice: 'This device',
+    on: '{{app}} on {{system}}',
+    name: 'Name',
+    rename: 'Rename',
+    passkey: {
+      unnamed: 'Passkey',
+      since: 'Added {{date}}',
+      options: 'Options for the passkey {{name}}',
+      remove: 'Remove',
+      removeTitle: 'Remove {{name}}?',
+      removeText: 'It will no longer sign you in. A mailed code still will.',
+    },
+    session: {
+      unnamed: 'Device',
+      since: 'Signed in {{date}}',
+      options: 'Options for the device {{name}}',
+      remove: 'Sign out',
+      removeTitle: 'Sign {{name}} out?',
+      removeText: 'It will stop syncing and getting pushes. What is already on it stays there.',
+    },
   },
   onboarding: {
     title: 'About you',

@@ -1,5 +1,6 @@
 import { choice, type Infer, instant, integer, record, rowId } from '../contract/fields.ts';
 import { defineEntity } from '../sync/entity.ts';
+import type { Instant } from '../time/instant.ts';
 import type { PersonalBest } from './record.ts';
 
 const schema = record({
@@ -8,7 +9,7 @@ const schema = record({
   type: choice(['first_pb', 'pb_count', 'streak']),
   threshold: integer(1, 1000),
   earnedAt: instant,
-  /** The id of the log or check that earned it, which is where it is celebrated. */
+  /** The id of the log or habit that earned it, which is where it is celebrated. */
   earnedBy: rowId,
 });
 
@@ -27,6 +28,17 @@ export const BEST_MILESTONES = [
   milestone('pb_count', 25),
   milestone('pb_count', 50),
 ];
+
+export const STREAK_MILESTONES = [7, 30, 100, 365].map((days) => milestone('streak', days));
+
+export function badgesForStreak(
+  streak: { habitId: string; longest: number; at: Instant },
+  earned: readonly Milestone[],
+): Badge[] {
+  return STREAK_MILESTONES.filter(
+    ({ id, threshold }) => threshold <= streak.longest && !earned.some((badge) => badge.id === id),
+  ).map((each) => ({ ...each, earnedAt: streak.at, earnedBy: streak.habitId }));
+}
 
 /** The badges that these bests earn, given the total that they bring the count to. */
 export function badgesForBests(

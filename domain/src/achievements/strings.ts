@@ -21,5 +21,8 @@ export const achievements = {
     pb_count: '{{threshold}} personal bests',
     streak: '{{threshold}}-day streak',
   },
+  ladders: { bests: 'Personal bests', streaks: 'Habit streaks' },
+  next: 'Next: {{name}}',
+  toEarn: 'Still to earn',
   earnedOn: 'Earned {{date}}',
 };

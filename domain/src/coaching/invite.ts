@@ -20,6 +20,11 @@ export function inviteLink(serverUrl: string, code: string): string {
   return `${serverUrl}/join/${code}`;
 }
 
+/** A web app manifest whose start address carries the invite. */
+export function inviteManifestPath(code: string): string {
+  return `/join/${code}/manifest.webmanifest`;
+}
+
 export function inviteCodeIn(link: string): string | undefined {
-  return /\/join\/(\w+)/.exec(link)?.[1];
+  return /\/(?:join\/|\?invite=)(\w+)/.exec(link)?.[1];
 }

@@ -2,6 +2,7 @@ import { displayName } from '../accounts/profile.ts';
 import { flag, type Infer, instant, list, nothing, record, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { definePublicRoute, defineRoute } from '../contract/route.ts';
+import { uploadKey } from '../media/key.ts';
 import { clientScope } from '../sync/scope.ts';
 import { inviteCode } from './invite.ts';
 
@@ -60,7 +61,9 @@ export const getCoach = defineRoute({
   method: 'GET',
   path: '/api/coach-link',
   input: nothing,
-  output: record({ coach: record({ id: uuid, displayName }).nullable() }),
+  output: record({
+    coach: record({ id: uuid, displayName, pictureKey: uploadKey.nullable() }).nullable(),
+  }),
   access: { role: 'any' },
 });
 

@@ -10,12 +10,14 @@ import {
   uuid,
 } from '../contract/fields.ts';
 import { defineRoute } from '../contract/route.ts';
+import { uploadKey } from '../media/key.ts';
 import { ADHERENCE_DAYS, DAY_MARKS } from '../programs/adherence.ts';
 import { title, weeks } from '../programs/program.ts';
 
 const client = record({
   id: uuid,
   displayName,
+  pictureKey: uploadKey.nullable(),
   /** In the client's zone. */
   today: day,
   /** The program of the client's next workout. */

@@ -8,6 +8,18 @@ export const media = {
     'Your storage on this server is full. Delete some photos or videos, and retry tomorrow.',
   notUploaded: "This hasn't been uploaded yet.",
   lost: 'This file is no longer on this device.',
+  take: 'Take photo',
+  choose: 'Choose from library',
+  camera: {
+    denied:
+      "Coached isn't allowed to use the camera. Allow it in settings, or choose a photo that you already have.",
+    openSettings: 'Open settings',
+    steps: {
+      menu: "Tap the icon beside the address. In the Home Screen app, open the phone's Settings, then Safari.",
+      find: "Open this site's settings, and find Camera.",
+      allow: 'Choose Allow, and come back here.',
+    },
+  },
   sent: '{{share, number(style: percent)}} sent',
   upload: { image: 'Photo upload', video: 'Video upload' },
 };

@@ -1,4 +1,7 @@
 import { choice, type Infer, record, rowId } from '../contract/fields.ts';
+import type { Instant } from '../time/instant.ts';
+
+export const ANDROID_CHANNEL = 'default';
 
 export const REMINDER_KINDS = ['workout', 'meal', 'habit', 'measure'] as const;
 
@@ -12,4 +15,9 @@ export interface Notification {
   title: string;
   body: string;
   data: Subject;
+}
+
+export interface LocalNotification extends Notification {
+  id: string;
+  at: Instant;
 }

@@ -1,6 +1,21 @@
 export const notifications = {
   allow: 'Allow notifications',
   allowed: 'Notifications are on.',
-  denied: "Notifications are off. You can allow them later in your device's settings.",
-  unavailable: 'To get notifications in this browser, add Coached to your Home Screen.',
+  denied:
+    "Notifications are off, so reminders show only in the app. You can allow them in your device's settings.",
+  unreached: "This device can't be reached by push just now, so reminders show in the app.",
+  unavailable: 'This browser has no notifications, so reminders show only in the app.',
+  noAlarms: 'Allow alarms too, and reminders will come on time with no connection.',
+  allowAlarms: 'Allow',
+  unknownService: "This address isn't that of a known push service.",
+  homeScreen: {
+    offer: 'Add Coached to your Home Screen to get reminders.',
+    how: 'Show me',
+    title: 'Add to Home Screen',
+    steps: {
+      share: "Tap Share in Safari's toolbar, or under its ••• button.",
+      add: 'Choose Add to Home Screen, then Add.',
+      open: 'Open Coached from your Home Screen. An invite comes with it.',
+    },
+  },
 };

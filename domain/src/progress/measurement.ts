@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { day, type Infer, record, requiredText, rowId } from '../contract/fields.ts';
 import { message } from '../strings/message.ts';
 import { defineEntity } from '../sync/entity.ts';
@@ -8,7 +9,7 @@ export const BODY_WEIGHT: Quantity = { dimension: 'weight', min: 20, max: 400 };
 const BODY_FAT: Quantity = { dimension: 'percent', min: 2, max: 75 };
 const BODY_LENGTH: Quantity = { dimension: 'length', min: 10, max: 300 };
 
-const FIELDS = [
+export const BODY_FIELDS = [
   'weightKg',
   'bodyFatPct',
   'waistCm',
@@ -18,48 +19,41 @@ const FIELDS = [
   'thighCm',
 ] as const;
 
-const length = quantitySchema(BODY_LENGTH).nullable();
+export type BodyField = (typeof BODY_FIELDS)[number];
+
+export const BODY_QUANTITIES: Record<BodyField, Quantity> = {
+  weightKg: BODY_WEIGHT,
+  bodyFatPct: BODY_FAT,
+  waistCm: BODY_LENGTH,
+  hipCm: BODY_LENGTH,
+  chestCm: BODY_LENGTH,
+  armCm: BODY_LENGTH,
+  thighCm: BODY_LENGTH,
+};
 
 const schema = record({
   id: rowId,
   date: day,
   source: requiredText(40),
-  weightKg: quantitySchema(BODY_WEIGHT).nullable(),
-  bodyFatPct: quantitySchema(BODY_FAT).nullable(),
-  waistCm: length,
-  hipCm: length,
-  chestCm: length,
-  armCm: length,
-  thighCm: length,
+  ...mapValues(BODY_QUANTITIES, (quantity) => quantitySchema(quantity).nullable()),
 }).test('filled', message('progress.needsValue'), (row) =>
-  FIELDS.some((field) => row[field] != null),
+  BODY_FIELDS.some((field) => row[field] != null),
 );
 
 export type Measurement = Infer<typeof schema>;
+export type BodyValues = Partial<Pick<Measurement, BodyField>>;
 
 export const measurements = defineEntity({
   schema,
   scopes: ['client'],
-  writes: { by: ['owner'], create: 'lastWriteWins', edit: ['date', ...FIELDS], delete: true },
+  writes: { by: ['owner'], create: 'lastWriteWins', edit: ['date', ...BODY_FIELDS], delete: true },
   shelf: { kind: 'history', field: 'date' },
 });
 
-export function manualMeasurement(
-  id: string,
-  date: Day,
-  values: Partial<Pick<Measurement, (typeof FIELDS)[number]>>,
-): Measurement {
-  return {
-    id,
-    date,
-    source: 'manual',
-    weightKg: null,
-    bodyFatPct: null,
-    waistCm: null,
-    hipCm: null,
-    chestCm: null,
-    armCm: null,
-    thighCm: null,
-    ...values,
-  };
+export function manualMeasurement(id: string, date: Day, values: BodyValues): Measurement {
+  return { id, date, source: 'manual', ...mapValues(BODY_QUANTITIES, () => null), ...values };
+}
+
+export function isManual({ source }: Pick<Measurement, 'source'>): boolean {
+  return source === 'manual';
 }

@@ -10,6 +10,7 @@ export const app = {
   home: 'Go home',
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   continue: 'Continue',
   done: 'Done',

@@ -1,9 +1,12 @@
 import { deleteOwnExercise, saveOwnExercise } from '../exercises/own.ts';
+import { deleteHabit, rescheduleHabit } from '../habits/actions.ts';
 import { pauseEnrollment } from '../programs/pause.ts';
 import { endEnrollment, moveWorkout, replanEnrollment, skipWorkout } from '../programs/replan.ts';
 import type { Action } from './action.ts';
 
 const actions = {
+  deleteHabit,
+  rescheduleHabit,
   pauseEnrollment,
   replanEnrollment,
   endEnrollment,

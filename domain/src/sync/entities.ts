@@ -1,11 +1,16 @@
 import { profiles } from '../accounts/profile.ts';
 import { badges } from '../achievements/badge.ts';
 import { exerciseRecords, personalBests } from '../achievements/record.ts';
+import { dailyActivities } from '../activity/activity.ts';
 import { exercises } from '../exercises/exercise.ts';
+import { habitChecks } from '../habits/check.ts';
+import { habits } from '../habits/habit.ts';
+import { habitRecords } from '../habits/streak.ts';
 import { enrollments, scheduledWorkouts } from '../programs/enrollment.ts';
 import { programDays, programs } from '../programs/program.ts';
 import { measurements } from '../progress/measurement.ts';
 import { progressPhotos } from '../progress/photo.ts';
+import { reminderSettings } from '../reminders/setting.ts';
 import { workoutLogs } from '../workouts/log.ts';
 import { exerciseNotes, trainingMaxes } from '../workouts/per-exercise.ts';
 import { routines } from '../workouts/routine.ts';
@@ -31,6 +36,11 @@ const entities = {
   badges,
   measurements,
   progressPhotos,
+  habits,
+  habitChecks,
+  habitRecords,
+  dailyActivities,
+  reminderSettings,
 };
 
 type Entities = typeof entities;

@@ -6,6 +6,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
 import type { PublicCall } from '../http/handler.ts';
 import type { Services } from '../services.ts';
+import { deviceName } from './device-name.ts';
 import { findSession, renewSession, type Session, SESSION_MS, startSession } from './sessions.ts';
 import { emailOf } from './users.ts';
 
@@ -49,7 +50,7 @@ export async function signIn(
   userId: string,
   transport: Transport,
 ): Promise<Account> {
-  const token = await startSession(call.services, userId);
+  const token = await startSession(call.services, userId, deviceName(call));
   const email = await emailOf(call.services.db, userId);
   if (transport === 'token') return { userId, email, token };
   setSessionCookie(call, token);

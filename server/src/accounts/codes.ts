@@ -3,6 +3,7 @@ import { noAccount, wrongCode } from '@coached/domain/accounts/routes';
 import { CODE_DIGITS, CODE_MINUTES, normalizeCode } from '@coached/domain/accounts/sign-in-code';
 import { Refusal } from '@coached/domain/contract/problem';
 import { addMs, MINUTE_MS } from '@coached/domain/time/instant';
+import type { Tables } from '../database/schema.ts';
 import type { Limit } from '../http/limiter.ts';
 import { enqueue, type Job } from '../jobs/job.ts';
 import type { Services } from '../services.ts';
@@ -60,11 +61,12 @@ export interface Redeeming {
   signUp?: Omit<NewUser, 'email'>;
 }
 
-/** Uses a code up, and gives the id of the address's account. */
-export async function redeemCode(
+/** Proves that the caller reads this mailbox, and gives the code's row, which is now gone. */
+export async function spendCode(
   services: Services,
-  { email, code, signUp }: Redeeming,
-): Promise<string> {
+  email: string,
+  code: string,
+): Promise<Tables['signInCodes']> {
   const { db, clock, limiter } = services;
   for (const limit of GUESSES) await limiter.spend(limit, email);
   const match = await db
@@ -76,7 +78,16 @@ export async function redeemCode(
     .executeTakeFirst();
   if (!match) throw new Refusal(wrongCode);
   for (const limit of [...GUESSES, MAILS_PER_ADDRESS]) await limiter.forgive(limit, email);
+  return match;
+}
 
+/** Uses a code up, and gives the id of the address's account. */
+export async function redeemCode(
+  services: Services,
+  { email, code, signUp }: Redeeming,
+): Promise<string> {
+  const { db } = services;
+  const match = await spendCode(services, email, code);
   const userId = await findUserId(db, email);
   if (userId) return userId;
   if (signUp) return createUser(services, { email, ...signUp });

@@ -1,8 +1,10 @@
 import type { Feature } from '../feature.ts';
 import type { Job } from '../jobs/job.ts';
+import { mailEmailChanged } from './change-email.ts';
 import { mailCode } from './codes.ts';
 import { handlers } from './handlers.ts';
 import { mountAssociationFiles } from './relying-party.ts';
+import { securityHandlers } from './security-handlers.ts';
 
 const forgetExpiredSignIns: Job<never> = {
   name: 'forget-expired-sign-ins',
@@ -15,8 +17,8 @@ const forgetExpiredSignIns: Job<never> = {
 };
 
 export const accounts: Feature = {
-  handlers,
-  jobs: [mailCode, forgetExpiredSignIns],
+  handlers: [...handlers, ...securityHandlers],
+  jobs: [mailCode, mailEmailChanged, forgetExpiredSignIns],
   mount: mountAssociationFiles,
   tables: {
     users: { holder: { user: ['id'] } },

@@ -5,6 +5,7 @@ import type { Limit } from '../http/limiter.ts';
 import { writeAs } from '../sync/writer.ts';
 import { clearSessionCookie, sessionOf, signIn } from './authenticate.ts';
 import { redeemCode, sendCode } from './codes.ts';
+import { deviceName } from './device-name.ts';
 import {
   beginAuthentication,
   beginRegistration,
@@ -53,8 +54,11 @@ export const handlers = [
     return beginRegistration(services, actor.userId);
   }),
 
-  handle(routes.addPasskey, async (answer, { services, actor }) => {
-    await finishRegistration(services, actor.userId, answer);
+  handle(routes.addPasskey, async (answer, call) => {
+    await finishRegistration(call.services, call.actor.userId, {
+      ...answer,
+      name: deviceName(call),
+    });
     return {};
   }),
 

@@ -43,7 +43,7 @@ export async function beginRegistration(services: Services, userId: string): Pro
 export async function finishRegistration(
   services: Services,
   userId: string,
-  { challengeId, response }: Answer,
+  { challengeId, response, name }: Answer & { name: string },
 ): Promise<void> {
   const { registrationInfo } = await verifyRegistrationResponse({
     ...(await expectationsFor(services, userId, challengeId)),
@@ -53,7 +53,14 @@ export async function finishRegistration(
   const { id, publicKey, counter } = registrationInfo?.credential ?? reject();
   const added = await services.db
     .insertInto('passkeys')
-    .values({ id, userId, publicKey: Buffer.from(publicKey), counter, createdAt: services.clock() })
+    .values({
+      id,
+      userId,
+      name,
+      publicKey: Buffer.from(publicKey),
+      counter,
+      createdAt: services.clock(),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -24,13 +24,14 @@ function hashOf(token: string): Buffer {
 export async function startSession(
   { db, clock }: SessionServices,
   userId: string,
+  name = '',
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const createdAt = clock();
   const expiresAt = addMs(createdAt, SESSION_MS);
   await db
     .insertInto('sessions')
-    .values({ id: newId(), userId, tokenHash: hashOf(token), createdAt, expiresAt })
+    .values({ id: newId(), userId, name, tokenHash: hashOf(token), createdAt, expiresAt })
     .execute();
   return token;
 }
@@ -58,7 +59,10 @@ export async function renewSession(
   return true;
 }
 
-export async function endSession({ db }: SessionServices, { id, userId }: Session): Promise<void> {
+export async function endSession(
+  { db }: SessionServices,
+  { id, userId }: Pick<Session, 'id' | 'userId'>,
+): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();
   await sendSignal(db, { userId, endedSessionId: id });
 }

@@ -22,6 +22,7 @@ function firstProfile(id: string, { email, role, timezone }: NewUser): Profile {
   return {
     id,
     displayName: email.replace(/@.*/, '').slice(0, 30),
+    pictureKey: null,
     roles: [role],
     units: 'metric',
     goal: null,

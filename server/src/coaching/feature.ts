@@ -16,6 +16,10 @@ export const coaching: Feature = {
     invites: { holder: { user: ['coachId'] } },
     coachLinks: { holder: { user: ['coachId', 'clientId'] } },
   },
+  async grantsMedia(db, userId, key) {
+    const { coachId } = await profileOf(db, userId);
+    return coachId !== null && (await profileOf(db, coachId)).pictureKey === key;
+  },
   handlers: [
     handle(routes.createInvite, async (_, { services, actor }) => {
       await services.limiter.spend(INVITES_PER_COACH, actor.userId);
@@ -40,7 +44,11 @@ export const coaching: Feature = {
 
     handle(routes.getCoach, async (_, { services: { db }, actor }) => {
       const { coachId } = await profileOf(db, actor.userId);
-      return { coach: coachId ? pick(await profileOf(db, coachId), ['id', 'displayName']) : null };
+      return {
+        coach: coachId
+          ? pick(await profileOf(db, coachId), ['id', 'displayName', 'pictureKey'])
+          : null,
+      };
     }),
 
     handle(routes.endCoachLink, async ({ clientId }, { services, actor }) => {

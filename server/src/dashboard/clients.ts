@@ -29,7 +29,7 @@ export async function dashboardClients(
   });
 
   const { rows } = await sql<Gathered>`
-    select client.id, client.display_name, calendar.today,
+    select client.id, client.display_name, client.picture_key, calendar.today,
       (
         select coalesce(json_agg(json_build_object('date', workout.date, 'done', exists(
           select from workout_logs

@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { inviteManifestPath } from '@coached/domain/coaching/invite';
 import { notFound, Refusal } from '@coached/domain/contract/problem';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -22,6 +25,17 @@ export async function serveWebApp(http: FastifyInstance, root: string | null): P
         void reply.header('cache-control', policy);
       },
     });
+    http.get<{ Params: { code: string } }>(
+      inviteManifestPath(':code'),
+      async ({ params }, reply) => {
+        const manifest: object = JSON.parse(
+          await readFile(join(root, 'manifest.webmanifest'), 'utf8'),
+        );
+        // Not the invite's own address, which would open at every start for good.
+        const start = `/?invite=${encodeURIComponent(params.code)}`;
+        return reply.type('application/manifest+json').send({ ...manifest, start_url: start });
+      },
+    );
   }
   http.setNotFoundHandler((request, reply) => {
     if (root && isForScreen(request)) return reply.sendFile('index.html');

@@ -50,7 +50,9 @@ export async function mountFiles(http: FastifyInstance, services: Services): Pro
     files.removeAllContentTypeParsers();
     files.addContentTypeParser('*', (_request, _body, done) => done(null));
     files.put<Signed>(`${FILES_PATH}*`, async (request) => {
-      await receiveFile(services, signedKey(services, 'PUT', request), request);
+      // Node reads no more of a body than its stated length.
+      const bytes = Number(request.headers['content-length']);
+      await receiveFile(services, signedKey(services, 'PUT', request), request.raw, bytes);
       return {};
     });
   });

@@ -1,10 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { noAccess, Refusal, unreadable } from '@coached/domain/contract/problem';
 import { thumbnailOf } from '@coached/domain/media/key';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
-import type { FastifyRequest } from 'fastify';
 import type { Services } from '../services.ts';
 import { cleanImage } from './image.ts';
 import { cleanVideo } from './video.ts';
@@ -17,7 +17,8 @@ const WAIT_FOR_ROW_MS = 30 * DAY_MS;
 export async function receiveFile(
   { db, settings, clock }: Services,
   key: string,
-  request: FastifyRequest,
+  body: Readable,
+  statedBytes: number,
 ): Promise<void> {
   // A file never changes. A device that is refused asks for a new URL, and learns that it arrived.
   const row = db
@@ -26,14 +27,13 @@ export async function receiveFile(
     .where('key', '=', key)
     .where('contentType', 'is', null);
   const awaited = await row.executeTakeFirstOrThrow(() => new Refusal(noAccess));
-  // Node reads no more of a body than its stated length.
-  if (Number(request.headers['content-length']) !== awaited.bytes) throw new Refusal(unreadable);
+  if (statedBytes !== awaited.bytes) throw new Refusal(unreadable);
 
   await using scratch = await scratchFolder(settings);
   const sent = join(scratch.path, 'sent');
   const clean = join(scratch.path, 'clean');
   const small = join(scratch.path, 'small');
-  await pipeline(request.raw, createWriteStream(sent));
+  await pipeline(body, createWriteStream(sent));
   const isImage = awaited.kind === 'image';
   const contentType = await (isImage ? cleanImage(sent, clean, small) : cleanVideo(sent, clean));
 

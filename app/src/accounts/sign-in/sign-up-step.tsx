@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { InviteField } from '../../coaching/invite-field.tsx';
+import { HomeScreenOffer } from '../../notifications/home-screen-offer.tsx';
 import { useOptions } from '../../strings/use-say.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormChoice, FormText, useSchemaForm } from '../../ui/form.tsx';
@@ -34,6 +35,7 @@ export function SignUpStep({ applicant, onCodeSent, onSignIn }: Props): ReactNod
 
   return (
     <Doorway title={t('accounts.createAccount')} text={t('app.tagline')}>
+      <HomeScreenOffer />
       <FormText
         {...EMAIL_INPUT}
         control={control}

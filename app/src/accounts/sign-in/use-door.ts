@@ -1,14 +1,21 @@
-import { createApi } from '@coached/client/api';
+import { type Api, createApi } from '@coached/client/api';
 import type { Applicant } from '@coached/domain/accounts/forms';
 import * as routes from '@coached/domain/accounts/routes';
 import { acceptInvite } from '@coached/domain/coaching/routes';
 import { useTranslation } from 'react-i18next';
 import { deviceTimezone } from '../../platform/locale.ts';
-import { usePlatform } from '../../platform/platform.ts';
+import { type Passkeys, usePlatform } from '../../platform/platform.ts';
 import { toast } from '../../ui/toast';
 
 /** The user closed the system's passkey prompt, or has no passkey on this device. */
 export class PromptRefused extends Error {}
+
+export async function registerPasskey(api: Api, passkeys: Passkeys | undefined): Promise<void> {
+  const { challengeId, options } = await api.call(routes.beginPasskey, {});
+  const response = await passkeys?.create(options);
+  if (!response) throw new PromptRefused();
+  await api.call(routes.addPasskey, { challengeId, response });
+}
 
 /** The ways in. Each needs a connection. */
 export interface Door {
@@ -44,12 +51,6 @@ export function useDoor(): Door {
       if (!response) throw new PromptRefused();
       return api.call(routes.signInWithPasskey, { challengeId, response, transport });
     },
-    async addPasskey(account) {
-      const own = createApi({ ...network, account });
-      const { challengeId, options } = await own.call(routes.beginPasskey, {});
-      const response = await passkeys?.create(options);
-      if (!response) throw new PromptRefused();
-      await own.call(routes.addPasskey, { challengeId, response });
-    },
+    addPasskey: (account) => registerPasskey(createApi({ ...network, account }), passkeys),
   };
 }

@@ -1,4 +1,5 @@
-import type { LocalNotification, Notifications } from '../platform.ts';
+import type { LocalNotification } from '@coached/domain/notifications/notification';
+import type { Notifications } from '../platform.ts';
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
@@ -8,8 +9,35 @@ async function showIfAway({ id, title, body, data }: LocalNotification): Promise
   await registration.showNotification(title, { body, data, tag: id, icon: '/icon-192.png' });
 }
 
+async function subscribe(applicationServerKey: string): Promise<PushSubscription> {
+  const { pushManager } = await navigator.serviceWorker.ready;
+  const options = { userVisibleOnly: true, applicationServerKey };
+  return pushManager.subscribe(options).catch(async (error: DOMException) => {
+    // This is how a subscription under the server's former key shows.
+    if (error.name !== 'InvalidStateError') throw error;
+    await (await pushManager.getSubscription())?.unsubscribe();
+    return pushManager.subscribe(options);
+  });
+}
+
 const inBrowser: Notifications = {
-  requestPermission: async () => (await Notification.requestPermission()) === 'granted',
+  permission: async () => Notification.permission,
+  requestPermission: () => Notification.requestPermission(),
+  async pushAddress(webPushKey) {
+    const { endpoint = '', keys: { p256dh = '', auth = '' } = {} } = (
+      await subscribe(webPushKey)
+    ).toJSON();
+    return { service: 'web', to: endpoint, keys: { p256dh, auth } };
+  },
+  onOpen(listener) {
+    const stop = new AbortController();
+    navigator.serviceWorker.addEventListener(
+      'message',
+      ({ data }) => data.open && listener(data.open),
+      { signal: stop.signal },
+    );
+    return () => stop.abort();
+  },
   async schedule(notification) {
     const { id, at } = notification;
     clearTimeout(timers.get(id));

@@ -1,14 +1,10 @@
 import type { Timetable } from '@coached/domain/programs/enrollment';
-import { type Day, WEEKDAYS, weekdayGap } from '@coached/domain/time/day';
-import { sortBy } from 'es-toolkit';
+import type { Day } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useViewer } from '../../accounts/person.tsx';
-import { useDates } from '../../time/use-dates.ts';
+import { WeekdaysField } from '../../time/weekdays-field.tsx';
 import { Card } from '../../ui/card.tsx';
-import { ChooseMany } from '../../ui/chips.tsx';
-import { Field } from '../../ui/field.tsx';
 import { FormPicker, useBound } from '../../ui/form.tsx';
 import { Row } from '../../ui/layout.tsx';
 
@@ -21,17 +17,7 @@ interface Props {
 
 export function TimetableCard({ control, earliest, outcome }: Props): ReactNode {
   const { t } = useTranslation();
-  const dates = useDates();
-  const { firstWeekday } = useViewer();
-  const { value, error, onChange } = useBound({ control, name: 'weekdays' });
-  const options = sortBy(
-    WEEKDAYS.map((weekday) => ({
-      value: weekday,
-      label: dates.weekday(weekday, 'weekdayShort'),
-      name: dates.weekday(weekday, 'weekday'),
-    })),
-    [(option) => weekdayGap(firstWeekday, option.value)],
-  );
+  const weekdays = useBound({ control, name: 'weekdays' });
   return (
     <Card gap={16}>
       <Row top>
@@ -51,15 +37,7 @@ export function TimetableCard({ control, earliest, outcome }: Props): ReactNode 
           grow
         />
       </Row>
-      <Field label={t('programs.trainingDays')} error={error} hint={outcome}>
-        <ChooseMany<number>
-          label={t('programs.trainingDays')}
-          even
-          options={options}
-          value={value}
-          onChange={onChange}
-        />
-      </Field>
+      <WeekdaysField {...weekdays} label={t('programs.trainingDays')} hint={outcome} />
     </Card>
   );
 }

@@ -1,0 +1,19 @@
+import { defineScreen } from '../navigation/define.ts';
+import { HabitScreen } from './habit-screen.tsx';
+import { HabitsScreen } from './habits-screen.tsx';
+
+export const habitScreens = {
+  Habits: defineScreen({
+    path: 'habits',
+    title: 'habits.title',
+    role: 'client',
+    under: ['Today'],
+    component: HabitsScreen,
+  }),
+  Habit: defineScreen({
+    path: 'habits/:habitId',
+    title: 'habits.habit',
+    under: ['Today', 'Clients'],
+    component: HabitScreen,
+  }),
+};

@@ -1,0 +1,40 @@
+import { BODY_FIELDS, type BodyField } from '@coached/domain/progress/measurement';
+import {
+  type Reading,
+  seriesOf,
+  TREND_MEMORY_DAYS,
+  trendOf,
+} from '@coached/domain/progress/series';
+import { addDays } from '@coached/domain/time/day';
+import { useMemo } from 'react';
+import { usePerson } from '../../accounts/person.tsx';
+import { useRows, useShelf } from '../../sync/use-rows.ts';
+
+/** One field over the chosen time. */
+export interface Charted {
+  field: BodyField;
+  readings: Reading[];
+  /** Only weight swings enough from day to day to need one. */
+  trend: Reading[] | undefined;
+  /** It may be from before that time. */
+  latest: Reading;
+}
+
+/** The fields that have been measured, over the last so many days or with `undefined`, all time. */
+export function useCharted(days: number | undefined): Charted[] {
+  const { scope, today } = usePerson();
+  const from = days ? addDays(today, -days) : '';
+  useShelf(scope, 'measurements', days ? addDays(today, -days - TREND_MEMORY_DAYS) : '');
+  const entries = useRows(scope, 'measurements');
+  return useMemo(() => {
+    const within = (series: Reading[]): Reading[] => series.filter(({ date }) => date >= from);
+    return BODY_FIELDS.flatMap((field) => {
+      const series = seriesOf(entries, field);
+      const latest = series.at(-1);
+      const readings = within(series);
+      const trend =
+        field === 'weightKg' && readings.length > 2 ? within(trendOf(series)) : undefined;
+      return latest ? { field, readings, trend, latest } : [];
+    });
+  }, [entries, from]);
+}

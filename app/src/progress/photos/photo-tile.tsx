@@ -1,0 +1,59 @@
+import { thumbnailOf } from '@coached/domain/media/key';
+import type { ProgressPhoto } from '@coached/domain/progress/photo';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MediaImage } from '../../media/media-image.tsx';
+import { UploadState } from '../../media/upload-state.tsx';
+import { CheckMark } from '../../ui/check-mark.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { makeStyles, RADIUS } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { usePhotoName } from './use-photo-facts.ts';
+
+export const PORTRAIT = 3 / 4;
+
+const useStyles = makeStyles((colors) => ({
+  tile: { width: '31%', gap: 4 },
+  check: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+  },
+  state: { position: 'absolute', bottom: 28, alignSelf: 'center' },
+}));
+
+interface Props {
+  photo: ProgressPhoto;
+  /** Makes it a check box. */
+  checked: boolean | undefined;
+  onPress: () => void;
+}
+
+export function PhotoTile({ photo, checked, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = usePhotoName(photo);
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={name}
+      aria-checked={checked}
+      style={styles.tile}
+      onPress={onPress}
+    >
+      <MediaImage mediaKey={thumbnailOf(photo.storageKey)} label={name} aspectRatio={PORTRAIT} />
+      <Caption centered>{t(`progress.photos.poses.${photo.pose}`)}</Caption>
+      <View style={styles.state}>
+        <UploadState mediaKey={photo.storageKey} />
+      </View>
+      {checked !== undefined && (
+        <View style={styles.check}>
+          <CheckMark checked={checked} />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,5 @@
+export const activity = {
+  steps_one: '{{count, number}} step',
+  steps_other: '{{count, number}} steps',
+  sleep: '{{duration}} of sleep',
+};

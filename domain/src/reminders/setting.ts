@@ -1,0 +1,43 @@
+import { choice, flag, type Infer, integer, list, record, timeOfDay } from '../contract/fields.ts';
+import { REMINDER_KINDS } from '../notifications/notification.ts';
+import { defineEntity } from '../sync/entity.ts';
+
+export const LEAD_MINUTES = [0, 10, 30, 60, 120];
+export const MAX_LEAD_MINUTES = 120;
+
+const schema = record({
+  id: choice(REMINDER_KINDS),
+  enabled: flag,
+  /** How long before a workout or a meal. */
+  leadMinutes: integer(0, MAX_LEAD_MINUTES),
+  /** For measuring, and for habits that have no time of their own. */
+  time: timeOfDay,
+  /** For measuring. */
+  weekdays: list(integer(1, 7), 7),
+});
+
+export type ReminderSetting = Infer<typeof schema>;
+export type ReminderKind = ReminderSetting['id'];
+
+export const reminderSettings = defineEntity({
+  schema,
+  scopes: ['account'],
+  writes: {
+    by: ['owner'],
+    create: 'lastWriteWins',
+    edit: ['enabled', 'leadMinutes', 'time', 'weekdays'],
+  },
+});
+
+/** A kind has no row until it is first changed. */
+export function settingOf(stored: readonly ReminderSetting[], kind: ReminderKind): ReminderSetting {
+  return (
+    stored.find(({ id }) => id === kind) ?? {
+      id: kind,
+      enabled: kind === 'workout' || kind === 'habit',
+      leadMinutes: 30,
+      time: kind === 'habit' ? '20:00' : '07:30',
+      weekdays: [1],
+    }
+  );
+}

@@ -1,0 +1,22 @@
+export const reminders = {
+  title: 'Reminders',
+  hint: 'Workouts, meals, habits and measuring',
+  kinds: { workout: 'Workouts', meal: 'Meals', habit: 'Habits', measure: 'Measuring' },
+  kindHints: {
+    workout: 'Before each planned workout',
+    meal: 'Before each planned meal',
+    habit: 'When some are still to be ticked',
+    measure: "Unless you've already measured that day",
+  },
+  lead: { workout: 'Before a workout', meal: 'Before a meal' },
+  time: { habit: 'For habits with no time of their own', measure: 'Time to measure' },
+  days: 'Days to measure',
+  about: '{{name}}',
+  startsAt: 'Starts at {{time}}',
+  tickIt: "Tick it off when it's done.",
+  habitsLeft_one: '1 habit is left for today.',
+  habitsLeft_other: '{{count}} habits are left for today.',
+  measure: 'Time to measure',
+  addMeasurements: "Add today's measurements.",
+  open: 'Open',
+};

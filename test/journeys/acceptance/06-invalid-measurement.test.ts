@@ -1,0 +1,21 @@
+import { readRows } from '@coached/server/sync/read';
+import { expect, test } from '../../harness/browser.ts';
+import { newPerson } from '../../harness/people.ts';
+import { button, field, text, untilSynced } from '../../harness/steps.ts';
+
+test('a weight of 900 kg gets an error, and nothing is saved', async ({ open, server }) => {
+  const client = await newPerson(server, 'client');
+  const page = await open(client, '/progress');
+  await button(page, 'Add').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter at least one value.')).toBeVisible();
+  await field(page, 'Weight (kg)').fill('900');
+  await field(page, 'Waist (cm)').fill('80');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter 20 to 400 kg.')).toBeVisible();
+
+  await button(page, 'Close').click();
+  await expect(text(page, 'No measurements yet')).toBeVisible();
+  await untilSynced(page);
+  expect(await readRows(server.services.db, client.scope, 'measurements')).toEqual([]);
+});

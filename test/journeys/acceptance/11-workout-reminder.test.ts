@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { instantAt } from '@coached/domain/time/zone';
+import { sendReminders } from '@coached/server/reminders/send';
+import { expect, test } from '../../harness/browser.ts';
+import { middayZone } from '../../harness/people.ts';
+import { heading, text } from '../../harness/steps.ts';
+import { enrolledClient } from '../workouts/steps.ts';
+
+test.afterEach(({ server }) => server.clock.set(new Date().toISOString()));
+
+test('a workout at 18:00 is pushed at 17:30, and a tap opens it', async ({ open, server }) => {
+  const client = await enrolledClient({ server });
+  const page = await open(client, 'about:blank', { permissions: ['notifications'] });
+  // The test stands in for the push service: it hands out the address, and later delivers to it.
+  const endpoint = `https://fcm.googleapis.com/fcm/send/${randomUUID()}`;
+  await page.addInitScript(
+    (subscription) => {
+      PushManager.prototype.subscribe = async () => ({ toJSON: () => subscription });
+    },
+    { endpoint, keys: { p256dh: 'B'.repeat(87), auth: 'a'.repeat(22) } },
+  );
+  await Promise.all([page.waitForResponse('**/push-address'), page.goto('/settings/reminders')]);
+  await expect(text(page, 'Notifications are on.')).toBeVisible();
+
+  server.clock.set(instantAt(middayZone(), client.today(), '17:30'));
+  await sendReminders.run({}, server.services);
+  const pushes = () => server.pushSender.pushes.filter(({ to }) => to === endpoint);
+  const reminder = { title: 'Squat and bench', body: 'Starts at 18:00' };
+  await expect
+    .poll(pushes)
+    .toEqual([{ to: endpoint, ...reminder, data: { kind: 'workout', id: expect.any(String) } }]);
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const [worker] = page.context().serviceWorkers();
+  await worker.evaluate(
+    (data) =>
+      self.dispatchEvent(Object.assign(new PushEvent('push', { data }), { waitUntil() {} })),
+    JSON.stringify(pushes()[0]),
+  );
+  const shown = () =>
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(({ title, body }) => ({ title, body })),
+    );
+  await expect.poll(shown).toEqual([reminder]);
+
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // Only a real tap may move the focus, so that last step fails here.
+    const waitUntil = (work) => work.catch(() => {});
+    self.dispatchEvent(
+      Object.assign(new NotificationEvent('notificationclick', { notification }), { waitUntil }),
+    );
+  });
+  await expect(page).toHaveURL(/\/planned\//);
+  await expect(heading(page, 'Squat and bench').first()).toBeVisible();
+});
