@@ -1,18 +1,31 @@
 import { type Achievements, achievementsOf } from '@coached/client/achievements/achievements';
+import { BEFORE_ALL_LOGS, canReplay, needsReplay } from '@coached/client/achievements/replay';
 import { useMemo } from 'react';
 import { usePerson } from '../accounts/person.tsx';
-import { useClient } from '../sync/use-client.ts';
-import { useRows } from '../sync/use-rows.ts';
+import { useClient, useSelected } from '../sync/use-client.ts';
+import { useRows, useShelf } from '../sync/use-rows.ts';
 
 export function useAchievements(): Achievements {
   const client = useClient();
-  const { scope } = usePerson();
+  const { scope, today } = usePerson();
+  useShelf(
+    scope,
+    'workoutLogs',
+    useSelected(() => needsReplay(client, scope)) ? BEFORE_ALL_LOGS : today,
+  );
+  const replays = useSelected(() => canReplay(client, scope));
   const workoutLogs = useRows(scope, 'workoutLogs');
   const exerciseRecords = useRows(scope, 'exerciseRecords');
   const personalBests = useRows(scope, 'personalBests');
   const badges = useRows(scope, 'badges');
   return useMemo(
-    () => achievementsOf(client, scope, { workoutLogs, exerciseRecords, personalBests, badges }),
-    [client, scope, workoutLogs, exerciseRecords, personalBests, badges],
+    () =>
+      achievementsOf(
+        client,
+        scope,
+        { workoutLogs, exerciseRecords, personalBests, badges },
+        replays,
+      ),
+    [client, scope, workoutLogs, exerciseRecords, personalBests, badges, replays],
   );
 }

@@ -12,6 +12,8 @@ interface Props {
   text: string;
   tone?: Tone;
   icon?: Glyph;
+  /** A running clock. Screen readers pass over it, or they would read out every second. */
+  clock?: string;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
@@ -20,6 +22,7 @@ export function Banner({
   text,
   tone = 'neutral',
   icon = CircleAlert,
+  clock,
   action,
   onDismiss,
 }: Props): ReactNode {
@@ -40,6 +43,11 @@ export function Banner({
       <Text grow style={{ paddingVertical: 12 }}>
         {text}
       </Text>
+      {clock !== undefined && (
+        <Text variant="label" color={ink} figures aria-hidden>
+          {clock}
+        </Text>
+      )}
       {action && <Button kind="bare" {...action} />}
       {onDismiss && <IconButton label={t('app.dismiss')} icon={X} onPress={onDismiss} />}
     </Row>

@@ -87,7 +87,7 @@ function Chips<Value>({
             ]}
           >
             {isChosen && !even && <Icon glyph={Check} color="accent" size={14} />}
-            <Text variant={even ? 'tag' : 'body'} color={isChosen ? chosenInk : 'text'}>
+            <Text variant={even ? 'tag' : 'body'} color={isChosen ? chosenInk : 'text'} centered>
               {option.label}
             </Text>
           </Touchable>

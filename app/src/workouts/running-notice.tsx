@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../navigation/notice.tsx';
 import { useGo } from '../navigation/use-go.ts';
-import { facts } from '../strings/facts.ts';
 import { useSecondsLeft, useWorkout } from './player/use-workout.ts';
 
 /** Leads back to the running workout. `atEdge` keeps it clear of the home bar. */
@@ -29,7 +28,8 @@ function WayBack({ title }: { title: string }): ReactNode {
     <Notice
       tone="accent"
       icon={Dumbbell}
-      text={facts(t('workouts.inProgress', { title }), left > 0 && formatClock(left))}
+      text={t('workouts.inProgress', { title })}
+      clock={left > 0 ? formatClock(left) : undefined}
       action={{ label: t('workouts.return'), onPress: () => go.backTo('Player') }}
     />
   );

@@ -5,6 +5,7 @@ import type { Tables } from '@coached/domain/sync/action';
 import type { Scope } from '@coached/domain/sync/scope';
 import { sumBy } from 'es-toolkit';
 import type { Client } from '../client.ts';
+import { canReplay } from './replay.ts';
 
 export interface Achievements {
   records: ExerciseRecord[];
@@ -31,16 +32,17 @@ export function achievementsOf(
   client: Client,
   scope: Scope,
   sources = sourcesOf(client, scope),
+  replays = canReplay(client, scope),
 ): Achievements {
   const unseen = sources.workoutLogs.filter(
-    ({ id }) => !client.isConfirmed(scope, 'workoutLogs', id),
+    ({ id }) => replays || !client.isConfirmed(scope, 'workoutLogs', id),
   );
-  const { records, newBests } = foldLogs(sources.exerciseRecords, unseen);
+  const { records, newBests } = foldLogs(replays ? [] : sources.exerciseRecords, unseen);
   const bestCount = sumBy(records, ({ newBestCount }) => newBestCount);
   const earnedIds = sources.badges.map(({ id }) => id);
   return {
     records,
-    bests: [...sources.personalBests, ...newBests],
+    bests: replays ? newBests : [...sources.personalBests, ...newBests],
     bestCount,
     badges: [...sources.badges, ...badgesForBests(newBests, bestCount, earnedIds)],
   };

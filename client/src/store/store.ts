@@ -29,6 +29,7 @@ export interface Store {
   write(plan: (reader: Reader) => Promise<Operation[]>): Promise<void>;
   /** Brings these parts into the view, and keeps them there up to date. */
   load(parts: readonly Part[]): Promise<void>;
+  isLoaded(part: Part): boolean;
   /** Loads `count` more records from below those loaded, and tells whether any may be left. */
   loadEarlier(table: string, count: number): Promise<boolean>;
   loadOne(table: string, id: string): Promise<void>;
@@ -85,6 +86,7 @@ export function createDeviceStore(storage: Storage, tabs?: Tabs): Store {
   return {
     view,
     read,
+    isLoaded,
     write: (plan) =>
       inTurn(async () => {
         const operations = await guarded((inner) => storage.write(inner), plan);

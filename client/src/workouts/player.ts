@@ -3,6 +3,7 @@ import type { Day } from '@coached/domain/time/day';
 import { beginWorkout, type Outline } from '@coached/domain/workouts/running/begin';
 import { toLog } from '@coached/domain/workouts/running/logging';
 import type { RunningWorkout } from '@coached/domain/workouts/running/workout';
+import { loadForReplay } from '../achievements/replay.ts';
 import type { Client } from '../client.ts';
 import { defineDraft, type Draft } from '../store/drafts.ts';
 import { findExercise, standingsOf } from './standings.ts';
@@ -10,8 +11,9 @@ import { findExercise, standingsOf } from './standings.ts';
 export const runningWorkout = defineDraft<RunningWorkout>('running-workout');
 
 /** Does nothing while another workout is running. */
-export function startWorkout(client: Client, outline: Outline, today: Day): Promise<void> {
-  return client.command(async (command) => {
+export async function startWorkout(client: Client, outline: Outline, today: Day): Promise<void> {
+  await loadForReplay(client, clientScope(client.userId));
+  await client.command(async (command) => {
     if (await command.readDraft(runningWorkout)) return;
     const standingAt = standingsOf(client);
     const workout = beginWorkout(outline, {

@@ -1,4 +1,4 @@
-import { partition, pick, range, sumBy } from 'es-toolkit';
+import { omit, partition, pick, range, sumBy } from 'es-toolkit';
 import {
   choice,
   flag,
@@ -151,6 +151,22 @@ export function usualPrescription(
   exercise: Pick<Exercise, 'id' | 'measure'>,
 ): Prescription {
   return { id, exerciseId: exercise.id, ...USUAL[exercise.measure] };
+}
+
+/** One value for every set. It replaces any range or per-set values of that field. */
+export function withField(
+  item: Prescription,
+  field: PrescribedField,
+  value: number | undefined,
+): Prescription {
+  const replaced = SET_TARGET_FIELDS.filter(
+    (each) => each === field || (each === 'maxReps' && field === 'targetReps'),
+  );
+  return {
+    ...omit(item, replaced),
+    perSet: item.perSet?.map((target) => omit(target, replaced)),
+    [field]: value,
+  };
 }
 
 /** Moves one item up (a negative step) or down the list. */

@@ -138,7 +138,7 @@ export function propose(
     return { reps, weightKg: inOwnUnit(target.weightKg, standing) };
   if (target.percentOfMax !== undefined)
     return { reps, ...byPercent(target.percentOfMax, standing) };
-  if (exercise.load === 'weighted' && last?.weightKg === undefined)
+  if (exercise.load === 'weighted' && reps && last?.weightKg === undefined)
     return { ...same, advice: { reason: 'firstTime' } };
   if (progression && last?.reps !== undefined && targetReps)
     return byRule(progression, target, last, standing);

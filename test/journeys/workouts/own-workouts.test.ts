@@ -67,11 +67,17 @@ test('offline, a workout is built from nothing, saved as a routine and started a
     .toMatchObject([{ name: 'Keg toss' }]);
 });
 
-test('bests follow a log that is corrected, back-dated and deleted', async ({ open, server }) => {
+test('offline, bests follow a log that is corrected, back-dated and deleted', async ({
+  open,
+  server,
+}) => {
   const client = await newPerson(server, 'client');
-  await saveLog(client, squatLog(addDays(client.today(), -9), [[60, 5]]));
+  await saveLog(client, squatLog(addDays(client.today(), -400), [[60, 5]]));
   const { id } = await saveLog(client, squatLog(addDays(client.today(), -2), [[650, 5]]));
-  const page = await open(client, `/workouts/${id}`);
+  const page = await open(client);
+  await untilSynced(page);
+  await goOffline(page);
+  await page.goto(`/workouts/${id}`);
 
   await chooseFromMenu(page, 'Squats', 'Correct sets');
   await field(setRow(page, 1), 'Weight (kg)').fill('65');
@@ -83,7 +89,7 @@ test('bests follow a log that is corrected, back-dated and deleted', async ({ op
 
   await expect(text(page, /Heaviest · was 60/)).toBeVisible();
   await chooseFromMenu(page, 'Squats', 'Change name or date');
-  await field(page, 'Date').fill(addDays(client.today(), -20));
+  await field(page, 'Date').fill(addDays(client.today(), -500));
   await button(page, 'Save').click();
   await expect(text(page, /Heaviest · was 60/)).toBeHidden();
 

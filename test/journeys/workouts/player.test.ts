@@ -106,6 +106,7 @@ test("a superset takes turns, loads follow the rule and the coach's max, and the
 
   for (const round of [1, 2]) {
     await expect(heading(page, 'Back squat')).toBeVisible();
+    await expect(setRow(page, round)).toBeInViewport({ ratio: 1 });
     await logSet(page, round);
     await expect(heading(page, 'Push-up')).toBeVisible();
     await expect(page.getByRole('timer')).toBeHidden();

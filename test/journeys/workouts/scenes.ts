@@ -70,6 +70,25 @@ export const scenes: Record<string, Scene> = {
     },
     shows: 'Paused',
   },
+  'timed-set': {
+    as: supersetClient,
+    path: '/',
+    async act(page) {
+      await button(page, 'Start workout').click();
+      await button(page, /^Plank/).click();
+      await button(page, 'Start the timer').click();
+    },
+    shows: 'Stop',
+  },
+  correction: {
+    as: supersetClient,
+    path: '/train/history',
+    async act(page) {
+      await button(page, /^Squats/).click();
+      await chooseFromMenu(page, 'Squats', 'Correct sets');
+    },
+    shows: 'Discard changes',
+  },
   'own-exercise': {
     as: 'newClient',
     path: '/train',

@@ -3,6 +3,7 @@ import {
   PRESCRIBED_QUANTITIES,
   prescribedFields,
   type Prescription,
+  withField,
 } from '@coached/domain/programs/prescription';
 import { LIBRARY } from '@coached/domain/sync/scope';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -73,7 +74,7 @@ export function ItemEditor({ item, isFirst, isLast, changeItems }: Props): React
             optional={field !== 'sets' && field !== 'restSeconds'}
             onChange={(value) =>
               changeItems((items) =>
-                items.map((each) => (each.id === item.id ? { ...each, [field]: value } : each)),
+                items.map((each) => (each.id === item.id ? withField(each, field, value) : each)),
               )
             }
           />

@@ -1,8 +1,9 @@
 import { currentExercise } from '@coached/domain/workouts/running/order';
+import { clamp } from 'es-toolkit';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type LayoutRectangle, useWindowDimensions, View } from 'react-native';
 import { useBlockTags } from '../../programs/use-block-tags.ts';
 import { Empty } from '../../ui/empty.tsx';
 import type { Scroller } from '../../ui/keyboard';
@@ -14,6 +15,9 @@ import { useWorkout } from './use-workout.ts';
 
 /** Leaves the exercise before the open one in sight. */
 const LEAD_IN = 80;
+/** About what the video takes, and what the header and the rest bar take together. */
+const VIDEO_HEIGHT = 200;
+const BARS_HEIGHT = 200;
 
 export function ExerciseList({
   header,
@@ -24,16 +28,21 @@ export function ExerciseList({
 }): ReactNode {
   const { t } = useTranslation();
   const scroll = useRef<Scroller>(null);
-  const scrolledTo = useRef<string>(undefined);
+  const opened = useRef<string[]>([]);
   const items =
     useWorkout(({ exercises }) => exercises.map(({ prescription }) => prescription)) ?? [];
   const openId = useWorkout((workout) => currentExercise(workout)?.prescription.id);
   const tags = useBlockTags(items);
 
-  function bringIntoSight(y: number): void {
-    if (scrolledTo.current !== openId)
-      scroll.current?.scrollTo({ y: Math.max(0, y - LEAD_IN), animated: false });
-    scrolledTo.current = openId;
+  const room = useWindowDimensions().height - BARS_HEIGHT;
+
+  // On coming back to an exercise, as in a superset, its sets matter more than its video.
+  function bringIntoSight({ y, height }: LayoutRectangle, id: string, isFirst: boolean): void {
+    if (opened.current.at(-1) === id) return;
+    const lead = isFirst ? y : LEAD_IN;
+    const past = opened.current.includes(id) ? clamp(height - room, -lead, VIDEO_HEIGHT) : -lead;
+    scroll.current?.scrollTo({ y: Math.max(0, y + past), animated: false });
+    opened.current.push(id);
   }
 
   return (
@@ -50,7 +59,7 @@ export function ExerciseList({
         id === openId ? (
           <View
             key={id}
-            onLayout={({ nativeEvent }) => bringIntoSight(index === 0 ? 0 : nativeEvent.layout.y)}
+            onLayout={({ nativeEvent }) => bringIntoSight(nativeEvent.layout, id, index === 0)}
           >
             <OpenExercise itemId={id} tag={tags.get(id)} />
           </View>

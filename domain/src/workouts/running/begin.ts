@@ -127,6 +127,7 @@ export function beginWorkout(outline: Outline, start: Start): RunningWorkout {
     notes: outline.notes ?? '',
     scheduledWorkoutId: outline.scheduledWorkoutId ?? null,
     mode: 'list',
+    isMeantToFollow: outline.followAlong,
     exercises: outline.items.flatMap((item) => {
       const standing = start.standingAt(item.exerciseId);
       return standing ? beginExercise(item, standing) : [];

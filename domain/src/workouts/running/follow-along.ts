@@ -1,7 +1,8 @@
 import { type Instant, secondsBetween } from '../../time/instant.ts';
+import { blockTerm } from '../terms.ts';
 import { obstacleTo } from './checks.ts';
 import { countdownFrom, secondsLeft, togglePause, turnSeconds } from './countdown.ts';
-import { currentExercise, turnAfter } from './order.ts';
+import { currentExercise, runningBlocks, turnAfter } from './order.ts';
 import { completeTurn } from './tick.ts';
 import { locate, type RunningWorkout, type Turn } from './workout.ts';
 
@@ -10,12 +11,15 @@ const GET_READY_SECONDS = 10;
 const AWAY_SECONDS = 90;
 
 /** Whether enough of a workout runs against the clock for it to be followed hands-free. */
-export function canFollowAlong({ exercises }: RunningWorkout): boolean {
-  const paced = exercises.filter(
-    ({ exercise, prescription }) =>
-      exercise.measure === 'time' || prescription.everySeconds || prescription.group,
+export function canFollowAlong({ exercises, isMeantToFollow }: RunningWorkout): boolean {
+  const paced = runningBlocks(exercises).flatMap((block) =>
+    blockTerm(block.length) === 'circuit'
+      ? block
+      : block.filter(
+          ({ exercise, prescription }) => exercise.measure === 'time' || prescription.everySeconds,
+        ),
   );
-  return paced.length * 2 > exercises.length;
+  return isMeantToFollow || paced.length * 2 > exercises.length;
 }
 
 function getReady(workout: RunningWorkout, turn: Turn | undefined, now: Instant): RunningWorkout {

@@ -3,7 +3,7 @@ import { blocksOf } from '../../programs/prescription.ts';
 import { isWorking } from '../set.ts';
 import type { RunningExercise, RunningWorkout, Turn } from './workout.ts';
 
-function runningBlocks(exercises: readonly RunningExercise[]): RunningExercise[][] {
+export function runningBlocks(exercises: readonly RunningExercise[]): RunningExercise[][] {
   return blocksOf(exercises, ({ prescription }) => prescription.group);
 }
 

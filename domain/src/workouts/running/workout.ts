@@ -51,6 +51,7 @@ export interface RunningWorkout {
   notes: string;
   scheduledWorkoutId: string | null;
   mode: 'list' | 'followAlong' | 'correction';
+  isMeantToFollow?: boolean;
   exercises: RunningExercise[];
   /** The prescription of the exercise on screen, once the lifter has chosen or begun one. */
   openId: string | null;
