@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,14 @@ export function SettingsScreen(): ReactNode {
             title={t('reminders.title')}
             detail={t('reminders.hint')}
             onPress={() => go.to('Reminders')}
+          />
+        )}
+        {isClient && (
+          <ListRow
+            leading={<IconTile glyph={Dumbbell} size={40} />}
+            title={t('workouts.settings.title')}
+            detail={t('workouts.settings.hint')}
+            onPress={() => go.to('WorkoutSettings')}
           />
         )}
         <ListRow

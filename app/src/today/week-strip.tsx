@@ -1,12 +1,10 @@
 import { dayMark } from '@coached/domain/programs/adherence';
 import { type Day, daysFrom, startOfWeek } from '@coached/domain/time/day';
-import Check from 'lucide-react-native/icons/check';
-import CircleSmall from 'lucide-react-native/icons/circle-small';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePerson } from '../accounts/person.tsx';
+import { MARKS } from '../programs/plan/calendar-day.tsx';
 import { usePlan } from '../programs/plan/use-plan.ts';
 import { useDates } from '../time/use-dates.ts';
 import { Icon } from '../ui/icon.tsx';
@@ -14,12 +12,6 @@ import { Row } from '../ui/layout.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
-
-const MARKS = {
-  done: { glyph: Check, color: 'accent' },
-  missed: { glyph: X, color: 'red' },
-  planned: { glyph: CircleSmall, color: 'text' },
-} as const;
 
 const useStyles = makeStyles((colors) => ({
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.control },

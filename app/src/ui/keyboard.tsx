@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ScrollViewProps, TextInputProps, ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** A phone's scrolling views need nothing for it. */
@@ -18,3 +18,5 @@ export function FormScroll(props: FormScrollProps): ReactNode {
 export function AboveKeyboard(props: ViewProps): ReactNode {
   return <KeyboardAvoidingView behavior="padding" {...props} />;
 }
+
+export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };

@@ -10,3 +10,13 @@ export const SCROLLS_BY_KEYBOARD = { tabIndex: 0 } as const;
 export function FormScroll(props: ScrollViewProps): ReactNode {
   return <ScrollView {...SCROLLS_BY_KEYBOARD} {...props} />;
 }
+
+/** `selectTextOnFocus` selects only after a timer, and so swallows the first keys on a busy page. */
+export const SELECTS_ON_FOCUS = {
+  onFocus({ target }: { target: HTMLInputElement }): void {
+    const { value } = target;
+    target.select();
+    // Safari puts the caret in after the focus event.
+    setTimeout(() => target.value === value && target.matches(':focus') && target.select());
+  },
+};

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sum } from 'es-toolkit';
-import * as fc from 'fast-check';
+import { array, assert as check, nat, property } from 'fast-check';
 import { toShown, toStored } from '../units/units.ts';
 import { changedLoadKg, isSameWeight, loadBar, USUAL_RACKS } from './rack.ts';
 
@@ -29,9 +29,9 @@ test('a step too small to load becomes the smallest that can be', () => {
 });
 
 test('a loading adds up, and uses only plates that the lifter has', () => {
-  const stock = fc.array(fc.nat(3), { minLength: 10, maxLength: 10 });
-  fc.assert(
-    fc.property(stock, fc.nat(300), (counts, wantedKg) => {
+  const stock = array(nat(3), { minLength: 10, maxLength: 10 });
+  return check(
+    property(stock, nat(300), (counts, wantedKg) => {
       const plates = imperial.plates.map((plate, index) => ({ ...plate, pairs: counts[index] }));
       const { totalKg, platesKg } = loadBar(wantedKg, { ...imperial, plates });
       assert.ok(isSameWeight(totalKg, imperial.barKg + 2 * sum(platesKg)));

@@ -133,6 +133,7 @@ export const workouts = {
   },
   settings: {
     title: 'Workout settings',
+    hint: 'Your bar, plates and equipment, and RPE',
     logsRpe: 'Log RPE for every set',
     speaks: 'Spoken cues',
     speaksHint: 'Names each step while you follow along.',

@@ -106,7 +106,7 @@ test('a new version waits until the workout is over, and then for a tap', async 
   await expect(button(page, 'Update')).toBeVisible();
 
   await button(page, 'Start workout').click();
-  await button(page, 'Minimize workout').click();
+  await button(page, 'Minimise workout').click();
   await expect(button(page, 'Return')).toBeVisible();
   await expect(button(page, 'Update')).toBeHidden();
 

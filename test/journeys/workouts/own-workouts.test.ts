@@ -74,8 +74,8 @@ test('offline, bests follow a log that is corrected, back-dated and deleted', as
   const client = await newPerson(server, 'client');
   await saveLog(client, squatLog(addDays(client.today(), -400), [[60, 5]]));
   const { id } = await saveLog(client, squatLog(addDays(client.today(), -2), [[650, 5]]));
-  const page = await open(client);
-  await untilSynced(page);
+  const page = await open(client, '/train/history');
+  await expect(button(page, /^Squats/)).toHaveCount(2);
   await goOffline(page);
   await page.goto(`/workouts/${id}`);
 

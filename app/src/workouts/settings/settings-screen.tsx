@@ -9,7 +9,7 @@ import { useOptions } from '../../strings/use-say.ts';
 import { useClient, useSelected } from '../../sync/use-client.ts';
 import { Card } from '../../ui/card.tsx';
 import { ChooseMany } from '../../ui/chips.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { RackCard } from './rack-card.tsx';
@@ -26,18 +26,18 @@ export function WorkoutSettingsScreen(): ReactNode {
     attempt(changeSettings(client, () => fields));
   return (
     <DetailScreen title={t('workouts.settings.title')} width="form">
-      <Card flush>
-        <ListRow
-          title={t('workouts.settings.logsRpe')}
-          detail={t('workouts.terms.rpe.text')}
-          checked={logsRpe}
-          onPress={() => change({ logsRpe: !logsRpe })}
+      <Card>
+        <SwitchRow
+          label={t('workouts.settings.logsRpe')}
+          hint={t('workouts.terms.rpe.text')}
+          value={logsRpe}
+          onChange={(on) => change({ logsRpe: on })}
         />
-        <ListRow
-          title={t('workouts.settings.speaks')}
-          detail={t('workouts.settings.speaksHint')}
-          checked={speaks}
-          onPress={() => change({ speaks: !speaks })}
+        <SwitchRow
+          label={t('workouts.settings.speaks')}
+          hint={t('workouts.settings.speaksHint')}
+          value={speaks}
+          onChange={(on) => change({ speaks: on })}
         />
       </Card>
       <Card title={t('workouts.settings.equipment')}>
