@@ -1,6 +1,6 @@
 import { defineDraft } from '@coached/client/store/drafts';
 import type { Route } from '@coached/domain/contract/route';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useClient, useDraft } from './use-client.ts';
@@ -28,6 +28,7 @@ export function useAnswer<Input extends object, Output>(
   { remember, live }: Options = {},
 ): Answer<Output> {
   const client = useClient();
+  const queries = useQueryClient();
   const last = defineDraft<Output>(`answer ${route.path} ${JSON.stringify(input)}`);
   const { data, error, refetch } = useQuery({
     queryKey: [route.path, input],
@@ -41,7 +42,12 @@ export function useAnswer<Input extends object, Output>(
 
   useEffect(() => {
     if (!live) return undefined;
-    const refresh = throttle(() => void refetch(), LIVE_THROTTLE_MS);
+    async function askAgain(): Promise<void> {
+      // An answer already on its way may be from before the change.
+      if (queries.isFetching({ queryKey: [route.path] })) await refetch({ cancelRefetch: false });
+      await refetch({ cancelRefetch: false });
+    }
+    const refresh = throttle(() => void askAgain(), LIVE_THROTTLE_MS);
     const stop = client.onLive(
       ({ type }) => (type === 'moved' || type === 'connected') && refresh(),
     );
@@ -49,7 +55,7 @@ export function useAnswer<Input extends object, Output>(
       stop();
       refresh.cancel();
     };
-  }, [client, live, refetch]);
+  }, [client, live, queries, refetch, route.path]);
 
   const remembered = useDraft(last);
   return { data: data ?? remembered, error, refetch: () => void refetch() };
