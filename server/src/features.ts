@@ -6,6 +6,7 @@ import { habits } from './habits/feature.ts';
 import { http } from './http/feature.ts';
 import { media } from './media/feature.ts';
 import { notifications } from './notifications/feature.ts';
+import { nutrition } from './nutrition/feature.ts';
 import { programs } from './programs/feature.ts';
 import { reminders } from './reminders/feature.ts';
 import { sync } from './sync/feature.ts';
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   http,
   media,
   notifications,
+  nutrition,
   programs,
   reminders,
   sync,

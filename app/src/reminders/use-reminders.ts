@@ -19,6 +19,8 @@ export function useReminders(aheadMs: number, everyMs: number): Reminder[] {
   const habits = useRows(scope, 'habits');
   const habitChecks = useRows(scope, 'habitChecks');
   const measurements = useRows(scope, 'measurements');
+  const mealPlans = useRows(scope, 'mealPlans');
+  const mealTicks = useRows(scope, 'mealTicks');
   const stretch = useMemo(
     () => stretchIn(timezone, addMs(now, -STALE_MS), addMs(now, aheadMs)),
     [timezone, now, aheadMs],
@@ -32,7 +34,19 @@ export function useReminders(aheadMs: number, everyMs: number): Reminder[] {
         habits,
         habitChecks,
         measurements,
+        mealPlans,
+        mealTicks,
       }),
-    [stretch, reminderSettings, scheduledWorkouts, workoutLogs, habits, habitChecks, measurements],
+    [
+      stretch,
+      reminderSettings,
+      scheduledWorkouts,
+      workoutLogs,
+      habits,
+      habitChecks,
+      measurements,
+      mealPlans,
+      mealTicks,
+    ],
   );
 }

@@ -9,7 +9,7 @@ export const startsInPast = defineProblem(422, 'starts-in-past', 'programs.start
 /** Its message names who or what is in the way. Send again with `pauseCurrent` to go ahead. */
 export const planInTheWay = defineProblem(409, 'plan-in-the-way', 'programs.inTheWay.own');
 
-const MAX_ASSIGNED_AT_ONCE = 200;
+export const MAX_ASSIGNED_AT_ONCE = 200;
 
 const placement = { timetable: record(timetable), pauseCurrent: flag };
 

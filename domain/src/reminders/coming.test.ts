@@ -11,6 +11,8 @@ const NOTHING = {
   habits: [],
   habitChecks: [],
   measurements: [],
+  mealPlans: [],
+  mealTicks: [],
 };
 
 /** From the start of Monday 8 March, in a week at whose end New York's clocks go forward. */
@@ -85,4 +87,22 @@ test('measuring is reminded of on its days, unless that day has a measurement', 
   assert.deepEqual(dueTimes({ reminderSettings, measurements: [{ date: '2027-03-08' }] }), [
     '03-11T07:30',
   ]);
+});
+
+test('once switched on, each planned meal that has not been eaten is reminded of', () => {
+  const meals = ['breakfast', 'dinner'].map((slot) => ({ weekday: 1, slot }));
+  const mealPlans = [
+    {
+      startDate: '2027-03-01',
+      endDate: null,
+      times: { breakfast: '08:00', dinner: '19:30' },
+      meals,
+    },
+  ];
+  const agenda = { mealPlans, mealTicks: [{ id: '2027-03-08:breakfast' }] };
+  assert.deepEqual(dueTimes(agenda), []);
+  assert.deepEqual(
+    dueTimes({ ...agenda, reminderSettings: [{ ...settingOf([], 'meal'), enabled: true }] }),
+    ['03-08T19:00'],
+  );
 });

@@ -1,4 +1,5 @@
 import { isDueOn } from '../habits/schedule.ts';
+import { mealsToEat, type MealTimetable } from '../nutrition/times.ts';
 import { comingWorkouts } from '../programs/plan.ts';
 import { type Message, message } from '../strings/message.ts';
 import type { Tables } from '../sync/action.ts';
@@ -13,7 +14,8 @@ export type Agenda = Tables<
   | 'habits'
   | 'habitChecks'
   | 'measurements'
->;
+  | 'mealTicks'
+> & { mealPlans: readonly MealTimetable[] };
 
 /** Something still to be done on a day. */
 export interface Item {
@@ -39,6 +41,15 @@ const workouts: ItemsOn = (day, agenda, { leadMinutes }) =>
       title: message('reminders.about', { name }),
       body: message('reminders.startsAt', { time }),
     }));
+
+const meals: ItemsOn = (day, { mealPlans, mealTicks }, { leadMinutes }) =>
+  mealsToEat(mealPlans, mealTicks, day).map(({ id, slot, time }) => ({
+    id,
+    time,
+    leadMinutes,
+    title: message(`nutrition.slots.${slot}`),
+    body: message('reminders.plannedFor', { time }),
+  }));
 
 const habits: ItemsOn = (day, agenda, setting) => {
   const done = new Set(
@@ -77,6 +88,7 @@ const measuring: ItemsOn = (day, { measurements }, { time, weekdays }) =>
 /** A feature whose things can be reminded of lists them here. */
 export const ITEMS: [ReminderKind, ItemsOn][] = [
   ['workout', workouts],
+  ['meal', meals],
   ['habit', habits],
   ['measure', measuring],
 ];

@@ -13,6 +13,7 @@ export const reminders = {
   days: 'Days to measure',
   about: '{{name}}',
   startsAt: 'Starts at {{time}}',
+  plannedFor: 'Planned for {{time}}',
   tickIt: "Tick it off when it's done.",
   habitsLeft_one: '1 habit is left for today.',
   habitsLeft_other: '{{count}} habits are left for today.',

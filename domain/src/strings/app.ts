@@ -34,6 +34,9 @@ export const app = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  days: 'Days',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
   daysAgo: '{{count, number}} days ago',
   update: { ready: 'A new version is ready.', apply: 'Update' },
 };

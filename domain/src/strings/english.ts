@@ -9,6 +9,7 @@ import { exercises } from '../exercises/strings.ts';
 import { habits } from '../habits/strings.ts';
 import { media } from '../media/strings.ts';
 import { notifications } from '../notifications/strings.ts';
+import { nutrition } from '../nutrition/strings.ts';
 import { programs } from '../programs/strings.ts';
 import { progress } from '../progress/strings.ts';
 import { reminders } from '../reminders/strings.ts';
@@ -32,6 +33,7 @@ export const english = {
   habits,
   media,
   notifications,
+  nutrition,
   problems,
   programs,
   progress,

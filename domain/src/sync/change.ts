@@ -1,4 +1,4 @@
-import { mapValues, omit, pickBy } from 'es-toolkit';
+import { isEqual, mapValues, omit, pickBy } from 'es-toolkit';
 import { type Instant, later } from '../time/instant.ts';
 import { type EntityName, entityOf, type Row } from './entities.ts';
 import type { AnyRow } from './entity.ts';
@@ -26,6 +26,14 @@ export function editRow<Name extends EntityName>(
 
 export function deleteRow(entity: EntityName, id: string): Change {
   return { kind: 'delete', entity, id };
+}
+
+/** What an edit should send: only the fields that differ, so that it competes for no others. */
+export function changedFields<Values extends Fields>(
+  before: NoInfer<Values>,
+  after: Values,
+): Partial<Values> {
+  return pickBy(after, (value, field) => !isEqual(value, before[field]));
 }
 
 /** When each field was last written. A field with no stamp of its own is as old as `id`. */

@@ -6,6 +6,17 @@ import { exercises } from '../exercises/exercise.ts';
 import { habitChecks } from '../habits/check.ts';
 import { habits } from '../habits/habit.ts';
 import { habitRecords } from '../habits/streak.ts';
+import {
+  foodEntries,
+  mealSwaps,
+  mealTicks,
+  nutritionEntries,
+  savedMeals,
+} from '../nutrition/diary.ts';
+import { foods } from '../nutrition/food.ts';
+import { mealPlans, mealTemplates, templateMeals } from '../nutrition/plan.ts';
+import { nutritionProfiles } from '../nutrition/profile.ts';
+import { recipes } from '../nutrition/recipe.ts';
 import { enrollments, scheduledWorkouts } from '../programs/enrollment.ts';
 import { programDays, programs } from '../programs/program.ts';
 import { measurements } from '../progress/measurement.ts';
@@ -21,6 +32,17 @@ import type { ScopeKind } from './scope.ts';
 /** Every synced entity, under its table's name. A parent comes before the rows that name it. */
 const entities = {
   profiles,
+  nutritionProfiles,
+  foods,
+  recipes,
+  savedMeals,
+  mealTemplates,
+  templateMeals,
+  mealPlans,
+  mealTicks,
+  mealSwaps,
+  foodEntries,
+  nutritionEntries,
   exercises,
   programs,
   programDays,

@@ -1,7 +1,6 @@
 export const today = {
   title: 'Today',
   go: 'Go to Today',
-  thisWeek: 'This week',
   noPlan: 'No plan yet — browse programs or ask your coach.',
   nextUp: "Recover well. Here's what comes next.",
   catchUp: 'A missed workout still counts if you do it late.',

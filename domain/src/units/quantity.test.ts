@@ -53,3 +53,12 @@ test('any time that is shown reads back as itself', async () => {
     { seed: 1 },
   );
 });
+
+test('feet and inches are read as people write them', () => {
+  for (const typed of ['70', `5'10"`, '5’10', '5 ft 10 in']) {
+    assert.equal(
+      parseQuantity(typed, { dimension: 'length', min: 100, max: 250 }, 'imperial').value,
+      177.8,
+    );
+  }
+});

@@ -2,7 +2,7 @@ import type { NumberSchema } from 'yup';
 import { decimal, integer } from '../contract/fields.ts';
 import { type Message, message } from '../strings/message.ts';
 import { parseClock } from './clock.ts';
-import { type Dimension, toShown, toStored, type UnitSystem, unitOf } from './units.ts';
+import { type Dimension, toShown, toStored, type Unit, type UnitSystem, unitOf } from './units.ts';
 
 /** A number that people enter. Its limits, in the stored unit, serve both form and server. */
 export interface Quantity {
@@ -34,14 +34,26 @@ function parseDuration(typed: string): Parsed {
   return value === undefined ? { error: message('form.duration') } : { value };
 }
 
+/** A length in inches may be written as 5'10 or 5 ft 10 in. */
+function parseInches(typed: string): Parsed {
+  const [, feet, inches = 0] =
+    /^(\d)\s*(?:['’′]|ft)\s*(\d+)?\s*(?:["”″]|in)?$/i.exec(typed.trim()) ?? [];
+  return feet ? { value: Number(feet) * 12 + Number(inches) } : parseDecimal(typed);
+}
+
+const PARSERS: Partial<Record<Unit, typeof parseDecimal>> = {
+  seconds: parseDuration,
+  in: parseInches,
+};
+
 /** Reads what a person typed in their own units, and gives it in the stored unit. */
 export function parseQuantity(typed: string, quantity: Quantity, system: UnitSystem): Parsed {
-  const parsed = quantity.dimension === 'duration' ? parseDuration(typed) : parseDecimal(typed);
+  const unit = unitOf(quantity.dimension, system);
+  const parsed = (PARSERS[unit] ?? parseDecimal)(typed);
   if (parsed.error) return parsed;
   if (isWhole(quantity) && !Number.isInteger(parsed.value)) {
     return { error: message('form.wholeNumber') };
   }
-  const unit = unitOf(quantity.dimension, system);
   const value = toStored(parsed.value, unit);
   if (value >= quantity.min && value <= quantity.max) return { value };
   // Rounded inwards, so that both ends are themselves accepted.

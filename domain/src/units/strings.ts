@@ -8,6 +8,8 @@ export const units = {
     m: 'm',
     km: 'km',
     mi: 'mi',
+    kcal: 'kcal',
+    g: 'g',
     percent: '%',
     reps: 'reps',
     sets: 'sets',

@@ -12,6 +12,8 @@ const SIZES = {
   m: 1,
   km: 1000,
   mi: 1609.344,
+  kcal: 1,
+  g: 1,
   percent: 1,
   reps: 1,
   sets: 1,
@@ -26,6 +28,8 @@ const UNITS = {
   distance: { metric: 'km', imperial: 'mi' },
   // Tracks and rowing machines are marked in metres everywhere.
   shortDistance: { metric: 'm', imperial: 'm' },
+  energy: { metric: 'kcal', imperial: 'kcal' },
+  grams: { metric: 'g', imperial: 'g' },
   percent: { metric: 'percent', imperial: 'percent' },
   reps: { metric: 'reps', imperial: 'reps' },
   sets: { metric: 'sets', imperial: 'sets' },

@@ -1,3 +1,4 @@
+import type { Profile } from '@coached/domain/accounts/profile';
 import { Refusal } from '@coached/domain/contract/problem';
 import { makeRoom } from '@coached/domain/programs/enroll';
 import type { Timetable } from '@coached/domain/programs/enrollment';
@@ -6,7 +7,8 @@ import { planInTheWay, startsInPast } from '@coached/domain/programs/routes';
 import { message } from '@coached/domain/strings/message';
 import { recentSince } from '@coached/domain/sync/feed';
 import { clientScope } from '@coached/domain/sync/scope';
-import { dayIn } from '@coached/domain/time/day';
+import { type Day, dayIn } from '@coached/domain/time/day';
+import type { Instant } from '@coached/domain/time/instant';
 import { profileOf } from '../accounts/users.ts';
 import { commitChanges } from '../sync/commit.ts';
 import { readWorkingSet } from '../sync/read.ts';
@@ -29,6 +31,15 @@ export function readPlan({ db, now }: Writer, clientId: string): Promise<Plan> {
   return readWorkingSet(db, clientScope(clientId), PLAN_TABLES, recentSince(now));
 }
 
+export function requireNotPast(
+  startDate: Day,
+  { timezone, displayName: name }: Profile,
+  now: Instant,
+): void {
+  if (startDate >= dayIn(timezone, now)) return;
+  throw new Refusal({ ...startsInPast, message: message('programs.startsInPast', { name }) });
+}
+
 function refuseOver([first, ...rest]: Obstacle[], actorId: string): void {
   if (!first) return;
   const { clientId, name, title } = first;
@@ -42,13 +53,12 @@ export async function clearCalendars(writer: Writer, placing: Placing): Promise<
   const { startDate } = placing.timetable;
   const obstacles: Obstacle[] = [];
   for (const clientId of placing.clientIds) {
-    const { timezone, displayName: name } = await profileOf(writer.db, clientId);
-    if (startDate < dayIn(timezone, writer.now)) {
-      throw new Refusal({ ...startsInPast, message: message('programs.startsInPast', { name }) });
-    }
+    const profile = await profileOf(writer.db, clientId);
+    requireNotPast(startDate, profile, writer.now);
     const plan = await readPlan(writer, clientId);
     const [current] = enrollmentsInTheWay(plan, startDate);
-    if (current && !placing.pauseCurrent) obstacles.push({ clientId, name, title: current.title });
+    if (current && !placing.pauseCurrent)
+      obstacles.push({ clientId, name: profile.displayName, title: current.title });
     else await commitChanges(writer, clientScope(clientId), makeRoom(plan, startDate));
   }
   refuseOver(obstacles, placing.actorId);

@@ -8,6 +8,12 @@ import { tableOf } from '../sync/tables.ts';
 
 const IN_DAYS = 'date between $2 and $3';
 
+/** A plan's recipes are most of its size, and no reminder names them. */
+const MEAL_TIMETABLE = `json_build_object(
+  'startDate', start_date, 'endDate', end_date, 'times', times,
+  'meals', array(select meal - 'dish' from jsonb_array_elements(meals) meal)
+)`;
+
 /** Reads many users' agendas for some days at once, and gives the way to look one up. */
 export async function readAgendas(
   db: Database,
@@ -19,8 +25,9 @@ export async function readAgendas(
   async function read<Name extends keyof Agenda>(
     entity: Name,
     condition?: string,
+    json = tableOf(entity).json,
   ): Promise<(scope: Scope) => Row<Name>[]> {
-    const { name, json } = tableOf(entity);
+    const { name } = tableOf(entity);
     const groups = await query<{ scope: Scope; rows: Row<Name>[] }>(
       db,
       `select scope, json_agg(${json}) as rows from ${name}
@@ -40,6 +47,12 @@ export async function readAgendas(
   const habits = await read('habits');
   const checks = await read('habitChecks', IN_DAYS);
   const measurements = await read('measurements', IN_DAYS);
+  const mealPlans = await read(
+    'mealPlans',
+    'start_date <= $3 and coalesce(end_date, $2) >= $2',
+    MEAL_TIMETABLE,
+  );
+  const mealTicks = await read('mealTicks', IN_DAYS);
   return (userId) => {
     const scope = clientScope(userId);
     return {
@@ -49,6 +62,8 @@ export async function readAgendas(
       habits: habits(scope),
       habitChecks: checks(scope),
       measurements: measurements(scope),
+      mealPlans: mealPlans(scope),
+      mealTicks: mealTicks(scope),
     };
   };
 }

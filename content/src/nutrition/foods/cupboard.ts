@@ -1,0 +1,73 @@
+import type { FoodEntry } from './entry.ts';
+
+export const cupboard = {
+  oil: { id: '04053', name: 'Olive oil', portion: { label: '1 tbsp', grams: 14 } },
+  rapeseedOil: { id: '04582', name: 'Rapeseed oil', portion: { label: '1 tbsp', grams: 14 } },
+  sesameOil: {
+    id: '04058',
+    name: 'Sesame oil',
+    portion: { label: '1 tsp', grams: 5 },
+    contains: ['sesame'],
+  },
+  mayonnaise: {
+    id: '04025',
+    name: 'Mayonnaise',
+    portion: { label: '1 tbsp', grams: 14 },
+    contains: ['egg', 'mustard'],
+  },
+  tamari: {
+    id: '16124',
+    name: 'Tamari soy sauce',
+    portion: { label: '1 tbsp', grams: 18 },
+    contains: ['soy'],
+  },
+  miso: {
+    id: '16112',
+    name: 'Miso',
+    portion: { label: '1 tbsp', grams: 17 },
+    contains: ['soy', 'gluten'],
+  },
+  mustard: {
+    id: '02046',
+    name: 'Mustard',
+    portion: { label: '1 tsp', grams: 5 },
+    contains: ['mustard'],
+  },
+  balsamic: { id: '02069', name: 'Balsamic vinegar', portion: { label: '1 tbsp', grams: 16 } },
+  honey: { id: '19296', name: 'Honey', portion: { label: '1 tsp', grams: 7 }, contains: ['honey'] },
+  maple: { id: '19353', name: 'Maple syrup', portion: { label: '1 tbsp', grams: 20 } },
+  sugar: { id: '19335', name: 'Sugar', portion: { label: '1 tsp', grams: 4 } },
+  cocoa: { id: '19165', name: 'Cocoa powder', portion: { label: '1 tbsp', grams: 5 } },
+  bakingPowder: { id: '18369', name: 'Baking powder', portion: { label: '1 tsp', grams: 5 } },
+  whey: {
+    id: '14066',
+    name: 'Whey protein powder',
+    portion: { label: '1 scoop', grams: 30 },
+    contains: ['milk', 'soy'],
+  },
+  soyProtein: {
+    id: '16122',
+    name: 'Soy protein powder',
+    portion: { label: '1 scoop', grams: 30 },
+    contains: ['soy'],
+  },
+  cumin: { id: '02014', name: 'Cumin', portion: { label: '1 tsp', grams: 2 } },
+  paprika: { id: '02028', name: 'Paprika', portion: { label: '1 tsp', grams: 2 } },
+  curry: {
+    id: '02015',
+    name: 'Curry powder',
+    portion: { label: '1 tsp', grams: 2 },
+    contains: ['mustard'],
+  },
+  chilli: { id: '02009', name: 'Chilli powder', portion: { label: '1 tsp', grams: 3 } },
+  cinnamon: { id: '02010', name: 'Cinnamon', portion: { label: '1 tsp', grams: 3 } },
+  oregano: { id: '02027', name: 'Oregano, dried', portion: { label: '1 tsp', grams: 1 } },
+  thyme: { id: '02042', name: 'Thyme, dried', portion: { label: '1 tsp', grams: 1 } },
+  popcorn: { id: '19034', name: 'Popcorn, plain', portion: { label: '1 cup', grams: 8 } },
+  chocolate: {
+    id: '19904',
+    name: 'Dark chocolate',
+    portion: { label: '1 square', grams: 10 },
+    contains: ['milk', 'soy'],
+  },
+} satisfies Record<string, FoodEntry>;

@@ -1,0 +1,111 @@
+import type { FoodEntry } from './entry.ts';
+
+export const grains = {
+  oats: {
+    id: '08120',
+    name: 'Oats, dry',
+    portion: { label: '½ cup', grams: 40 },
+    contains: ['gluten'],
+  },
+  cookedRice: { id: '20045', name: 'Rice, cooked', portion: { label: '1 cup', grams: 158 } },
+  rice: { id: '20044', name: 'Rice, dry', portion: { label: '1 portion', grams: 70 } },
+  cookedBrownRice: {
+    id: '20037',
+    name: 'Brown rice, cooked',
+    portion: { label: '1 cup', grams: 200 },
+  },
+  brownRice: { id: '20036', name: 'Brown rice, dry', portion: { label: '1 portion', grams: 70 } },
+  cookedPasta: {
+    id: '20121',
+    name: 'Pasta, cooked',
+    portion: { label: '1 cup', grams: 125 },
+    contains: ['gluten'],
+  },
+  pasta: {
+    id: '20120',
+    name: 'Pasta, dry',
+    portion: { label: '1 portion', grams: 80 },
+    contains: ['gluten'],
+  },
+  wholewheatPasta: {
+    id: '20124',
+    name: 'Wholewheat pasta, dry',
+    portion: { label: '1 portion', grams: 80 },
+    contains: ['gluten'],
+  },
+  quinoa: { id: '20035', name: 'Quinoa, dry', portion: { label: '1 portion', grams: 60 } },
+  cookedQuinoa: { id: '20137', name: 'Quinoa, cooked', portion: { label: '1 cup', grams: 185 } },
+  couscous: {
+    id: '20028',
+    name: 'Couscous, dry',
+    portion: { label: '1 portion', grams: 60 },
+    contains: ['gluten'],
+  },
+  bulgur: {
+    id: '20012',
+    name: 'Bulgur, dry',
+    portion: { label: '1 portion', grams: 60 },
+    contains: ['gluten'],
+  },
+  riceNoodles: { id: '20133', name: 'Rice noodles, dry', portion: { label: '1 nest', grams: 60 } },
+  soba: {
+    id: '20114',
+    name: 'Soba noodles, dry',
+    portion: { label: '1 bundle', grams: 80 },
+    contains: ['gluten'],
+  },
+  eggNoodles: {
+    id: '20109',
+    name: 'Egg noodles, dry',
+    portion: { label: '1 nest', grams: 60 },
+    contains: ['gluten', 'egg'],
+  },
+  bread: {
+    id: '18075',
+    name: 'Wholemeal bread',
+    portion: { label: '1 slice', grams: 35, whole: true },
+    contains: ['gluten', 'soy'],
+  },
+  whiteBread: {
+    id: '18069',
+    name: 'White bread',
+    portion: { label: '1 slice', grams: 35, whole: true },
+    contains: ['gluten', 'soy'],
+  },
+  ryeBread: {
+    id: '18060',
+    name: 'Rye bread',
+    portion: { label: '1 slice', grams: 32, whole: true },
+    contains: ['gluten'],
+  },
+  pitta: {
+    id: '18042',
+    name: 'Wholemeal pitta',
+    portion: { label: '1 pitta', grams: 64, whole: true },
+    contains: ['gluten'],
+  },
+  wrap: {
+    id: '18364',
+    name: 'Flour tortilla',
+    portion: { label: '1 wrap', grams: 60, whole: true },
+    contains: ['gluten'],
+  },
+  cornTortilla: {
+    id: '18363',
+    name: 'Corn tortilla',
+    portion: { label: '1 tortilla', grams: 25, whole: true },
+  },
+  bagel: {
+    id: '18001',
+    name: 'Bagel',
+    portion: { label: '1 bagel', grams: 90 },
+    contains: ['gluten', 'sesame'],
+  },
+  riceCake: { id: '19051', name: 'Rice cake', portion: { label: '1 cake', grams: 9, whole: true } },
+  granola: {
+    id: '08037',
+    name: 'Granola',
+    portion: { label: '1 portion', grams: 45 },
+    contains: ['gluten', 'treeNut', 'sesame', 'honey'],
+  },
+} satisfies Record<string, FoodEntry>;

@@ -1,0 +1,125 @@
+import type { FoodEntry } from './entry.ts';
+
+export const protein = {
+  chicken: {
+    id: '05062',
+    name: 'Chicken breast, raw',
+    portion: { label: '1 breast', grams: 170 },
+    contains: ['meat'],
+  },
+  cookedChicken: {
+    id: '05064',
+    name: 'Chicken breast, cooked',
+    portion: { label: '1 breast', grams: 125 },
+    contains: ['meat'],
+  },
+  chickenThigh: {
+    id: '05096',
+    name: 'Chicken thigh, raw',
+    portion: { label: '1 boneless thigh', grams: 100 },
+    contains: ['meat'],
+  },
+  turkeyMince: {
+    id: '05305',
+    name: 'Turkey mince, raw',
+    portion: { label: '1 portion', grams: 125 },
+    contains: ['meat'],
+  },
+  turkeySlices: {
+    id: '07081',
+    name: 'Sliced turkey',
+    portion: { label: '1 slice', grams: 20 },
+    contains: ['meat'],
+  },
+  ham: { id: '07028', name: 'Ham', portion: { label: '1 slice', grams: 25 }, contains: ['meat'] },
+  beefMince: {
+    id: '23557',
+    name: 'Lean beef mince, raw',
+    portion: { label: '1 portion', grams: 125 },
+    contains: ['meat'],
+  },
+  steak: {
+    id: '23625',
+    name: 'Beef steak, raw',
+    portion: { label: '1 steak', grams: 200 },
+    contains: ['meat'],
+  },
+  pork: {
+    id: '10060',
+    name: 'Pork tenderloin, raw',
+    portion: { label: '1 portion', grams: 150 },
+    contains: ['meat'],
+  },
+  bacon: {
+    id: '10123',
+    name: 'Bacon, raw',
+    portion: { label: '1 rasher', grams: 28, whole: true },
+    contains: ['meat'],
+  },
+  lambMince: {
+    id: '17224',
+    name: 'Lamb mince, raw',
+    portion: { label: '1 portion', grams: 125 },
+    contains: ['meat'],
+  },
+  salmon: {
+    id: '15236',
+    name: 'Salmon, raw',
+    portion: { label: '1 fillet', grams: 130 },
+    contains: ['fish'],
+  },
+  cookedSalmon: {
+    id: '15237',
+    name: 'Salmon, cooked',
+    portion: { label: '1 fillet', grams: 110 },
+    contains: ['fish'],
+  },
+  smokedSalmon: {
+    id: '15077',
+    name: 'Smoked salmon',
+    portion: { label: '1 slice', grams: 25 },
+    contains: ['fish'],
+  },
+  cod: {
+    id: '15015',
+    name: 'Cod, raw',
+    portion: { label: '1 fillet', grams: 150 },
+    contains: ['fish'],
+  },
+  tuna: {
+    id: '15121',
+    name: 'Tuna, tinned and drained',
+    portion: { label: '1 tin', grams: 110 },
+    contains: ['fish'],
+  },
+  sardines: {
+    id: '15088',
+    name: 'Sardines, tinned and drained',
+    portion: { label: '1 tin', grams: 90 },
+    contains: ['fish'],
+  },
+  prawns: {
+    id: '15270',
+    name: 'Prawns, raw',
+    portion: { label: '1 portion', grams: 150 },
+    contains: ['shellfish'],
+  },
+  tofu: {
+    id: '16426',
+    name: 'Tofu, firm',
+    portion: { label: '¼ block', grams: 100 },
+    contains: ['soy'],
+  },
+  tempeh: {
+    id: '16114',
+    name: 'Tempeh',
+    portion: { label: '½ block', grams: 100 },
+    contains: ['soy'],
+  },
+  hummus: {
+    id: '16158',
+    name: 'Hummus',
+    portion: { label: '1 tbsp', grams: 15 },
+    contains: ['sesame'],
+  },
+} satisfies Record<string, FoodEntry>;

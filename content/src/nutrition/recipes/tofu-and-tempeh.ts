@@ -1,0 +1,153 @@
+import { recipesFor } from './entry.ts';
+
+export const tofuAndTempeh = recipesFor('main', {
+  'crisp-tofu-with-broccoli-and-rice': {
+    name: 'Crisp tofu with broccoli and rice',
+    minutes: 25,
+    servings: 2,
+    grams: {
+      tofu: 360,
+      rice: 110,
+      broccoli: 300,
+      tamari: 36,
+      maple: 20,
+      garlic: 6,
+      rapeseedOil: 10,
+    },
+    steps: [
+      'Boil the rice. Pat the cubed tofu dry and fry it in the oil until golden all over.',
+      'Add the broccoli and a splash of water, and cover for three minutes. Toss with the garlic, tamari and syrup.',
+    ],
+  },
+  'miso-soba-with-tofu': {
+    name: 'Miso soba with tofu',
+    minutes: 15,
+    servings: 2,
+    grams: {
+      soba: 140,
+      tofu: 280,
+      pakChoi: 240,
+      mushrooms: 140,
+      miso: 44,
+      ginger: 10,
+      springOnion: 30,
+    },
+    steps: [
+      'Boil and rinse the noodles.',
+      'Simmer the ginger, mushrooms, pak choi and tofu in a bowlful of water for four minutes.',
+      'Off the heat, stir in the miso. Pour over the noodles and add the onion.',
+    ],
+  },
+  'tofu-and-spinach-curry': {
+    name: 'Tofu and spinach curry',
+    minutes: 30,
+    servings: 2,
+    grams: {
+      tofu: 380,
+      brownRice: 90,
+      spinach: 240,
+      tinnedTomatoes: 300,
+      onion: 100,
+      curry: 12,
+      rapeseedOil: 10,
+    },
+    steps: [
+      'Boil the rice. Brown the cubed tofu in the oil, then add the onion and curry powder.',
+      'Simmer with the tomatoes for ten minutes, and wilt in the spinach.',
+    ],
+  },
+  'tofu-and-edamame-quinoa-bowl': {
+    name: 'Tofu and edamame quinoa bowl',
+    minutes: 25,
+    servings: 2,
+    grams: {
+      tofu: 300,
+      edamame: 200,
+      quinoa: 80,
+      carrot: 120,
+      cucumber: 120,
+      tamari: 32,
+      lime: 24,
+    },
+    steps: [
+      'Toss the cubed tofu in half of the tamari, and bake it at 200 °C for 20 minutes.',
+      'Boil the quinoa, adding the edamame for the last three minutes.',
+      'Serve with the shaved vegetables, the lime juice and the remaining tamari.',
+    ],
+  },
+  'tempeh-with-peanut-sauce': {
+    name: 'Tempeh with peanut sauce',
+    minutes: 25,
+    servings: 2,
+    grams: { tempeh: 260, rice: 90, greenBeans: 240, peanutButter: 32, tamari: 28, lime: 20 },
+    steps: [
+      'Boil the rice and steam the beans. Grill the sliced tempeh for four minutes a side.',
+      'Whisk the peanut butter, tamari and lime juice with hot water, and spoon it over.',
+    ],
+  },
+  'tempeh-tacos': {
+    name: 'Tempeh tacos',
+    minutes: 20,
+    servings: 2,
+    grams: {
+      tempeh: 300,
+      cornTortilla: 150,
+      cabbage: 140,
+      salsa: 100,
+      lime: 20,
+      oil: 10,
+      cumin: 4,
+      paprika: 4,
+    },
+    steps: [
+      'Crumble the tempeh and fry it in the oil with the spices until crisp.',
+      'Fill the warm tortillas with it, the shredded cabbage, the salsa and the lime juice.',
+    ],
+  },
+  'tempeh-ragu': {
+    name: 'Tempeh ragù',
+    minutes: 35,
+    servings: 2,
+    grams: {
+      tempeh: 240,
+      wholewheatPasta: 130,
+      tinnedTomatoes: 400,
+      mushrooms: 160,
+      onion: 80,
+      oil: 8,
+      oregano: 2,
+    },
+    steps: [
+      'Crumble the tempeh, and brown it in the oil with the chopped onion and mushrooms.',
+      'Simmer with the tomatoes and oregano for 20 minutes. Toss with the boiled pasta.',
+    ],
+  },
+  'tofu-and-cashew-noodles': {
+    name: 'Tofu and cashew noodles',
+    minutes: 20,
+    servings: 2,
+    grams: {
+      tofu: 280,
+      riceNoodles: 110,
+      cashews: 30,
+      pepper: 200,
+      pakChoi: 160,
+      tamari: 36,
+      sesameOil: 8,
+    },
+    steps: [
+      'Soak the noodles. Fry the cubed tofu and cashews in the oil until golden.',
+      'Add the vegetables for three minutes, then the noodles and tamari.',
+    ],
+  },
+  'paprika-tofu-traybake': {
+    name: 'Paprika tofu traybake',
+    minutes: 40,
+    servings: 2,
+    grams: { tofu: 440, potato: 300, courgette: 240, pepper: 160, oil: 10, paprika: 6, lemon: 20 },
+    steps: [
+      'Cut everything into chunks, and toss with the oil, paprika and salt.',
+      'Roast at 210 °C for 35 minutes, turning once. Finish with the lemon juice.',
+    ],
+  },
+});

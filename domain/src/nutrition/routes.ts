@@ -1,0 +1,58 @@
+import { day, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
+import { defineRoute } from '../contract/route.ts';
+import { MAX_ASSIGNED_AT_ONCE } from '../programs/routes.ts';
+import { clientScope } from '../sync/scope.ts';
+import { foods } from './food.ts';
+import { needsFields } from './needs.ts';
+import { recipe } from './recipe.ts';
+
+export const FOUND_FOODS = 20;
+export const MAX_QUERY_LENGTH = 80;
+
+export const searchFoods = defineRoute({
+  summary: 'Search the bundled food table',
+  method: 'GET',
+  path: '/api/foods',
+  input: record({ query: text(MAX_QUERY_LENGTH) }),
+  output: record({ foods: list(foods.schema, FOUND_FOODS) }),
+  access: { role: 'any' },
+});
+
+export const listRecipes = defineRoute({
+  summary: 'List the bundled recipes',
+  method: 'GET',
+  path: '/api/recipes',
+  input: nothing,
+  output: record({ recipes: list(recipe, Infinity) }),
+  access: { role: 'any' },
+});
+
+export const assignMealPlan = defineRoute({
+  summary: "Put one of the caller's meal plans in force for their clients, or for themselves",
+  method: 'POST',
+  path: '/api/meal-templates/:templateId/assignments',
+  input: record({
+    templateId: rowId,
+    /** Made by the caller, so that a repeated request changes nothing. */
+    planId: uuid,
+    clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1),
+    startDate: day,
+  }),
+  output: nothing,
+  access: {
+    role: 'any',
+    claims: ({ clientIds }) =>
+      clientIds.map((id) => ({ scope: clientScope(id), as: ['owner', 'coach'] })),
+  },
+});
+
+export const listAllergies = defineRoute({
+  summary: "List the allergies of those of the coach's clients who have a nutrition profile",
+  method: 'GET',
+  path: '/api/allergies',
+  input: nothing,
+  output: record({
+    clients: list(record({ id: uuid, allergies: needsFields.allergies }), Infinity),
+  }),
+  access: { role: 'coach' },
+});
