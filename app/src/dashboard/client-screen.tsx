@@ -7,6 +7,7 @@ import { HabitsSection } from '../habits/habits-section.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
+import { ReviewSection } from '../nutrition/diary/review-section.tsx';
 import { PlanSection } from '../programs/plan/plan-section.tsx';
 import { PROGRESS_SECTIONS } from '../progress/progress-screen.tsx';
 import { facts } from '../strings/facts.ts';
@@ -19,6 +20,7 @@ const SECTIONS: Sections = [
   { name: 'logs', title: 'dashboard.logs', component: HistoryList },
   { name: 'plan', title: 'dashboard.plan', component: PlanSection },
   { name: 'habits', title: 'habits.title', component: HabitsSection },
+  { name: 'meals', title: 'nutrition.meals', component: ReviewSection },
   ...PROGRESS_SECTIONS,
 ];
 

@@ -3,6 +3,7 @@ import { coachingScreens } from '../coaching/screens.ts';
 import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
 import { habitScreens } from '../habits/screens.ts';
 import { notificationScreens } from '../notifications/screens.ts';
+import { mealPlansTab, mealsTab, nutritionScreens } from '../nutrition/screens.ts';
 import { programScreens, programsTab } from '../programs/screens.ts';
 import { progressScreens, progressTab } from '../progress/screens.ts';
 import { settingsScreens } from '../settings/screens.ts';
@@ -14,11 +15,13 @@ import { trainTab, workoutScreens } from '../workouts/screens.ts';
 export const tabs = {
   Today: todayTab,
   Train: trainTab,
+  Meals: mealsTab,
   Progress: progressTab,
   Chat: chatTab,
 
   Clients: clientsTab,
   Programs: programsTab,
+  MealPlans: mealPlansTab,
 };
 
 /** The screens that open over the tabs. */
@@ -27,6 +30,7 @@ export const screens = {
   ...dashboardScreens,
   ...habitScreens,
   ...notificationScreens,
+  ...nutritionScreens,
   ...programScreens,
   ...progressScreens,
   ...settingsScreens,

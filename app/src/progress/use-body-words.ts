@@ -1,6 +1,6 @@
 import { BODY_QUANTITIES, type BodyField, isManual } from '@coached/domain/progress/measurement';
-import { startCase } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { sourceName } from '../strings/source-name.ts';
 import { useAmounts } from '../units/use-amounts.ts';
 
 interface BodyWords {
@@ -24,6 +24,6 @@ export function useBodyWords(): BodyWords {
       if (size === amount(field, 0)) return t('progress.noChange');
       return t(difference > 0 ? 'progress.up' : 'progress.down', { size });
     },
-    source: (of) => (isManual(of) ? t('progress.manual') : startCase(of.source)),
+    source: (of) => (isManual(of) ? t('progress.manual') : sourceName(of.source)),
   };
 }

@@ -22,6 +22,7 @@ const light = {
   goldSoft: '#FCF0D6',
   red: '#B93425',
   redSoft: '#FBE7E3',
+  blue: '#2563C4',
   scrim: '#0D110F99',
   /** The backdrop of the bundled clips, which is light in both themes. */
   stage: '#F3F4F7',
@@ -45,6 +46,7 @@ const dark: Colors = {
   goldSoft: '#382C12',
   red: '#FF8A7A',
   redSoft: '#3B1D19',
+  blue: '#7DB1FF',
   scrim: '#000000B3',
   stage: light.stage,
 };

@@ -1,6 +1,7 @@
 import type { Services } from '@coached/server/services';
 import { gatherPeople } from '../accounts/demo.ts';
 import { keepHabits } from '../habits/demo.ts';
+import { keepFoodDiaries } from '../nutrition/demo.ts';
 import { assignPrograms } from '../programs/demo.ts';
 import { recordProgress } from '../progress/demo.ts';
 import { logWorkouts } from '../workouts/demo.ts';
@@ -12,6 +13,7 @@ const STEPS: DemoStep[] = [
   recordProgress,
   assignPrograms,
   logWorkouts,
+  keepFoodDiaries,
 ];
 
 /** A coach and a dozen clients, whose history up to today is made through the real rules. */

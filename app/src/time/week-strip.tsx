@@ -1,11 +1,9 @@
-import { dayMark } from '@coached/domain/programs/adherence';
 import { type Day, daysFrom, startOfWeek } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePerson } from '../accounts/person.tsx';
 import { MARKS } from '../programs/plan/calendar-day.tsx';
-import { usePlan } from '../programs/plan/use-plan.ts';
 import { useDates } from '../time/use-dates.ts';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
@@ -19,27 +17,25 @@ const useStyles = makeStyles((colors) => ({
   mark: { height: 14 },
 }));
 
-export function WeekStrip({
-  selected,
-  onSelect,
-}: {
+interface Props {
   selected: Day;
+  markOf: (day: Day) => { mark: keyof typeof MARKS | 'rest'; label: string } | undefined;
   onSelect: (day: Day) => void;
-}): ReactNode {
+}
+
+/** The days of the week in which the selected one falls. */
+export function WeekStrip({ selected, markOf, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const { today, firstWeekday } = usePerson();
-  const { workouts } = usePlan();
   return (
-    <Row role="tablist" aria-label={t('today.thisWeek')} gap={4}>
-      {daysFrom(startOfWeek(today, firstWeekday), 7).map((day) => {
-        const mark = dayMark(workouts, day, today);
+    <Row role="tablist" aria-label={t('app.days')} gap={4}>
+      {daysFrom(startOfWeek(selected, firstWeekday), 7).map((day) => {
+        const { mark = 'rest', label: value } = markOf(day) ?? {};
         const isSelected = day === selected;
-        const label = t('app.labelled', {
-          label: dates.day(day, 'full'),
-          value: t(`programs.marks.${mark}`),
-        });
+        const name = dates.day(day, 'full');
+        const label = value ? t('app.labelled', { label: name, value }) : name;
         const ink = day === today ? 'accent' : 'text';
         return (
           <Touchable

@@ -1,0 +1,83 @@
+import {
+  AMOUNT,
+  type Ingredient,
+  portionGrams,
+  withPortions,
+} from '@coached/domain/nutrition/food';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { QuantityInput } from '../../units/quantity-input.tsx';
+import { useFoodWords } from '../use-food-words.ts';
+import { FoodFinder } from './food-finder.tsx';
+
+const styles = StyleSheet.create({ card: { padding: 12 }, buttons: { marginTop: 22 } });
+
+interface Props {
+  ingredients: Ingredient[];
+  /** An amount that cannot be read is given as NaN. */
+  onChange: (ingredients: Ingredient[]) => void;
+}
+
+export function IngredientsEditor({ ingredients, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = useFoodWords();
+  return (
+    <>
+      <FoodFinder onPick={(food) => onChange(withPortions(ingredients, food, 1))} />
+      {ingredients.map((ingredient) => {
+        const { food, grams } = ingredient;
+        const { name } = food;
+        return (
+          <Card key={food.id} role="group" aria-label={name} gap={4} style={styles.card}>
+            <Row>
+              <Text variant="label" grow>
+                {name}
+              </Text>
+              {grams > 0 && <Caption>{words.amount(ingredient)}</Caption>}
+            </Row>
+            <Row top>
+              <QuantityInput
+                label={t('nutrition.compose.grams')}
+                quantity={AMOUNT}
+                value={grams}
+                onChange={(next) =>
+                  onChange(
+                    ingredients.map((each) => (each === ingredient ? { food, grams: next } : each)),
+                  )
+                }
+              />
+              <Row style={styles.buttons}>
+                <IconButton
+                  label={t('nutrition.compose.less', { name })}
+                  kind="secondary"
+                  icon={Minus}
+                  disabled={!(grams > portionGrams(food) / 2)}
+                  onPress={() => onChange(withPortions(ingredients, food, -0.5))}
+                />
+                <IconButton
+                  label={t('nutrition.compose.more', { name })}
+                  kind="secondary"
+                  icon={Plus}
+                  onPress={() => onChange(withPortions(ingredients, food, 1))}
+                />
+                <IconButton
+                  label={t('app.remove', { name })}
+                  icon={Trash}
+                  onPress={() => onChange(ingredients.filter((each) => each !== ingredient))}
+                />
+              </Row>
+            </Row>
+          </Card>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { listAllergies } from '@coached/domain/nutrition/routes';
+import { later } from '@coached/domain/time/instant';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { ClientChooser } from '../../dashboard/client-chooser.tsx';
+import { useClients } from '../../dashboard/use-clients.ts';
+import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { useGo } from '../../navigation/use-go.ts';
+import { useRole } from '../../navigation/use-role.ts';
+import { useAnswer } from '../../sync/use-answer.ts';
+import { Loading } from '../../ui/empty.tsx';
+import { Failure } from '../../ui/failure.tsx';
+import { toast } from '../../ui/toast';
+import { useNutritionProfile } from '../use-diary.ts';
+import { AssignForm } from './assign-form.tsx';
+import { type OpenTemplate, WithTemplate } from './with-template.tsx';
+
+function ForSelf(open: OpenTemplate): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { id, displayName: name, today } = usePerson();
+  const eaters = [{ id, name, allergies: useNutritionProfile()?.allergies ?? [] }];
+  const title = t('nutrition.plan.start');
+  return (
+    <AssignForm
+      {...open}
+      title={title}
+      action={title}
+      eaters={eaters}
+      earliest={today}
+      onDone={() => go.toTab('Meals')}
+    >
+      {(card) => card}
+    </AssignForm>
+  );
+}
+
+function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { today } = usePerson();
+  const roster = useClients();
+  const allergies = useAnswer(listAllergies, {}, { live: true });
+  const [chosen, setChosen] = useState(to ? [to] : []);
+  const title = t('nutrition.plan.assign');
+  const [clients, known] = [roster.data?.clients, allergies.data?.clients];
+
+  if (!clients || !known) {
+    const { error, refetch } = clients ? allergies : roster;
+    return (
+      <DetailScreen title={title} width="form">
+        {error ? <Failure error={error} onRetry={refetch} /> : <Loading />}
+      </DetailScreen>
+    );
+  }
+  const eaters = clients
+    .filter(({ id }) => chosen.includes(id))
+    .map(({ id, displayName: name }) => ({
+      id,
+      name,
+      allergies: known.find((each) => each.id === id)?.allergies ?? [],
+    }));
+  const count = eaters.length;
+  return (
+    <AssignForm
+      {...open}
+      title={title}
+      action={count > 0 ? t('programs.assign.to', { count }) : t('programs.assign.choose')}
+      eaters={eaters}
+      earliest={clients.map((client) => client.today).reduce(later, today)}
+      onDone={() => {
+        toast.success(t('programs.assign.done', { count }));
+        go.toTab('Clients');
+      }}
+    >
+      {(card) => (
+        <ClientChooser header={card} clients={clients} chosen={chosen} onChange={setChosen} />
+      )}
+    </AssignForm>
+  );
+}
+
+export function AssignMealPlanScreen({
+  templateId,
+  to,
+}: {
+  templateId: string;
+  to?: string;
+}): ReactNode {
+  const isCoach = useRole() === 'coach';
+  return (
+    <WithTemplate templateId={templateId}>
+      {(open) => (isCoach ? <ForClients {...open} to={to} /> : <ForSelf {...open} />)}
+    </WithTemplate>
+  );
+}

@@ -1,0 +1,67 @@
+import Utensils from 'lucide-react-native/icons/utensils';
+import { defineScreen, defineTab } from '../navigation/define.ts';
+import { ClientDayScreen, MealsScreen } from './meals-screen.tsx';
+import { AssignMealPlanScreen } from './planning/assign-screen.tsx';
+import { BuilderScreen } from './planning/builder-screen.tsx';
+import { MealPlansScreen } from './planning/meal-plans-screen.tsx';
+import { DraftScreen, ProfileScreen } from './planning/profile-screen.tsx';
+import { RecipeScreen } from './recipes/recipe-screen.tsx';
+
+export const mealsTab = defineTab({
+  path: 'meals/:section?',
+  title: 'nutrition.meals',
+  role: 'client',
+  icon: Utensils,
+  component: MealsScreen,
+});
+
+export const mealPlansTab = defineTab({
+  path: 'nutrition/:section?',
+  title: 'nutrition.mealPlans',
+  role: 'coach',
+  icon: Utensils,
+  component: MealPlansScreen,
+});
+
+const planning = ['Meals', 'MealPlans'];
+const personal = ['Meals', 'Clients'];
+
+export const nutritionScreens = {
+  ClientMeals: defineScreen({
+    path: 'diary/:clientId/:date',
+    title: 'nutrition.meals',
+    role: 'coach',
+    under: personal,
+    component: ClientDayScreen,
+  }),
+  NutritionProfile: defineScreen({
+    path: 'nutrition-profile',
+    title: 'nutrition.profile.title',
+    under: personal,
+    component: ProfileScreen,
+  }),
+  DraftMealPlan: defineScreen({
+    path: 'draft-meal-plan',
+    title: 'nutrition.diary.draftFor',
+    under: personal,
+    component: DraftScreen,
+  }),
+  MealPlanBuilder: defineScreen({
+    path: 'meal-plans/:templateId',
+    title: 'nutrition.plan.title',
+    under: planning,
+    component: BuilderScreen,
+  }),
+  AssignMealPlan: defineScreen({
+    path: 'meal-plans/:templateId/assign',
+    title: 'nutrition.plan.title',
+    under: planning,
+    component: AssignMealPlanScreen,
+  }),
+  Recipe: defineScreen({
+    path: 'recipes/:recipeId',
+    title: 'nutrition.recipe.title',
+    under: planning,
+    component: RecipeScreen,
+  }),
+};
