@@ -45,18 +45,22 @@ export const SetRow = memo(function SetRow({
   const change = useChange();
   const setText = useSetText();
   const targetText = useTargetText();
-  const [wasTapped, setTapped] = useState(false);
+  const [wasRefused, setRefused] = useState(false);
   const { set, series, number, last, obstacle } = line;
   const isDone = set.doneAt !== null;
   // A field that is empty or half typed is no fault until the lifter says that the set is done.
-  const shown = wasTapped || isDone || obstacle?.kind === 'unreadable' ? obstacle : undefined;
+  const shown = wasRefused || isDone || obstacle?.kind === 'unreadable' ? obstacle : undefined;
 
   function act(action: typeof toggleSet): void {
-    setTapped(obstacle !== undefined);
     Keyboard.dismiss();
     void impactAsync();
     readyChime();
-    change((workout, now) => action(workout, set.id, now));
+    // Judged on what is stored, which may be a keystroke ahead of what this row has drawn.
+    change((workout, now) => {
+      const changed = action(workout, set.id, now);
+      setRefused(changed === workout);
+      return changed;
+    });
   }
 
   return (

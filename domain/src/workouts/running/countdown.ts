@@ -1,5 +1,6 @@
 import { workSeconds } from '../../programs/prescription.ts';
 import { addMs, type Instant, msBetween, SECOND_MS } from '../../time/instant.ts';
+import { obstacleTo } from './checks.ts';
 import { type Countdown, locate, type RunningWorkout, type Turn, withSet } from './workout.ts';
 
 export function countdownFrom(
@@ -46,7 +47,7 @@ export function turnSeconds({ owner, set }: Turn): number {
 
 export function timeSet(workout: RunningWorkout, setId: string, now: Instant): RunningWorkout {
   const turn = locate(workout, setId);
-  return turn
+  return turn && !obstacleTo(turn)
     ? { ...workout, countdown: countdownFrom(now, turnSeconds(turn), 'work', setId) }
     : workout;
 }
