@@ -36,7 +36,7 @@ export const player = {
     noMax_one: 'No max yet. Choose a weight that you could lift only once.',
     noMax_other: 'No max yet. Choose a weight that you could lift about {{count}} times.',
     byRpe: "Scaled to today's effort from last time's {{weight}} × {{count}}.",
-    firstTime: 'First time: choose a weight that leaves two or three reps to spare.',
+    firstTime: 'First time: start light, with a few reps to spare.',
   },
   menu: {
     about: 'History and training max',
