@@ -28,7 +28,9 @@ create table programs (
   level level not null,
   goal goal not null,
   equipment text not null check (equipment in ('gym', 'dumbbells', 'none')),
-  weeks smallint not null check (weeks between 1 and 52)
+  weeks smallint not null check (weeks between 1 and 52),
+  cover_exercise_id text,
+  outline jsonb
 );
 call make_synced('programs');
 

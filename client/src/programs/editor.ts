@@ -27,7 +27,7 @@ export async function createProgram(
   const scope = accountScope(client.userId);
   const programId = client.newId();
   await client.command((command) => {
-    command.create(scope, 'programs', { ...program, id: programId });
+    command.create(scope, 'programs', { ...program, id: programId, outline: null });
     for (const day of days)
       command.create(scope, 'programDays', { ...day, id: client.newId(), programId });
   });

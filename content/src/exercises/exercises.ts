@@ -1,14 +1,42 @@
 import { arms } from './arms.ts';
+import { braces } from './braces.ts';
+import { chest } from './chest.ts';
 import { conditioning } from './conditioning.ts';
-import { core } from './core.ts';
-import { toExercise } from './entry.ts';
+import { toExercises } from './entry.ts';
+import { gaits } from './gaits.ts';
 import { hinges } from './hinges.ts';
-import { presses } from './presses.ts';
+import { hips } from './hips.ts';
+import { legs } from './legs.ts';
+import { lunges } from './lunges.ts';
+import { mobility } from './mobility.ts';
 import { pulls } from './pulls.ts';
+import { pushUps } from './push-ups.ts';
+import { rows } from './rows.ts';
+import { shoulders } from './shoulders.ts';
 import { squats } from './squats.ts';
+import { stretches } from './stretches.ts';
+import { trunk } from './trunk.ts';
 
-const entries = { ...squats, ...hinges, ...presses, ...pulls, ...arms, ...core, ...conditioning };
+export const entries = {
+  ...squats,
+  ...lunges,
+  ...hinges,
+  ...hips,
+  ...legs,
+  ...chest,
+  ...pushUps,
+  ...shoulders,
+  ...pulls,
+  ...rows,
+  ...arms,
+  ...braces,
+  ...trunk,
+  ...gaits,
+  ...conditioning,
+  ...mobility,
+  ...stretches,
+};
 
 export type ExerciseId = keyof typeof entries;
 
-export const exercises = Object.entries(entries).map(([id, entry]) => toExercise(id, entry));
+export const exercises = toExercises(entries);

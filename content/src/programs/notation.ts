@@ -1,16 +1,27 @@
-import type { Prescription } from '@coached/domain/programs/prescription';
-import type { Program, ProgramDay } from '@coached/domain/programs/program';
+import { outlineOf } from '@coached/domain/programs/outline';
+import { inProgramOrder, type Program, type ProgramDay } from '@coached/domain/programs/program';
+import { mapValues, range, uniq } from 'es-toolkit';
 import type { ExerciseId } from '../exercises/exercises.ts';
+import type { Block } from './blocks.ts';
+import type { Dose } from './dose.ts';
 
-type Item = Omit<Prescription, 'id'>;
+interface Workout extends Pick<ProgramDay, 'title' | 'followAlong'> {
+  days: number[];
+  blocks: Block[];
+}
 
-/** Sets, and then reps or seconds. */
-export type Scheme = readonly [sets: number, amount: number];
+/** Named lists, each with a value for every week. */
+type Progression = Record<string, readonly Dose[] | readonly number[]>;
+type Step<Of extends Progression> = { [Name in keyof Of]: Of[Name][number] };
 
-export interface DayEntry {
-  day: number;
-  title: string;
-  items: Item[];
+interface ProgramEntry<Of extends Progression> extends Omit<Program, 'weeks' | 'outline'> {
+  coverExerciseId: ExerciseId;
+  /** Said in each workout's notes, where the warm-up is not among its exercises. */
+  warmUp?: string;
+  progression: Of;
+  /** Each note stands from its week until the next one. */
+  notesFromWeek: Record<number, string>;
+  week(this: void, step: Step<Of>): Workout[];
 }
 
 export interface BundledProgram {
@@ -18,50 +29,46 @@ export interface BundledProgram {
   days: ProgramDay[];
 }
 
-export function reps(
-  exerciseId: ExerciseId,
-  [sets, targetReps]: Scheme,
-  restSeconds: number,
-): Item {
-  return { exerciseId, sets, targetReps, restSeconds };
+export function workout(days: number[], title: string, blocks: Block[]): Workout {
+  return { days, title, blocks, followAlong: false };
 }
 
-export function hold(
-  exerciseId: ExerciseId,
-  [sets, targetSeconds]: Scheme,
-  restSeconds: number,
-): Item {
-  return { exerciseId, sets, targetSeconds, restSeconds };
+export function followAlong(days: number[], title: string, blocks: Block[]): Workout {
+  return { days, title, blocks, followAlong: true };
 }
 
-export function cover(
-  exerciseId: ExerciseId,
-  [sets, targetMeters]: Scheme,
-  restSeconds: number,
-): Item {
-  return { exerciseId, sets, targetMeters, restSeconds };
+function stepsOf<Of extends Progression>({ id, progression }: ProgramEntry<Of>): Step<Of>[] {
+  const [weeks = 0, otherLength] = uniq(Object.values(progression).map(({ length }) => length));
+  if (otherLength !== undefined) throw new Error(`The lists in ${id} differ in length`);
+  // `mapValues` forgets which value goes with which name.
+  return range(weeks).map((index) => mapValues(progression, (values) => values[index]) as Step<Of>);
 }
 
-/** A program is one week's pattern, and a step of its progression for each week. */
-export function defineProgram<const Step extends { note: string }>({
-  progression,
-  week: weekOf,
-  ...about
-}: Omit<Program, 'weeks'> & {
-  progression: Step[];
-  week(this: void, step: Step): DayEntry[];
-}): BundledProgram {
-  const days = progression.flatMap((step, index) =>
-    weekOf(step).map(({ day, title, items }) => ({
-      id: `${about.id}-w${index + 1}-d${day}`,
-      programId: about.id,
-      week: index + 1,
-      day,
-      title,
-      notes: step.note,
-      followAlong: false,
-      items: items.map((item, position) => ({ id: `item-${position + 1}`, ...item })),
-    })),
-  );
-  return { program: { ...about, weeks: progression.length }, days };
+/** A program is one week's pattern, filled in for each week of its progression. */
+export function defineProgram<const Of extends Progression>(
+  entry: ProgramEntry<Of>,
+): BundledProgram {
+  const { id, title, description, level, goal, equipment, coverExerciseId, warmUp, notesFromWeek } =
+    entry;
+  const steps = stepsOf(entry);
+  const days = steps.flatMap((step, index) => {
+    const week = index + 1;
+    const [, note] = Object.entries(notesFromWeek).findLast(([from]) => Number(from) <= week) ?? [];
+    return entry.week(step).flatMap(({ days: numbers, blocks, ...about }) =>
+      numbers.map((day) => ({
+        id: `${id}-w${week}-d${day}`,
+        programId: id,
+        week,
+        day,
+        ...about,
+        notes: [note, warmUp].join(' ').trim(),
+        items: blocks.flat().map((item, position) => ({ id: `item-${position + 1}`, ...item })),
+      })),
+    );
+  });
+  const about = { id, title, description, level, goal, equipment, coverExerciseId };
+  return {
+    program: { ...about, weeks: steps.length, outline: outlineOf(days) },
+    days: inProgramOrder(days),
+  };
 }

@@ -1,4 +1,5 @@
-import { defineProgram, hold, reps } from '@coached/content/programs/notation';
+import { work } from '@coached/content/programs/blocks';
+import { defineProgram, workout } from '@coached/content/programs/notation';
 import { defaultWeekdays } from '@coached/domain/programs/schedule';
 import { createRow } from '@coached/domain/sync/change';
 import { accountScope, clientScope } from '@coached/domain/sync/scope';
@@ -19,30 +20,24 @@ const coachsOwn = defineProgram({
   level: 'beginner',
   goal: 'general',
   equipment: 'gym',
-  progression: [
-    { lift: [2, 10], note: 'Use half of your old weights.' },
-    { lift: [3, 10], note: 'Use two thirds of your old weights.' },
-    { lift: [3, 8], note: 'Nearly back to normal. Tell me how it felt.' },
-  ],
+  coverExerciseId: 'kettlebell-goblet-squat',
+  progression: { lift: ['2x10', '3x10', '3x8'] },
+  notesFromWeek: {
+    1: 'Use half of your old weights.',
+    2: 'Use two thirds of your old weights.',
+    3: 'Nearly back to normal. Tell me how it felt.',
+  },
   week: ({ lift }) => [
-    {
-      day: 1,
-      title: 'Squat and push',
-      items: [
-        reps('goblet-squat', lift, 90),
-        reps('bench-press', lift, 120),
-        hold('plank', [2, 30], 60),
-      ],
-    },
-    {
-      day: 4,
-      title: 'Hinge and pull',
-      items: [
-        reps('romanian-deadlift', lift, 120),
-        reps('lat-pulldown', lift, 90),
-        reps('dead-bug', lift, 60),
-      ],
-    },
+    workout([1], 'Squat and push', [
+      work('goblet-squat', lift, 90),
+      work('bench-press', lift, 120),
+      work('plank', '2x30s', 60),
+    ]),
+    workout([4], 'Hinge and pull', [
+      work('romanian-deadlift', lift, 120),
+      work('lat-pulldown', lift, 90),
+      work('dead-bug', lift, 60),
+    ]),
   ],
 });
 
@@ -74,7 +69,10 @@ export async function assignPrograms(demo: Demo): Promise<void> {
   const scope = accountScope(demo.coachId);
   if ((await readRows(demo.services.db, scope, 'programs')).length === 0) {
     const days = coachsOwn.days.map((day) => createRow('programDays', day));
-    await commit(demo.services, scope, [createRow('programs', coachsOwn.program), ...days]);
+    await commit(demo.services, scope, [
+      createRow('programs', { ...coachsOwn.program, outline: null }),
+      ...days,
+    ]);
   }
   await Promise.all(demo.members.map((member) => keepEnrolled(demo, member)));
 }

@@ -19,6 +19,7 @@ export const MUSCLES = [
   'adductors',
   'hipFlexors',
   'calves',
+  'shins',
 ] as const;
 
 export const EQUIPMENT = [
@@ -87,6 +88,8 @@ const schema = record({
 });
 
 export type Exercise = Infer<typeof schema>;
+export type Muscle = (typeof MUSCLES)[number];
+export type Pattern = (typeof PATTERNS)[number];
 export type ExerciseKind = Pick<Exercise, 'measure' | 'load'>;
 
 /** Starting a program copies its exercises into the client's scope. */

@@ -1,4 +1,11 @@
 export const exercises = {
+  title: 'Exercises',
+  search: 'Search exercises',
+  muscle: 'Muscle',
+  anyMuscle: 'Any muscle',
+  count_one: '1 exercise',
+  count_other: '{{count}} exercises',
+  noneFiltered: 'No exercise matches this search.',
   add: 'Add an exercise',
   searchHint: 'Type a name or nickname, like "squat" or "rdl".',
   noMatch: 'No exercise matches. Try fewer words.',
@@ -57,5 +64,6 @@ export const exercises = {
     adductors: 'Adductors',
     hipFlexors: 'Hip flexors',
     calves: 'Calves',
+    shins: 'Shins',
   },
 };

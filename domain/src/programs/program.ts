@@ -2,6 +2,7 @@ import { groupBy, range, sortBy } from 'es-toolkit';
 import { GOALS, LEVELS } from '../accounts/profile.ts';
 import {
   choice,
+  count,
   flag,
   type Infer,
   integer,
@@ -30,6 +31,10 @@ const program = record({
   goal: choice(GOALS),
   equipment: choice(PROGRAM_EQUIPMENT),
   weeks,
+  /** The library's exercise whose poster is on its cover. */
+  coverExerciseId: rowId.nullable(),
+  /** Lets the library be listed without loading its days. Null where they can be edited. */
+  outline: record({ daysPerWeek: integer(0, 7), minutes: count, followAlong: flag }).nullable(),
 });
 
 /** What a scheduled workout copies from its program's day. */
@@ -83,6 +88,8 @@ export const NEW_PROGRAM: Omit<Program, 'id' | 'title'> = {
   goal: 'general',
   equipment: 'gym',
   weeks: 1,
+  coverExerciseId: null,
+  outline: null,
 };
 
 export interface ProgramWeek {

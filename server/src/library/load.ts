@@ -7,7 +7,7 @@ import { readRows } from '../sync/read.ts';
 import { writeScopes } from '../sync/writer.ts';
 
 /** Makes the library scope match the bundled content. Unchanged rows keep their versions. */
-export async function loadLibrary(services: Services): Promise<void> {
+export async function loadLibrary(services: Services, content = library): Promise<void> {
   await services.db
     .insertInto('scopes')
     .values({ id: LIBRARY })
@@ -16,7 +16,7 @@ export async function loadLibrary(services: Services): Promise<void> {
   await writeScopes(services, [LIBRARY], async (writer) => {
     for (const entity of entitiesIn('library')) {
       const before = await readRows(writer.db, LIBRARY, entity);
-      await replaceRows(writer, LIBRARY, entity, { before, after: library[entity] ?? [] });
+      await replaceRows(writer, LIBRARY, entity, { before, after: content[entity] ?? [] });
     }
   });
 }

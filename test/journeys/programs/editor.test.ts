@@ -19,7 +19,7 @@ test("edits made offline outlive a reload, reach the coach's other device, and n
   await field(page, 'Workout name').fill('Push first');
   await page.keyboard.press('Escape');
   const edited =
-    /Push firstDumbbell bench press2 × 8Goblet squat2 × 8One-arm dumbbell row2 × 8Lateral/;
+    /Push firstDumbbell bench press2 × 8Goblet squat2 × 8One-arm dumbbell row2 × 8 each sideLateral/;
   await expect(group(page, 'Week 1')).toContainText(edited);
 
   await page.reload();
