@@ -1,10 +1,9 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { facts } from '../strings/facts.ts';
 import { Card } from '../ui/card.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
+import { useExerciseFacts } from './use-exercise-facts.ts';
 
 export interface ExerciseGroup {
   title?: string;
@@ -18,7 +17,7 @@ interface Props extends ExerciseGroup {
 
 /** A card of a few exercises, or nothing if there are none. */
 export function ExerciseRows({ title, exercises, trailing, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+  const factsOf = useExerciseFacts();
   if (exercises.length === 0) return null;
   return (
     <Card flush title={title} role="group" aria-label={title}>
@@ -27,10 +26,7 @@ export function ExerciseRows({ title, exercises, trailing, onPress }: Props): Re
           key={exercise.id}
           leading={<ExerciseThumbnail exercise={exercise} />}
           title={exercise.name}
-          detail={facts(
-            t(`exercises.equipment.${exercise.equipment}`),
-            ...exercise.muscleGroups.map((muscle) => t(`exercises.muscles.${muscle}`)),
-          )}
+          detail={factsOf(exercise)}
           trailing={trailing}
           onPress={() => onPress(exercise)}
         />

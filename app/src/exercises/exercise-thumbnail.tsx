@@ -3,29 +3,32 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { useMediaUrl } from '../media/use-media-url.ts';
+import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../ui/icon.tsx';
 import { RADIUS } from '../ui/theme.ts';
+import { Poster } from './poster.tsx';
 
 const GLYPHS = { reps: Dumbbell, time: Timer, distance: Footprints };
 
-function Poster({ posterKey }: { posterKey: string }): ReactNode {
-  return (
-    <Image
-      source={{ uri: useMediaUrl(posterKey) }}
-      alt=""
-      style={[StyleSheet.absoluteFill, { borderRadius: RADIUS.control }]}
-    />
-  );
+const styles = StyleSheet.create({
+  rounded: { borderRadius: RADIUS.control },
+  filling: { width: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+});
+
+interface Props {
+  exercise: Exercise;
+  /** A square as wide as its parent. */
+  fill?: boolean;
 }
 
 /** The poster lies over an icon, which shows when there is none or it cannot be fetched. */
-export function ExerciseThumbnail({ exercise }: { exercise: Exercise }): ReactNode {
+export function ExerciseThumbnail({ exercise: { measure, posterKey }, fill }: Props): ReactNode {
   return (
-    <View aria-hidden>
-      <IconTile glyph={GLYPHS[exercise.measure]} />
-      {exercise.posterKey !== null && <Poster posterKey={exercise.posterKey} />}
+    <View aria-hidden style={fill && styles.filling}>
+      <IconTile glyph={GLYPHS[measure]} />
+      {posterKey !== null && (
+        <Poster posterKey={posterKey} style={fill ? undefined : styles.rounded} />
+      )}
     </View>
   );
 }

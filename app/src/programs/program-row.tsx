@@ -1,26 +1,11 @@
-import type { Goal } from '@coached/domain/accounts/profile';
 import type { Program } from '@coached/domain/programs/program';
-import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import Footprints from 'lucide-react-native/icons/footprints';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { facts } from '../strings/facts.ts';
-import { type Glyph, IconTile } from '../ui/icon.tsx';
+import { Card } from '../ui/card.tsx';
 import { ListRow } from '../ui/list-row.tsx';
-import { Pill } from '../ui/pill.tsx';
-
-const GLYPHS: Record<Goal, Glyph> = {
-  strength: Dumbbell,
-  muscle: BicepsFlexed,
-  fatLoss: Flame,
-  endurance: Footprints,
-  mobility: PersonStanding,
-  general: HeartPulse,
-};
+import { Tile } from '../ui/tile.tsx';
+import { ProgramCover } from './program-cover.tsx';
 
 export function useProgramFacts(): (program: Program) => string {
   const { t } = useTranslation();
@@ -34,20 +19,38 @@ export function useProgramFacts(): (program: Program) => string {
 
 interface Props {
   program: Program;
-  isOwn: boolean;
-  current: boolean;
   onPress: () => void;
 }
 
-export function ProgramRow({ program, isOwn, ...props }: Props): ReactNode {
-  const { t } = useTranslation();
+export function ProgramRow({ program, ...props }: Props & { current: boolean }): ReactNode {
   return (
-    <ListRow
-      {...props}
-      leading={<IconTile glyph={GLYPHS[program.goal]} tone="accent" size={52} />}
-      title={program.title}
-      detail={useProgramFacts()(program)}
-      trailing={isOwn ? <Pill label={t('programs.yours')} /> : undefined}
+    <Card flush>
+      <ListRow
+        {...props}
+        leading={<ProgramCover program={program} size="thumbnail" />}
+        title={program.title}
+        detail={useProgramFacts()(program)}
+      />
+    </Card>
+  );
+}
+
+export function ProgramTile({ program, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { title, level, equipment, weeks, outline } = program;
+  return (
+    <Tile
+      picture={<ProgramCover program={program} size="tile" />}
+      title={title}
+      details={[
+        facts(t(`accounts.levels.${level}`), t('programs.weeks', { count: weeks })),
+        t(`programs.equipments.${equipment}`),
+        ...(outline
+          ? [t('programs.daysOfMinutes', { days: outline.daysPerWeek, minutes: outline.minutes })]
+          : []),
+        ...(outline?.followAlong ? [t('programs.guided')] : []),
+      ]}
+      onPress={onPress}
     />
   );
 }

@@ -1,6 +1,6 @@
+import { outlineOf } from '@coached/domain/programs/outline';
 import { estimatedMinutes } from '@coached/domain/programs/prescription';
 import { type ProgramWeek, trainingDays, weeksOf } from '@coached/domain/programs/program';
-import { dayNumbers } from '@coached/domain/programs/schedule';
 import { LIBRARY } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { Split } from '../ui/split.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { ItemLines } from './item-lines.tsx';
 import { ProgramActions } from './program-actions.tsx';
+import { ProgramCover } from './program-cover.tsx';
 import { ProgramList } from './program-list.tsx';
 import { useProgramFacts } from './program-row.tsx';
 import { type OpenProgram, WithProgram } from './with-program.tsx';
@@ -45,6 +46,7 @@ function ProgramDetail(open: OpenProgram): ReactNode {
   const { t } = useTranslation();
   const { program } = open;
   const days = trainingDays(program, open.days);
+  const { daysPerWeek, minutes } = outlineOf(days);
   return (
     <DetailScreen
       title={program.title}
@@ -59,12 +61,13 @@ function ProgramDetail(open: OpenProgram): ReactNode {
         empty={null}
         header={
           <>
+            <Card flush>
+              <ProgramCover program={program} size="banner" />
+            </Card>
             {program.description !== '' && <Text>{program.description}</Text>}
             <Row wrap>
-              <Pill
-                label={t('programs.daysAWeek', { count: dayNumbers(days).length })}
-                tone="accent"
-              />
+              <Pill label={t('programs.daysAWeek', { count: daysPerWeek })} tone="accent" />
+              {minutes > 0 && <Pill label={t('programs.takes', { minutes })} tone="accent" />}
               <Pill label={t(`programs.equipments.${program.equipment}`)} tone="accent" />
             </Row>
           </>

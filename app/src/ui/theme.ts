@@ -69,6 +69,16 @@ export const METALS = [
   { shine: '#A8F5D4', shade: '#0E9467', face: '#06352A' },
 ];
 
+/** Light in both themes, since posters are printed on them, but in no channel lighter than the stage. */
+export const COVERS = {
+  blue: { surface: '#CBDDF7', ink: '#1F4585' },
+  violet: { surface: '#DFD5F7', ink: '#4D3391' },
+  orange: { surface: '#F3D5BF', ink: '#8A3B0C' },
+  yellow: { surface: '#F3E6B0', ink: '#6B5200' },
+  pink: { surface: '#F3D5E2', ink: '#8C2651' },
+  green: { surface: '#CDEFDB', ink: '#0B5C40' },
+};
+
 export const RADIUS = { card: 16, control: 12, round: 999 };
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;

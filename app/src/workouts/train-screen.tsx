@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExerciseBrowser } from '../exercises/exercise-browser.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
 import { PlanSection } from '../programs/plan/plan-section.tsx';
@@ -8,7 +9,8 @@ import { HistoryList } from './history-list.tsx';
 
 const SECTIONS: Sections = [
   { name: 'plan', title: 'programs.myPlan', component: PlanSection },
-  { name: 'library', title: 'programs.library', component: ProgramList },
+  { name: 'library', title: 'programs.title', component: ProgramList },
+  { name: 'exercises', title: 'exercises.title', component: ExerciseBrowser },
   { name: 'history', title: 'workouts.history', component: HistoryList },
 ];
 

@@ -28,9 +28,10 @@ export function createExerciseSearch(
       boost: { name: 2 },
     },
   });
-  index.addAll(exercises);
   return (query) => {
     if (query.trim() === '') return alphabetical;
+    // Filled at the first search, so that a screen which only lists them opens sooner.
+    if (index.documentCount === 0) index.addAll(exercises);
     const hits = index.search(query).flatMap((hit) => {
       const exercise = byId[String(hit.id)];
       return exercise ? { exercise, extra: extraWords(exercise, hit) } : [];

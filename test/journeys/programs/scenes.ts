@@ -5,7 +5,6 @@ import type { Scene } from '../../screens/scene.ts';
 const EDITOR = '/programs/back-from-a-break/edit';
 
 export const scenes: Record<string, Scene> = {
-  library: { as: 'newClient', path: '/train/library', shows: 'First 5K' },
   detail: { as: 'newClient', path: `/programs/${FOUNDATIONS}`, shows: 'Week 1' },
   start: { as: 'newClient', path: `/programs/${FOUNDATIONS}/start`, shows: 'Training days' },
   'start-second': {

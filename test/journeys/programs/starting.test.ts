@@ -84,6 +84,7 @@ test("every screen has an address, and the browser's Back and reload work", asyn
 }) => {
   const page = await open(await newPerson(server, 'client'));
   await button(page, 'Browse programs').click();
+  await field(page, 'Search programs').fill('5k');
   await button(page, /First 5K/).click();
   await expect(page).toHaveURL('/programs/first-5k');
   await page.goBack();

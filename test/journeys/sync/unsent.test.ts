@@ -91,7 +91,7 @@ test('the app can be installed, asks to keep its storage, and opens unvisited sc
   });
   await goOffline(page);
   await page.reload();
-  await goToTab(page, 'Train', 'Library');
+  await goToTab(page, 'Train', 'Programs');
   await expect(text(page, 'Any level')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('data-persist', 'asked');
 });
