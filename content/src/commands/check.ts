@@ -4,8 +4,8 @@ import { exerciseFaults } from '../checks/exercises.ts';
 import { programFaults, rangeFaults } from '../checks/programs.ts';
 import { rowFaults } from '../checks/rows.ts';
 import { exercises } from '../exercises/exercises.ts';
-import { library } from '../library.ts';
 import { MEDIA_FOLDER } from '../media.ts';
+import { recipes } from '../nutrition/recipes/recipes.ts';
 import { programs } from '../programs/programs.ts';
 
 const faults = [
@@ -19,12 +19,8 @@ const faults = [
 for (const fault of faults) console.error(fault);
 if (faults.length > 0) process.exitCode = 1;
 
-const held: Partial<Record<string, unknown[]>> = {
-  ...library,
-  videos: readdirSync(MEDIA_FOLDER).filter((name) => name.endsWith('.mp4')),
-};
-console.log(
-  ['exercises', 'videos', 'programs', 'recipes']
-    .map((kind) => `${held[kind]?.length ?? 0} ${kind}`)
-    .join(', '),
+const videos = readdirSync(MEDIA_FOLDER).filter((name) => name.endsWith('.mp4'));
+const counts = Object.entries({ exercises, videos, programs, recipes }).map(
+  ([kind, all]) => `${all.length} ${kind}`,
 );
+console.log(counts.join(', '));
