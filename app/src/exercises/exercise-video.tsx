@@ -39,7 +39,12 @@ function Missing(): ReactNode {
   );
 }
 
-function Clip({ name, uri, fill }: Omit<Props, 'videoKey'> & { uri: string }): ReactNode {
+function Clip({
+  name,
+  uri,
+  fill,
+  renew,
+}: Omit<Props, 'videoKey'> & { uri: string; renew: () => unknown }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const player = useVideoPlayer(uri, (created) => {
@@ -58,6 +63,10 @@ function Clip({ name, uri, fill }: Omit<Props, 'videoKey'> & { uri: string }): R
     );
     return () => void (isShown = false);
   }, [player, isReady]);
+
+  // A clip that stops working part of the way has most likely outlived its signed URL.
+  const hasLapsed = isReady && status === 'error';
+  useEffect(() => void (hasLapsed && renew()), [hasLapsed, renew]);
 
   if (status === 'error') return <Missing />;
   return (
@@ -83,8 +92,8 @@ function Clip({ name, uri, fill }: Omit<Props, 'videoKey'> & { uri: string }): R
 
 function LocatedClip({ videoKey, ...props }: Props): ReactNode {
   const styles = useStyles();
-  const { uri, error } = useMedia(videoKey);
-  if (uri) return <Clip {...props} uri={uri} />;
+  const { uri, error, renew } = useMedia(videoKey);
+  if (uri) return <Clip key={uri} {...props} uri={uri} renew={renew} />;
   return error ? <Missing /> : <View style={props.fill ? styles.filling : styles.stage} />;
 }
 

@@ -18,7 +18,7 @@ export function useHabitFacts(): (habit: Habit) => string {
       days.length === week.length
         ? t('habits.everyDay')
         : days.map(({ label }) => label).join(', '),
-      habit.reminderTime && t('habits.reminderAt', { time: dates.time(habit.reminderTime) }),
+      habit.reminderTime && dates.time(habit.reminderTime),
       habit.assignedBy && t('habits.fromCoach'),
     );
   };

@@ -9,7 +9,7 @@ export interface Media {
   /** Why there is no address. It is tried again by itself, unless access was refused. */
   error: Error | null;
   /** Gets a new address, for when a player finds that this one has expired. */
-  renew: () => void;
+  renew: () => unknown;
 }
 
 /** Where to read a file from: this device if it is here, or else the server. */
@@ -24,5 +24,5 @@ export function useMedia(key: string): Media {
     refetchInterval: ({ state }) =>
       state.error && !isRefusal(state.error, noAccess) ? RETRY_MS : false,
   });
-  return { uri: data, error, renew: () => void refetch() };
+  return { uri: data, error, renew: refetch };
 }

@@ -6,7 +6,6 @@ import { TabScreen } from '../navigation/tab-screen.tsx';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
 import { AddEntryButton } from './measurements/entry-dialog.tsx';
 import { MeasurementsSection } from './measurements/measurements-section.tsx';
-import { AddPhotoButton } from './photos/add-photo-button.tsx';
 import { PhotosSection } from './photos/photos-section.tsx';
 
 export const PROGRESS_SECTIONS: Sections = [
@@ -18,8 +17,7 @@ export const PROGRESS_SECTIONS: Sections = [
 
 export function ProgressScreen({ section = 'measurements' }: { section?: string }): ReactNode {
   const { t } = useTranslation();
-  const add =
-    section === 'photos' ? <AddPhotoButton /> : section === 'measurements' && <AddEntryButton />;
+  const add = section === 'measurements' && <AddEntryButton />;
   return (
     <TabScreen
       title={t('progress.title')}

@@ -18,6 +18,7 @@ function Holding({ alarms, areOnTime }: { alarms: Alarms; areOnTime: boolean }):
   const contact = useSelected(() => client.status().contact);
   const { mutate: hold } = useMutation({
     scope: { id: 'local-reminders' },
+    retry: (failures) => failures < 2 && client.status().contact === 'online',
     mutationFn: (reminders: Reminder[]) => holdLocally(client, alarms, reminders, say),
   });
   // It runs again on coming online, to tell the server what was scheduled meanwhile.

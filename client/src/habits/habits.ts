@@ -1,10 +1,12 @@
+import type { Badge } from '@coached/domain/achievements/badge';
 import { habitCheck } from '@coached/domain/habits/check';
 import { type HabitAnswers, habitFields } from '@coached/domain/habits/form';
 import type { Habit } from '@coached/domain/habits/habit';
 import { usualWeekdays } from '@coached/domain/habits/schedule';
 import { clientScope, type Scope } from '@coached/domain/sync/scope';
 import type { Day } from '@coached/domain/time/day';
-import { isEqual, pickBy, xor } from 'es-toolkit';
+import { differenceBy, isEqual, pickBy, xor } from 'es-toolkit';
+import { streakBadgesOf } from '../achievements/streak-badges.ts';
 import type { Client } from '../client.ts';
 
 /** Whose habits these are. */
@@ -54,14 +56,16 @@ export function setWeekdays(
   );
 }
 
-export function tickHabit(
+/** Gives the badge that the tick earned, if any. */
+export async function tickHabit(
   client: Client,
-  { scope, today }: Owner,
+  owner: Owner,
   habitId: string,
   date: Day,
   done: boolean,
-): Promise<void> {
-  return client.command((command) =>
-    command.create(scope, 'habitChecks', habitCheck(habitId, date, done, today)),
-  );
+): Promise<Badge | undefined> {
+  const before = streakBadgesOf(client, owner);
+  const check = habitCheck(habitId, date, done, owner.today);
+  await client.command((command) => command.create(owner.scope, 'habitChecks', check));
+  return differenceBy(streakBadgesOf(client, owner), before, ({ id }) => id).at(-1);
 }

@@ -16,7 +16,6 @@ export const habits = {
   fromCoach: 'From the coach',
   ownReminder: 'Remind at its own time',
   reminderTime: 'Reminder time',
-  reminderAt: 'Reminder at {{time}}',
   tickedBy: 'Ticked by',
   tickers: { hand: 'Hand', steps: 'Steps', sleepMinutes: 'Sleep' },
   amount: { steps: 'Steps in a day', sleepMinutes: 'Hours of sleep' },

@@ -32,8 +32,8 @@ test("the trend damps one day's swing, and catches up after a long gap", () => {
     'weightKg',
   );
   assert.deepEqual(
-    trendOf(series).map(({ value }) => value.toFixed(2)),
-    ['80.00', '80.30', '70.00'],
+    trendOf(series).map(({ value }) => value.toFixed(3)),
+    ['80.255', '80.300', '70.000'],
   );
 });
 

@@ -32,13 +32,18 @@ export function seriesOf(entries: readonly Measurement[], field: BodyField): Rea
 }
 
 /** An exponential moving average, which after a gap trusts the new reading more. */
-export function trendOf(series: readonly Reading[]): Reading[] {
+function smoothed(series: readonly Reading[]): Reading[] {
   let last: Reading | undefined;
   return series.map((reading) => {
     const kept = last ? (1 - DAILY_PULL) ** gapDays(last.date, reading.date) : 0;
     last = { ...reading, value: kept * (last?.value ?? 0) + (1 - kept) * reading.value };
     return last;
   });
+}
+
+/** An average lags behind its readings. Running it back again cancels that, and keeps its end. */
+export function trendOf(series: readonly Reading[]): Reading[] {
+  return smoothed(smoothed(series).reverse()).reverse();
 }
 
 /** The weight closest to a day, if there is one within a week. */

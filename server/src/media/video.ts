@@ -13,6 +13,9 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
+/** Recorders round the length that they state, and their tracks end at slightly different times. */
+const SLACK_SECONDS = 1;
+
 function refuse(): never {
   throw new Refusal(notAVideo);
 }
@@ -24,6 +27,9 @@ function refuse(): never {
 export async function cleanVideo(source: string, target: string): Promise<string> {
   using input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF, WEBM] });
   const picture = (await input.getPrimaryVideoTrack().catch(refuse)) ?? refuse();
+  // A file that was cut short would be copied, with no error, as far as it goes.
+  const statedSeconds = (await input.getDurationFromMetadata()) ?? 0;
+  if ((await input.computeDuration()) < statedSeconds - SLACK_SECONDS) refuse();
   const format =
     (await input.getFormat()) === WEBM
       ? new WebMOutputFormat()

@@ -109,6 +109,11 @@ test('a file of the wrong type, or past a limit, is refused with the reason', as
   assert.equal(await codeOf(upload(server, person, jpeg.subarray(0, 900))), 'not-an-image');
   assert.equal(await codeOf(upload(server, person, vast)), 'too-many-pixels');
   assert.equal(await codeOf(upload(server, person, jpeg, 'video')), 'not-a-video');
+  const clip = await readFile(join(MEDIA_FOLDER, 'back-squat.mp4'));
+  assert.equal(
+    await codeOf(upload(server, person, clip.subarray(0, clip.length / 2), 'video')),
+    'not-a-video',
+  );
 
   const announce = (megabytes: number) =>
     person.api.call(beginUpload, {

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { instantAt } from '@coached/domain/time/zone';
 import { sendReminders } from '@coached/server/reminders/send';
 import { expect, test } from '../../harness/browser.ts';
 import { middayZone } from '../../harness/people.ts';
 import { heading, text } from '../../harness/steps.ts';
+import { standInForPush } from '../reminders/steps.ts';
 import { enrolledClient } from '../workouts/steps.ts';
 
 test.afterEach(({ server }) => server.clock.set(new Date().toISOString()));
@@ -11,14 +11,7 @@ test.afterEach(({ server }) => server.clock.set(new Date().toISOString()));
 test('a workout at 18:00 is pushed at 17:30, and a tap opens it', async ({ open, server }) => {
   const client = await enrolledClient({ server });
   const page = await open(client, 'about:blank', { permissions: ['notifications'] });
-  // The test stands in for the push service: it hands out the address, and later delivers to it.
-  const endpoint = `https://fcm.googleapis.com/fcm/send/${randomUUID()}`;
-  await page.addInitScript(
-    (subscription) => {
-      PushManager.prototype.subscribe = async () => ({ toJSON: () => subscription });
-    },
-    { endpoint, keys: { p256dh: 'B'.repeat(87), auth: 'a'.repeat(22) } },
-  );
+  const endpoint = await standInForPush(page);
   await Promise.all([page.waitForResponse('**/push-address'), page.goto('/settings/reminders')]);
   await expect(text(page, 'Notifications are on.')).toBeVisible();
 

@@ -4,6 +4,7 @@ import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
 import { newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, heading, text, untilSynced } from '../../harness/steps.ts';
+import { standInForPush } from '../reminders/steps.ts';
 import {
   addAuthenticator,
   enterMailedCode,
@@ -80,7 +81,9 @@ test('onboarding says what is wrong, and stores the weight as the first measurem
   server,
 }) => {
   const client = await newPerson(server, 'client', { onboarded: false });
-  const page = await open(client, '/', { permissions: ['notifications'] });
+  const page = await open(client, 'about:blank');
+  await standInForPush(page);
+  await page.goto('/');
   await field(page, 'Your name').fill('Robin');
   await choose(page, 'Imperial (lb, in)');
   await field(page, 'Starting weight (lb)').fill('2000');

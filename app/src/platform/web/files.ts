@@ -53,7 +53,7 @@ export function openFiles(userId: string): Files {
     },
     async erase() {
       for (const uri of uris.values()) URL.revokeObjectURL(uri);
-      await caches.delete(cacheName);
+      if (isSecureContext) await caches.delete(cacheName);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { addPhoto } from '@coached/client/progress/progress';
 import { POSES } from '@coached/domain/progress/photo';
+import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
@@ -24,7 +25,7 @@ export function AddPhotoButton(): ReactNode {
   const close = (): void => setStep(undefined);
   return (
     <>
-      <Button label={title} kind="primary" onPress={() => setStep('picking')} />
+      <Button label={title} kind="primary" icon={Camera} grow onPress={() => setStep('picking')} />
       {step === 'picking' && (
         <Dialog title={title} onClose={close}>
           <PictureSources onPicked={setStep} />

@@ -14,7 +14,7 @@ import { usePhotoName } from './use-photo-facts.ts';
 export const PORTRAIT = 3 / 4;
 
 const useStyles = makeStyles((colors) => ({
-  tile: { width: '31%', gap: 4 },
+  tile: { flexBasis: '30%', flexGrow: 1, maxWidth: '32.5%', gap: 4 },
   check: {
     position: 'absolute',
     top: 6,

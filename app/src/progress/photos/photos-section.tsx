@@ -18,6 +18,7 @@ import { Row } from '../../ui/layout.tsx';
 import { List } from '../../ui/list.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { useBodyWords } from '../use-body-words.ts';
+import { AddPhotoButton } from './add-photo-button.tsx';
 import { PhotoTile } from './photo-tile.tsx';
 import { useWeightKgNear } from './use-photo-facts.ts';
 
@@ -39,7 +40,7 @@ function PhotoDay({ day, children }: { day: Day; children: ReactNode }): ReactNo
 export function PhotosSection(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { scope, clientId } = usePerson();
+  const { scope, clientId, isViewer } = usePerson();
   const { rows, isComplete, loadMore } = useHistory(scope, 'progressPhotos');
   const photos = orderBy(rows, ['date', ({ pose }) => POSES.indexOf(pose)], ['desc', 'asc']);
   const [comparing, setComparing] = useState<string[]>();
@@ -62,13 +63,16 @@ export function PhotosSection(): ReactNode {
           action={{ label: t('app.cancel'), onPress: () => setComparing(undefined) }}
         />
       ) : (
-        photos.length > 1 && (
-          <Button
-            label={t('progress.photos.compare')}
-            icon={Columns}
-            onPress={() => setComparing([])}
-          />
-        )
+        <Row>
+          {isViewer && <AddPhotoButton />}
+          {photos.length > 1 && (
+            <Button
+              label={t('progress.photos.compare')}
+              icon={Columns}
+              onPress={() => setComparing([])}
+            />
+          )}
+        </Row>
       )}
       <List
         spaced
