@@ -136,6 +136,8 @@ test('a rest outlasts a locked screen with one alert, and a skipped rest has non
   await page.evaluate(() => {
     Object.defineProperty(document, 'hidden', { value: true });
     Object.defineProperty(Notification, 'permission', { value: 'granted' });
+    // A private window has no push service, and logs an error when asked for one.
+    PushManager.prototype.subscribe = () => new Promise(() => {});
     ServiceWorkerRegistration.prototype.showNotification = (title) => window.alerted(title);
   });
   await stopClock(page);
