@@ -17,7 +17,7 @@ import { useCharted } from './use-charted.ts';
 const RANGES = ['month', 'quarter', 'halfYear', 'year', 'all'] as const;
 const RANGE_DAYS = { month: 30, quarter: 91, halfYear: 182, year: 365, all: undefined };
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 100 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 100 }, snug: { padding: 12 } });
 
 /** One field's chart, over a tile for each of the others. */
 export function Overview(): ReactNode {
@@ -47,7 +47,7 @@ export function Overview(): ReactNode {
               style={styles.tile}
               onPress={() => setChosen(field)}
             >
-              <Card gap={0}>
+              <Card gap={0} style={styles.snug}>
                 <Caption>{words.name(field)}</Caption>
                 <Text variant="strong" figures>
                   {words.amount(field, latest.value, 1)}
