@@ -126,7 +126,7 @@ export async function openClient(parts: ClientParts): Promise<Client> {
     start() {
       running ??= keepInSync({
         engine,
-        view,
+        store,
         network,
         onEvent: (event) => events.emit('live', event),
         // It fails only with the device's storage, and is tried again after the next round.

@@ -1,5 +1,7 @@
 import { accounts } from './accounts/feature.ts';
+import { chat } from './chat/feature.ts';
 import { coaching } from './coaching/feature.ts';
+import { communities } from './communities/feature.ts';
 import { dashboard } from './dashboard/feature.ts';
 import type { Feature } from './feature.ts';
 import { habits } from './habits/feature.ts';
@@ -15,7 +17,9 @@ import { workouts } from './workouts/feature.ts';
 export const features: Feature[] = [
   // In alphabetical order.
   accounts,
+  chat,
   coaching,
+  communities,
   dashboard,
   habits,
   http,

@@ -45,3 +45,15 @@ export async function goOffline(page: Page) {
 export function goOnline(page: Page) {
   return page.context().setOffline(false);
 }
+
+export async function pickFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, buttonName).click(),
+  ]);
+  await chooser.setFiles(file);
+}

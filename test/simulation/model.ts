@@ -65,7 +65,8 @@ export async function assertServerMatchesModel(db: Database, writes: Write[]) {
       assert.equal(stored, undefined, `${key} should be gone`);
     else
       for (const [field, { value }] of fields)
-        assert.deepEqual(stored?.[field], value, `${key} has the wrong ${field}`);
+        if (!(field in (entityOf(intent.entity).writes?.onArrival?.(write.stamp) ?? {})))
+          assert.deepEqual(stored?.[field], value, `${key} has the wrong ${field}`);
   }
 }
 

@@ -36,7 +36,8 @@ function rowAfter(reading: Reading, scope: Scope, intent: Intent): AnyRow | unde
 
 function subjectOf(intent: Intent, row: AnyRow | undefined): string {
   if (intent.kind === 'action') return actionOf(intent.action).subject(intent.input);
-  const { parent } = entityOf(intent.entity);
+  const { parent, writes } = entityOf(intent.entity);
+  if (writes?.onArrival) return intent.entity;
   const parentId = parent && row?.[parent.field];
   return typeof parentId === 'string' ? parentId : intent.id;
 }

@@ -2,8 +2,8 @@ import { LIBRARY, ownScopes, type Scope } from '@coached/domain/sync/scope';
 import type { Device } from './device.ts';
 import { dropScope, heldScopes, workingSetOf } from './rows.ts';
 
-/** A coach's device keeps the last few clients that were open, and drops the rest. */
-const MAX_VISITED_SCOPES = 10;
+/** A coach's device keeps the last few clients and threads that were open, and drops the rest. */
+const MAX_VISITED_SCOPES = 20;
 
 export interface Following {
   /** The user's own scopes, and those open in this tab. */

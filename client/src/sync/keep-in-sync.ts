@@ -1,8 +1,9 @@
-import type { LiveEvent } from '@coached/domain/sync/live';
+import { isThreadEvent, type LiveEvent } from '@coached/domain/sync/live';
 import type { Connection } from '../api.ts';
-import type { View } from '../store/view.ts';
+import type { Store } from '../store/store.ts';
 import type { Engine } from './engine.ts';
 import { outbox } from './outbox.ts';
+import { takeThreadEvent } from './pull.ts';
 import { heldScopes } from './rows.ts';
 import { keepSocketOpen, type OpenSocket } from './socket.ts';
 
@@ -25,14 +26,15 @@ export interface Running {
 
 interface Parts {
   engine: Engine;
-  view: View;
+  store: Store;
   network: Network & Connection;
   onEvent(event: LiveEvent): void;
   afterRound(): void;
 }
 
 /** Decides when to sync: on the socket's word, on waking, soon after a failure, and on a timer. */
-export function keepInSync({ engine, view, network, onEvent, afterRound }: Parts): Running {
+export function keepInSync({ engine, store, network, onEvent, afterRound }: Parts): Running {
+  const { view } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failedRounds = 0;
   let hasSocket = false;
@@ -49,6 +51,8 @@ export function keepInSync({ engine, view, network, onEvent, afterRound }: Parts
     if (stopped) return;
     timer = setTimeout(() => {
       if (isBehind) failedRounds += 1;
+      // With no socket to say what has changed, anything may have.
+      if (!isBehind && !hasSocket) onEvent({ type: 'connected' });
       nudge();
     }, delayMs);
   }
@@ -73,6 +77,8 @@ export function keepInSync({ engine, view, network, onEvent, afterRound }: Parts
       },
       onEvent(event) {
         if (event.type === 'moved' && heldScopes.one(view, event.scope)) nudge();
+        if (isThreadEvent(event) && heldScopes.one(view, event.channel))
+          takeThreadEvent(store, event).then((hasIt) => hasIt || nudge(), nudge);
         onEvent(event);
       },
     });

@@ -1,7 +1,9 @@
 import { type FeedPage, pullChanges } from '@coached/domain/sync/feed';
+import type { ThreadEvent } from '@coached/domain/sync/live';
 import type { Scope } from '@coached/domain/sync/scope';
 import { isEqual, uniq } from 'es-toolkit';
 import type { Operation, Reader } from '../storage/storage.ts';
+import type { Store } from '../store/store.ts';
 import type { Device } from './device.ts';
 import { type Entry, forgetOldSettled, outbox, resendAcknowledged, settle } from './outbox.ts';
 import { clearRows, confirmedRows, dropScope, type Held, heldScopes } from './rows.ts';
@@ -66,4 +68,25 @@ export async function pull(
     return [...steps.flat(), await learnServerTime(reader, now, deviceNow)];
   });
   return { more: pages.some((page) => page.more), lost };
+}
+
+/** Stores a page that the socket brought, if it follows on. Tells whether the device now has it. */
+export async function takeThreadEvent(
+  store: Store,
+  { channel: scope, after, cursor, entries }: ThreadEvent,
+): Promise<boolean> {
+  let hasIt = false;
+  await store.write(async (reader) => {
+    const held = await heldScopes.get(reader, scope);
+    if (held?.cursor?.epoch !== cursor.epoch || held.cursor.backfill || held.cursor.version < after)
+      return [];
+    hasIt = true;
+    if (held.cursor.version >= cursor.version) return [];
+    return storePage(
+      { scope, cursor, entries, reset: false, more: false },
+      held,
+      await outbox.list(reader),
+    );
+  });
+  return hasIt;
 }

@@ -1,4 +1,5 @@
-import { Refusal } from '@coached/domain/contract/problem';
+import { noAccess, Refusal } from '@coached/domain/contract/problem';
+import { kindOf } from '@coached/domain/sync/scope';
 import type { Receipt } from '@coached/domain/sync/write';
 import { callFor } from '@coached/domain/sync/write-routes';
 import { NoAnswer } from '../api.ts';
@@ -48,9 +49,16 @@ async function send(device: Device, { write }: Entry): Promise<void> {
   }
 }
 
-/** Later writes can do without a refused change, but not without the row that it would create. */
+/**
+ * Later writes can do without a refused change, but not without the row that it would create.
+ * In a thread that has ended they go on, so that each is told so and none waits for ever.
+ */
 function holdsUpLane({ delivery, write }: Entry): boolean {
-  return delivery.state === 'refused' ? write.intent.kind === 'create' : delivery.state !== 'sent';
+  if (delivery.state !== 'refused') return delivery.state !== 'sent';
+  return (
+    write.intent.kind === 'create' &&
+    !(kindOf(write.scope) === 'thread' && delivery.problem.code === noAccess.code)
+  );
 }
 
 /**

@@ -1,5 +1,7 @@
 import type { Services } from '@coached/server/services';
 import { gatherPeople } from '../accounts/demo.ts';
+import { exchangeMessages } from '../chat/demo.ts';
+import { gatherCommunities } from '../communities/demo.ts';
 import { keepHabits } from '../habits/demo.ts';
 import { keepFoodDiaries } from '../nutrition/demo.ts';
 import { assignPrograms } from '../programs/demo.ts';
@@ -14,6 +16,8 @@ const STEPS: DemoStep[] = [
   assignPrograms,
   logWorkouts,
   keepFoodDiaries,
+  exchangeMessages,
+  gatherCommunities,
 ];
 
 /** A coach and a dozen clients, whose history up to today is made through the real rules. */

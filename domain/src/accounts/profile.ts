@@ -1,3 +1,4 @@
+import { deburr } from 'es-toolkit';
 import {
   choice,
   flag,
@@ -23,6 +24,10 @@ export type Goal = (typeof GOALS)[number];
 
 export const displayName = requiredText(60);
 
+/** All that is told of someone to those who may not read their profile. */
+export const namedPerson = record({ id: uuid, displayName, pictureKey: uploadKey.nullable() });
+export type NamedPerson = Infer<typeof namedPerson>;
+
 const schema = record({
   /** The user's id. */
   id: uuid,
@@ -35,6 +40,8 @@ const schema = record({
   timezone,
   firstWeekday: integer(1, 7),
   coachId: uuid.nullable(),
+  /** The thread with that coach. */
+  threadId: uuid.nullable(),
   onboarded: flag,
 });
 
@@ -59,3 +66,11 @@ export const profiles = defineEntity({
   },
   media: ['pictureKey'],
 });
+
+function plain(words: string): string {
+  return deburr(words).toLowerCase().trim();
+}
+
+export function nameMatches(person: Pick<Profile, 'displayName'>, query: string): boolean {
+  return plain(person.displayName).includes(plain(query));
+}

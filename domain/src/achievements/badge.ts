@@ -31,6 +31,8 @@ export const BEST_MILESTONES = [
 
 export const STREAK_MILESTONES = [7, 30, 100, 365].map((days) => milestone('streak', days));
 
+export const MILESTONES = [...BEST_MILESTONES, ...STREAK_MILESTONES];
+
 export function badgesForStreak(
   streak: { habitId: string; longest: number; at: Instant },
   earned: readonly Milestone[],

@@ -1,8 +1,7 @@
-import { displayName } from '../accounts/profile.ts';
+import { displayName, namedPerson } from '../accounts/profile.ts';
 import { flag, type Infer, instant, list, nothing, record, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { definePublicRoute, defineRoute } from '../contract/route.ts';
-import { uploadKey } from '../media/key.ts';
 import { clientScope } from '../sync/scope.ts';
 import { inviteCode } from './invite.ts';
 
@@ -62,7 +61,7 @@ export const getCoach = defineRoute({
   path: '/api/coach-link',
   input: nothing,
   output: record({
-    coach: record({ id: uuid, displayName, pictureKey: uploadKey.nullable() }).nullable(),
+    coach: namedPerson.nullable(),
   }),
   access: { role: 'any' },
 });

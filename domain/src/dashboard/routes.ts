@@ -1,6 +1,7 @@
 import { displayName } from '../accounts/profile.ts';
 import {
   choice,
+  count,
   day,
   type Infer,
   integer,
@@ -26,6 +27,8 @@ const client = record({
   days: list(choice(DAY_MARKS), ADHERENCE_DAYS),
   adherencePercent: integer(0, 100).nullable(),
   lastWorkoutDate: day.nullable(),
+  /** The client's messages that the coach has not read. */
+  unread: count,
 });
 
 export type DashboardClient = Infer<typeof client>;

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+import { decimal } from '../contract/fields.ts';
 import { type Problem, tooLarge } from '../contract/problem.ts';
 import { message } from '../strings/message.ts';
 
@@ -14,4 +16,12 @@ export function sizeProblem(kind: MediaKind, bytes: number): Problem | undefined
   if (bytes === 0) return { status: 422, code: 'empty-file', message: message('media.empty') };
   if (bytes <= max * MEGABYTE) return undefined;
   return { ...tooLarge, message: message('media.tooLarge', { max }) };
+}
+
+/** Width over height, so that a picture's room is kept before it has loaded. */
+export const aspectRatio = decimal(0.5, 2);
+
+/** A picture that is longer or taller than a list has room for is shown there in part. */
+export function aspectRatioOf({ width, height }: { width: number; height: number }): number {
+  return clamp(width / height || 1, 0.5, 2);
 }

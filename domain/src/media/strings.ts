@@ -10,6 +10,13 @@ export const media = {
   lost: 'This file is no longer on this device.',
   take: 'Take photo',
   choose: 'Choose from library',
+  film: 'Record video',
+  chooseVideo: 'Choose a video',
+  kinds: { image: 'Photo', video: 'Video' },
+  speed: 'Speed',
+  times: '{{value, number}}×',
+  unplayable: "This video can't be played here.",
+  download: 'Download the video',
   camera: {
     denied:
       "Coached isn't allowed to use the camera. Allow it in settings, or choose a photo that you already have.",

@@ -6,7 +6,10 @@ export const ANDROID_CHANNEL = 'default';
 export const REMINDER_KINDS = ['workout', 'meal', 'habit', 'measure'] as const;
 
 /** What a notification is about, which decides the screen that a tap opens. */
-export const subject = record({ kind: choice([...REMINDER_KINDS, 'rest']), id: rowId });
+export const subject = record({
+  kind: choice([...REMINDER_KINDS, 'rest', 'message', 'reply']),
+  id: rowId,
+});
 
 export type Subject = Infer<typeof subject>;
 

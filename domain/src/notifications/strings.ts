@@ -8,6 +8,18 @@ export const notifications = {
   noAlarms: 'Allow alarms too, and reminders will come on time with no connection.',
   allowAlarms: 'Allow',
   unknownService: "This address isn't that of a known push service.",
+  settings: {
+    title: 'Message notifications',
+    hint: 'Quiet hours, previews and mail',
+    quiet: 'Quiet hours',
+    quietHint: 'Messages and replies wait until they end.',
+    from: 'From',
+    until: 'Until',
+    text: 'Show message text',
+    textHint: 'It can then be read on a locked screen, and by the push service.',
+    mail: 'Mail me about unread messages',
+    mailHint: 'Once, after an hour, if no device of yours has notifications.',
+  },
   homeScreen: {
     offer: 'Add Coached to your Home Screen to get reminders.',
     how: 'Show me',

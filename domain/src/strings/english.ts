@@ -3,6 +3,7 @@ import { achievements } from '../achievements/strings.ts';
 import { activity } from '../activity/strings.ts';
 import { chat } from '../chat/strings.ts';
 import { coaching } from '../coaching/strings.ts';
+import { communities } from '../communities/strings.ts';
 import { form, problems } from '../contract/strings.ts';
 import { dashboard } from '../dashboard/strings.ts';
 import { exercises } from '../exercises/strings.ts';
@@ -27,6 +28,7 @@ export const english = {
   app,
   chat,
   coaching,
+  communities,
   dashboard,
   exercises,
   form,

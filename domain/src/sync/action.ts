@@ -1,4 +1,5 @@
 import type { Schema } from '../contract/fields.ts';
+import type { Claim } from '../contract/route.ts';
 import type { Change } from './change.ts';
 import type { EntityName, Row } from './entities.ts';
 import type { Relation, ScopeKind } from './scope.ts';
@@ -16,6 +17,8 @@ export interface Action<Input = object, Reads extends EntityName = EntityName> {
   by: readonly Relation[];
   /** Where it may be done. Left out, in a client's scope. */
   scopes?: readonly ScopeKind[];
+  /** What else its doer must be. */
+  claims?(input: Input): Claim[];
   /** `run` gets the working set of these. */
   reads: readonly Reads[];
   /** The id of the row that it is about, so that writes to that row are sent in order. */

@@ -1,3 +1,4 @@
+import { readMessages } from '../chat/read.ts';
 import { deleteOwnExercise, saveOwnExercise } from '../exercises/own.ts';
 import { deleteHabit, rescheduleHabit } from '../habits/actions.ts';
 import { pauseEnrollment } from '../programs/pause.ts';
@@ -14,6 +15,7 @@ const actions = {
   skipWorkout,
   saveOwnExercise,
   deleteOwnExercise,
+  readMessages,
 };
 
 export type ActionName = keyof typeof actions;

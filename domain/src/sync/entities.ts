@@ -2,10 +2,13 @@ import { profiles } from '../accounts/profile.ts';
 import { badges } from '../achievements/badge.ts';
 import { exerciseRecords, personalBests } from '../achievements/record.ts';
 import { dailyActivities } from '../activity/activity.ts';
+import { savedReplies, scheduledMessages } from '../chat/coach-tools.ts';
+import { messages } from '../chat/message.ts';
 import { exercises } from '../exercises/exercise.ts';
 import { habitChecks } from '../habits/check.ts';
 import { habits } from '../habits/habit.ts';
 import { habitRecords } from '../habits/streak.ts';
+import { notificationSettings } from '../notifications/settings.ts';
 import {
   foodEntries,
   mealSwaps,
@@ -63,6 +66,10 @@ const entities = {
   habitRecords,
   dailyActivities,
   reminderSettings,
+  notificationSettings,
+  messages,
+  savedReplies,
+  scheduledMessages,
 };
 
 type Entities = typeof entities;

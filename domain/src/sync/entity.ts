@@ -1,6 +1,7 @@
 import type { ObjectSchema } from 'yup';
 import type { Role } from '../accounts/profile.ts';
 import type { Claim } from '../contract/route.ts';
+import type { Instant } from '../time/instant.ts';
 import type { Relation, ScopeKind } from './scope.ts';
 
 export interface AnyRow {
@@ -13,9 +14,14 @@ export interface WriteRules<Editable> {
   role?: Role;
   /** What a second create of one id does: nothing, or an edit. Left out, devices create none. */
   create?: 'append' | 'lastWriteWins';
+  /**
+   * The fields that the server sets on a new row, from the time that it arrives, which must be what
+   * it is shelved under. A device sends such rows strictly in the order that it made them.
+   */
+  onArrival?(at: Instant): Record<string, unknown>;
   edit: readonly Editable[];
   delete?: boolean;
-  /** What else a writer must be, to give these values to a row's fields. */
+  /** What else a writer must be, to write the row with this `id` and give it these values. */
   claims?(values: Record<string, unknown>): Claim[];
 }
 

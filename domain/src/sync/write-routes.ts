@@ -1,4 +1,4 @@
-import { kebabCase, lowerCase } from 'es-toolkit';
+import { kebabCase, lowerCase, pick } from 'es-toolkit';
 import { instant, record, rowId, uuid } from '../contract/fields.ts';
 import type { SignedInRoute } from '../contract/route.ts';
 import { claimsToName } from '../media/key.ts';
@@ -7,7 +7,7 @@ import { ACTION_NAMES, type ActionName, actionOf } from './actions.ts';
 import { ENTITY_NAMES, type EntityName, entityOf } from './entities.ts';
 import type { AnyRow } from './entity.ts';
 import { kindOf, scope, type ScopeKind } from './scope.ts';
-import { type Intent, type Receipt, receipt, type Write } from './write.ts';
+import { type Intent, receipt, type Receipt, type Write } from './write.ts';
 
 /** The union of all write routes' inputs; each route's schema holds the parts that it reads. */
 export type WriteInput = Omit<Write, 'intent'> & {
@@ -48,7 +48,11 @@ function entityRoutes(entity: EntityName): WriteRoute[] {
     access: {
       role: writes.role ?? 'any',
       claims(input) {
-        const values: Record<string, unknown> = { ...input.row, ...input.fields };
+        const values: Record<string, unknown> = {
+          ...pick(input, ['id']),
+          ...input.row,
+          ...input.fields,
+        };
         return [
           { scope: input.scope, as: writes.by },
           ...media.flatMap((field) => claimsToName(values[field])),
@@ -102,7 +106,13 @@ function actionRoute(action: ActionName): WriteRoute {
     path: `/api/scopes/:scope/actions/${kebabCase(action)}`,
     input: writeInput({ scope: scopeOfKind(scopes), input }),
     output: receipt,
-    access: { role: 'any', claims: (write) => [{ scope: write.scope, as: by }] },
+    access: {
+      role: 'any',
+      claims: (write) => [
+        { scope: write.scope, as: by },
+        ...(actionOf(action).claims?.(write.input) ?? []),
+      ],
+    },
     intentOf: (write) => ({ kind: 'action', action, input: write.input }),
   };
 }

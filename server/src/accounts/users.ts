@@ -30,6 +30,7 @@ function firstProfile(id: string, { email, role, timezone }: NewUser): Profile {
     timezone,
     firstWeekday: 1,
     coachId: null,
+    threadId: null,
     onboarded: false,
   };
 }

@@ -1,17 +1,27 @@
+import type { Profile } from '@coached/domain/accounts/profile';
 import { hasCoach, ownInvite } from '@coached/domain/coaching/routes';
 import { Refusal } from '@coached/domain/contract/problem';
 import { editRow } from '@coached/domain/sync/change';
-import { clientScope } from '@coached/domain/sync/scope';
+import { clientScope, threadScope } from '@coached/domain/sync/scope';
 import { v7 as newId } from 'uuid';
 import { profileOf } from '../accounts/users.ts';
+import type { Database } from '../database/schema.ts';
 import { sendSignal } from '../sync/announce.ts';
 import { commitChanges } from '../sync/commit.ts';
 import type { Writer } from '../sync/writer.ts';
 import { openInvite } from './invites.ts';
 
 /** The profile names the current coach, and access follows it. `coach_links` is the history. */
-function setCoach(writer: Writer, clientId: string, coachId: string | null): Promise<void> {
-  return commitChanges(writer, clientScope(clientId), [editRow('profiles', clientId, { coachId })]);
+function setCoach(
+  writer: Writer,
+  clientId: string,
+  link: Pick<Profile, 'coachId' | 'threadId'>,
+): Promise<void> {
+  return commitChanges(writer, clientScope(clientId), [editRow('profiles', clientId, link)]);
+}
+
+async function announceLink(db: Database, userIds: string[]): Promise<void> {
+  for (const userId of userIds) await sendSignal(db, { userId, event: { type: 'link' } });
 }
 
 export async function linkByInvite(writer: Writer, clientId: string, typed: string): Promise<void> {
@@ -24,11 +34,17 @@ export async function linkByInvite(writer: Writer, clientId: string, typed: stri
     .set({ usedAt: now, usedBy: clientId })
     .where('code', '=', code)
     .execute();
+  const threadId = newId();
   await db
     .insertInto('coachLinks')
-    .values({ id: newId(), coachId, clientId, inviteCode: code, startedAt: now })
+    .values({ id: threadId, coachId, clientId, inviteCode: code, startedAt: now })
     .execute();
-  await setCoach(writer, clientId, coachId);
+  await db
+    .insertInto('scopes')
+    .values({ id: threadScope(threadId), linkId: threadId })
+    .execute();
+  await setCoach(writer, clientId, { coachId, threadId });
+  await announceLink(db, [coachId, clientId]);
 }
 
 export async function endLink(writer: Writer, clientId: string): Promise<void> {
@@ -40,7 +56,8 @@ export async function endLink(writer: Writer, clientId: string): Promise<void> {
     .returning('coachId')
     .executeTakeFirst();
   if (!link) return;
-  await setCoach(writer, clientId, null);
+  await setCoach(writer, clientId, { coachId: null, threadId: null });
+  await announceLink(writer.db, [link.coachId, clientId]);
   // The coach is no longer a reader, so would not otherwise hear to drop their copy.
   const event = { type: 'moved', scope: clientScope(clientId) } as const;
   await sendSignal(writer.db, { userId: link.coachId, event });

@@ -49,7 +49,11 @@ export async function dashboardClients(
         ) next
         join enrollments plan on plan.scope = client.scope and plan.id = next.enrollment_id
       ) as plan,
-      (select max(date) from workout_logs where scope = client.scope) as last_workout_date
+      (select max(date) from workout_logs where scope = client.scope) as last_workout_date,
+      (
+        select count(*) from messages
+        where scope = 'thread:' || client.thread_id and sender_id <> client.coach_id and read_at is null
+      ) as unread
     from profiles client
     join json_to_recordset(${JSON.stringify(calendars)})
       as calendar(timezone text, today date, first date) using (timezone)

@@ -11,16 +11,25 @@ export interface Job<Payload> {
   run(payload: Payload, services: Services): Promise<void>;
 }
 
+interface Timing {
+  delayMs?: number;
+  /** It takes the place of a waiting run of the same job with the same key. */
+  key?: string;
+}
+
 /** Pass the transaction that causes the job, so that a rollback drops it. */
 export async function enqueue<Payload extends object>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
+  { delayMs = 0, key }: Timing = {},
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts ?? null}
+      max_attempts => ${job.maxAttempts ?? null},
+      run_at => now() + ${Math.max(0, delayMs)} * interval '1 millisecond',
+      job_key => ${key === undefined ? null : `${job.name} ${key}`}
     )`.execute(db);
 }

@@ -9,6 +9,12 @@ export const SCOPE_READERS = sql`(
   select id as scope, owner_id as user_id, 'owner' as relation from scopes
   union all
   select scope, coach_id, 'coach' from profiles where coach_id is not null
+  union all
+  select scopes.id, client_id, case when ended_at is null then 'owner' else 'reader' end
+  from scopes join coach_links on coach_links.id = link_id
+  union all
+  select scopes.id, coach_id, case when ended_at is null then 'coach' else 'reader' end
+  from scopes join coach_links on coach_links.id = link_id
 )`;
 
 /** How the user stands to each of these scopes. Those that they may not read are left out. */

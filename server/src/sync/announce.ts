@@ -8,7 +8,11 @@ import { SCOPE_READERS } from './access.ts';
 export const SIGNAL_CHANNEL = 'signals';
 
 /** Word to one user's sockets, on whichever servers hold them. */
-export type Signal = { userId: string } & ({ event: LiveEvent } | { endedSessionId: string });
+export type Signal = { userId: string } & (
+  | { event: LiveEvent }
+  | { moved: Scope; after: number }
+  | { endedSessionId: string }
+);
 
 /** Inside a transaction, the signal goes when it commits. */
 export async function sendSignal(db: Database, signal: Signal): Promise<void> {
@@ -16,15 +20,21 @@ export async function sendSignal(db: Database, signal: Signal): Promise<void> {
 }
 
 /**
- * Tells each reader of these scopes that they moved. It comes after the commit, because
+ * Tells each reader of these scopes that they moved on from a version. It comes after the commit, as
  * transactions that notify commit one at a time. If it is lost, devices still pull on a timer.
  */
-export function announceMoved({ db, log }: Pick<Services, 'db' | 'log'>, scopes: Scope[]): void {
-  if (scopes.length === 0) return;
+export function announceMoved(
+  { db, log }: Pick<Services, 'db' | 'log'>,
+  moved: { id: Scope; version: number }[],
+): void {
+  if (moved.length === 0) return;
+  const scopes = moved.map(({ id }) => id);
+  const versions = moved.map(({ version }) => version);
   sql`
     select pg_notify(${SIGNAL_CHANNEL}, json_build_object(
       'userId', user_id,
-      'event', json_build_object('type', 'moved', 'scope', scope)
+      'moved', scope,
+      'after', (${versions}::bigint[])[array_position(${scopes}::text[], scope)]
     )::text)
     from ${SCOPE_READERS} readers
     where scope = any(${scopes}) and user_id is not null`

@@ -4,6 +4,7 @@ import { ENTITY_NAMES, type EntityName, entityOf } from '@coached/domain/sync/en
 import type { AnyRow } from '@coached/domain/sync/entity';
 import type { Scope } from '@coached/domain/sync/scope';
 import type { Instant } from '@coached/domain/time/instant';
+import { withArrivals } from './arrival.ts';
 import { deletesOfChildren, withoutOrphans } from './family.ts';
 import { buryRows, storeRows } from './put.ts';
 import { readStates } from './read.ts';
@@ -25,7 +26,7 @@ async function commitEntity(
   const ids = changes.map(({ id }) => id);
   const before = await readStates(writer.db, scope, entity, ids);
   const after = new Map<string, RowState>();
-  for (const change of changes) {
+  for (const change of await withArrivals(writer, scope, entity, changes)) {
     const current = after.get(change.id) ?? before.get(change.id) ?? ABSENT;
     const next = applyChange(current, change, stamp ?? latestStamp(current, writer.now));
     if (next === current) continue;

@@ -24,6 +24,7 @@ function rowsOf(entity: EntityName, condition: string): string {
 
 /** One statement is one snapshot, so the rows and the counter always agree. */
 function pageOf(sources: string[], order = ''): string {
+  const united = sources.map((source) => `(${source} ${order})`).join(' union all ');
   return `
     with given as (select $2::date, $3::bigint)
     select
@@ -34,7 +35,7 @@ function pageOf(sources: string[], order = ''): string {
         concat('{"entity":"', entity, '","id":', to_json(id), ',"row":', row, '}'),
         ',' order by version
       ), ']') as entries
-    from (${sources.map((source) => `(${source} ${order})`).join(' union all ')} ${order}) page`;
+    from (select * from (${united}) united ${order}) page`;
 }
 
 /** Each takes the scope, the first recent day and a version, with null for what it does not use. */

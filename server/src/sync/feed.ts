@@ -37,9 +37,12 @@ async function firstPage(db: Database, { scope, cursor }: Followed, now: Instant
   };
 }
 
+export function readNewer(db: Database, scope: Scope, after: number): Promise<PageResult> {
+  return read(db, feedQueries(kindOf(scope)).newer, [scope, null, after]);
+}
+
 async function newerPage(db: Database, scope: Scope, cursor: Cursor): Promise<Page> {
-  const { newer } = feedQueries(kindOf(scope));
-  const { head, size, highest, entries } = await read(db, newer, [scope, null, cursor.version]);
+  const { head, size, highest, entries } = await readNewer(db, scope, cursor.version);
   const version = size === PAGE_ROWS ? highest : head;
   const more = version < head || cursor.backfill !== null;
   return { scope, cursor: { ...cursor, version }, reset: false, more, entries };

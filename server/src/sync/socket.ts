@@ -1,23 +1,31 @@
 import { noAccess, Refusal, signedOut } from '@coached/domain/contract/problem';
 import { HEARTBEAT_MS, type LiveEvent, SOCKET_PATH } from '@coached/domain/sync/live';
+import { kindOf, type Scope } from '@coached/domain/sync/scope';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sessionOf } from '../accounts/authenticate.ts';
 import type { Session } from '../accounts/sessions.ts';
+import { threadEvent } from '../chat/live.ts';
 import type { Services } from '../services.ts';
 
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
-function serve(socket: WebSocket, session: Session, { signals }: Services): void {
+function serve(socket: WebSocket, session: Session, { db, signals }: Services): void {
   function send(event: LiveEvent): void {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
     else socket.send(JSON.stringify(event));
+  }
+
+  function sendMoved(scope: Scope, after: number): void {
+    if (kindOf(scope) !== 'thread') return send({ type: 'moved', scope });
+    threadEvent(db, scope, after).then(send, () => socket.close());
   }
 
   const stopListening = signals.listen(session.userId, (signal) => {
     // A device pulls whenever it connects, so closing is how it is told to catch up.
     if (signal === 'gap') socket.close();
     else if ('event' in signal) send(signal.event);
+    else if ('moved' in signal) sendMoved(signal.moved, signal.after);
     else if (signal.endedSessionId === session.id) socket.close();
   });
 

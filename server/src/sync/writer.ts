@@ -81,20 +81,19 @@ export async function writeScopes<Result>(
       throw scopes.includes(scope) ? new Refusal(noAccess) : new Error('That scope is not locked');
     }
     const result = await work({ db: transaction, now: clock(), effects, counterOf });
-    moved = locked.flatMap(({ id, version }) =>
-      counterOf(id).version > version ? counterOf(id) : [],
-    );
-    if (moved.length > 0) await saveCounters(transaction, moved);
+    moved = locked.filter(({ id, version }) => counterOf(id).version > version);
+    if (moved.length > 0)
+      await saveCounters(
+        transaction,
+        moved.map(({ id }) => counterOf(id)),
+      );
     return result;
   }
 
   // A caller already in a transaction is creating these scopes, so nobody is listening yet.
   if (db.isTransaction) return underLock(db);
   const result = await db.transaction().execute(underLock);
-  announceMoved(
-    services,
-    moved.map(({ id }) => id),
-  );
+  announceMoved(services, moved);
   return result;
 }
 

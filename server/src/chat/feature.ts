@@ -1,0 +1,70 @@
+import {
+  flood,
+  listThreads,
+  MESSAGES_PER_MINUTE,
+  sayTyping,
+  searchMessages,
+} from '@coached/domain/chat/routes';
+import { Refusal } from '@coached/domain/contract/problem';
+import { idIn, type Scope, threadScope } from '@coached/domain/sync/scope';
+import { addMs, MINUTE_MS, msBetween } from '@coached/domain/time/instant';
+import { uniq } from 'es-toolkit';
+import type { Feature } from '../feature.ts';
+import { handle } from '../http/handler.ts';
+import { enqueue } from '../jobs/job.ts';
+import { sendSignal } from '../sync/announce.ts';
+import type { Writer } from '../sync/writer.ts';
+import { sendScheduled } from './scheduled.ts';
+import { messagesWith, otherPerson, threadsOf } from './threads.ts';
+import { lookForUnread, tellOfUnread } from './unread.ts';
+
+async function refuseFlood({ db, now }: Writer, scope: Scope, senderId: string): Promise<void> {
+  const { recent } = await db
+    .selectFrom('messages')
+    .select(({ fn }) => fn.countAll<number>().as('recent'))
+    .where('scope', '=', scope)
+    .where('senderId', '=', senderId)
+    .where('sentAt', '>', addMs(now, -MINUTE_MS))
+    .executeTakeFirstOrThrow();
+  if (recent > MESSAGES_PER_MINUTE) throw new Refusal(flood);
+}
+
+export const chat: Feature = {
+  tables: { unreadMails: { holder: { user: ['userId'] } } },
+  jobs: [tellOfUnread, sendScheduled],
+  effects: {
+    async messages(writer, scope, changes) {
+      const senderIds = changes.flatMap(({ before, after }) =>
+        after && !before ? after.senderId : [],
+      );
+      for (const senderId of uniq(senderIds)) {
+        await refuseFlood(writer, scope, senderId);
+        await lookForUnread(writer.db, { threadId: idIn(scope), senderId });
+      }
+    },
+    async scheduledMessages({ db, now }, scope, changes) {
+      for (const { id, sendAt } of changes.flatMap(({ after }) => after ?? [])) {
+        await enqueue(
+          db,
+          sendScheduled,
+          { coachId: idIn(scope), id },
+          { delayMs: msBetween(now, sendAt), key: `${scope} ${id}` },
+        );
+      }
+    },
+  },
+  handlers: [
+    handle(listThreads, async (_, { services, actor }) => ({
+      threads: await threadsOf(services.db, actor.userId),
+    })),
+    handle(searchMessages, async ({ query }, { services, actor }) => ({
+      matches: await messagesWith(services.db, actor.userId, query),
+    })),
+    handle(sayTyping, async ({ threadId }, { services: { db }, actor }) => {
+      const userId = await otherPerson(db, threadId, actor.userId);
+      if (userId)
+        await sendSignal(db, { userId, event: { type: 'typing', channel: threadScope(threadId) } });
+      return {};
+    }),
+  ],
+};
