@@ -4,6 +4,8 @@ import type { ExpoConfig } from 'expo/config';
 const { hostname } = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000');
 const appId = process.env.APP_ID ?? 'app.coached';
 
+const microphonePermission = 'Coached records sound only with the videos that you take.';
+
 const config: ExpoConfig = {
   name: 'Coached',
   slug: 'coached',
@@ -34,15 +36,15 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     [
       'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      { microphonePermission, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     'expo-localization',
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Coached uses the camera for the photos that you choose to take.',
-        photosPermission: 'Coached reads only the photos that you choose.',
-        microphonePermission: false,
+        cameraPermission: 'Coached uses the camera for the photos and videos that you take.',
+        photosPermission: 'Coached reads only the photos and videos that you choose.',
+        microphonePermission,
       },
     ],
     'expo-notifications',

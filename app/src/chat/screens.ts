@@ -1,11 +1,41 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { defineTab } from '../navigation/define.ts';
+import { defineScreen, defineTab } from '../navigation/define.ts';
+import { ChatBadge, InboxBadge } from './badges.tsx';
+import { BroadcastScreen } from './broadcast-screen.tsx';
 import { ChatScreen } from './chat-screen.tsx';
+import { InboxScreen } from './inbox-screen.tsx';
+import { ThreadScreen } from './thread-screen.tsx';
 
 export const chatTab = defineTab({
-  path: 'chat',
+  path: 'chat/:section?',
   title: 'chat.title',
   role: 'client',
   icon: MessageCircle,
+  badge: ChatBadge,
   component: ChatScreen,
 });
+
+export const messagesTab = defineTab({
+  path: 'messages',
+  title: 'chat.messages',
+  role: 'coach',
+  icon: MessageCircle,
+  badge: InboxBadge,
+  component: InboxScreen,
+});
+
+export const chatScreens = {
+  Thread: defineScreen({
+    path: 'messages/:threadId',
+    title: 'chat.messages',
+    under: ['Chat', 'Messages'],
+    component: ThreadScreen,
+  }),
+  Broadcast: defineScreen({
+    path: 'messages/new',
+    title: 'chat.schedule.title',
+    role: 'coach',
+    under: ['Messages'],
+    component: BroadcastScreen,
+  }),
+};

@@ -1,23 +1,19 @@
 import { noAccess } from '@coached/domain/contract/problem';
 import { faultIn } from '@coached/domain/contract/validate';
 import { clientScope, scope as scopeSchema } from '@coached/domain/sync/scope';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { PersonProvider, useViewer } from '../accounts/person.tsx';
 import { AwaitedScreen, DeadEnd } from '../navigation/dead-end.tsx';
 import { useClient, useSelected } from '../sync/use-client.ts';
 import { useRow } from '../sync/use-rows.ts';
-import { useAttempt } from '../ui/use-attempt.ts';
+import { useVisit } from '../sync/use-visit.ts';
 
 function Visit({ clientId, children }: { clientId: string; children: ReactNode }): ReactNode {
   const client = useClient();
-  const attempt = useAttempt();
-  const scope = clientScope(clientId);
-  useEffect(() => {
-    const visit = client.visit(scope);
-    attempt(visit);
-    return () => attempt(visit.then((leave) => leave()));
-  }, [attempt, client, scope]);
 
+  const scope = clientScope(clientId);
+
+  useVisit(scope);
   const profile = useRow(scope, 'profiles', clientId);
   const isLost = useSelected(() => client.status().lost.includes(scope));
   if (profile) return <PersonProvider profile={profile}>{children}</PersonProvider>;

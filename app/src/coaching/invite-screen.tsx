@@ -1,5 +1,6 @@
 import { INVITE_DAYS } from '@coached/domain/coaching/invite';
 import { createInvite, listInvites } from '@coached/domain/coaching/routes';
+import { changesRows } from '@coached/domain/sync/live';
 import { dayIn } from '@coached/domain/time/day';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,7 +24,7 @@ export function InviteScreen(): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { timezone } = usePerson();
-  const list = useAnswer(listInvites, {}, { live: true, remember: true });
+  const list = useAnswer(listInvites, {}, { live: changesRows, remember: true });
   const invites = list.data?.invites ?? [];
   const [shown, setShown] = useState<string>();
   const create = useCall(createInvite, ({ code }) => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portrait } from '../accounts/portrait.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { facts } from '../strings/facts.ts';
+import { CountBadge } from '../ui/count-badge.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { Caption, Text } from '../ui/text.tsx';
@@ -65,6 +66,7 @@ export function TableRow({ client }: Props): ReactNode {
         <Text variant="label" numberOfLines={2}>
           {client.displayName}
         </Text>
+        <CountBadge count={client.unread} />
       </Row>
       <View style={columns.program}>
         <Text numberOfLines={1}>{words.program}</Text>
@@ -96,7 +98,12 @@ export function CompactRow({ client, current }: Props & { current: boolean }): R
           <Fortnight days={client.days} />
         </Stack>
       }
-      trailing={<Adherence client={client} />}
+      trailing={
+        <>
+          <CountBadge count={client.unread} />
+          <Adherence client={client} />
+        </>
+      }
       current={current}
       onPress={() => go.to('Client', { clientId: client.id })}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
+import { PersonThread } from '../chat/thread/thread-view.tsx';
 import { EndCoaching } from '../coaching/end-coaching.tsx';
 import { ForPerson } from '../coaching/for-person.tsx';
 import { HabitsSection } from '../habits/habits-section.tsx';
@@ -22,6 +23,7 @@ const SECTIONS: Sections = [
   { name: 'habits', title: 'habits.title', component: HabitsSection },
   { name: 'meals', title: 'nutrition.meals', component: ReviewSection },
   ...PROGRESS_SECTIONS,
+  { name: 'chat', title: 'chat.title', component: PersonThread },
 ];
 
 function ClientDetail({ section }: { section: string | undefined }): ReactNode {

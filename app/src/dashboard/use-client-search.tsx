@@ -1,5 +1,5 @@
+import { nameMatches } from '@coached/domain/accounts/profile';
 import type { DashboardClient } from '@coached/domain/dashboard/routes';
-import { deburr } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -18,10 +18,6 @@ interface ClientSearch {
   empty: ReactElement;
 }
 
-function plain(text: string): string {
-  return deburr(text).toLowerCase().trim();
-}
-
 export function useClientSearch(clients: readonly DashboardClient[]): ClientSearch {
   const { t } = useTranslation();
   const go = useGo();
@@ -31,7 +27,7 @@ export function useClientSearch(clients: readonly DashboardClient[]): ClientSear
     field: count >= SEARCH_FROM_CLIENTS && (
       <SearchField label={t('dashboard.search', { count })} value={query} onChangeText={setQuery} />
     ),
-    matches: clients.filter(({ displayName }) => plain(displayName).includes(plain(query))),
+    matches: clients.filter((client) => nameMatches(client, query)),
     empty:
       count > 0 ? (
         <Empty icon={SearchX} tone="neutral" title={t('dashboard.noMatch')} />

@@ -1,10 +1,11 @@
 import { type DashboardClient, getDashboard } from '@coached/domain/dashboard/routes';
+import { changesRows } from '@coached/domain/sync/live';
 import { useTranslation } from 'react-i18next';
 import { type Answer, useAnswer } from '../sync/use-answer.ts';
 import { useDates } from '../time/use-dates.ts';
 
 export function useClients(): Answer<{ clients: DashboardClient[] }> {
-  return useAnswer(getDashboard, {}, { live: true, remember: true });
+  return useAnswer(getDashboard, {}, { live: changesRows, remember: true });
 }
 
 export interface ClientWords {

@@ -19,6 +19,8 @@ export interface ScreenDefinition<Params = object> {
 export interface TabDefinition<Params> extends ScreenDefinition<Params> {
   role: Role;
   icon: Glyph;
+  /** Counts what is unread there. */
+  badge?: () => ReactNode;
 }
 
 export function defineScreen<Params = object>(

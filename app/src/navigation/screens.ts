@@ -1,5 +1,6 @@
-import { chatTab } from '../chat/screens.ts';
+import { chatScreens, chatTab, messagesTab } from '../chat/screens.ts';
 import { coachingScreens } from '../coaching/screens.ts';
+import { communitiesTab, communityScreens } from '../communities/screens.ts';
 import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
 import { habitScreens } from '../habits/screens.ts';
 import { notificationScreens } from '../notifications/screens.ts';
@@ -20,13 +21,17 @@ export const tabs = {
   Chat: chatTab,
 
   Clients: clientsTab,
+  Messages: messagesTab,
   Programs: programsTab,
   MealPlans: mealPlansTab,
+  Communities: communitiesTab,
 };
 
 /** The screens that open over the tabs. */
 export const screens = {
+  ...chatScreens,
   ...coachingScreens,
+  ...communityScreens,
   ...dashboardScreens,
   ...habitScreens,
   ...notificationScreens,

@@ -1,9 +1,12 @@
+import { threadScope } from '@coached/domain/sync/scope';
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useViewer } from '../accounts/person.tsx';
 import { useOpenOnTap } from '../notifications/open.ts';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
+import { useVisit } from '../sync/use-visit.ts';
 import { useIsWide } from '../ui/theme.ts';
 import { Alarm } from '../workouts/alarm/alarm.tsx';
 import { RunningNotice } from '../workouts/running-notice.tsx';
@@ -32,6 +35,9 @@ export function Shell({
   const tab = (base && getFocusedRouteNameFromRoute(base)) ?? home;
   const isFramed = useIsWide() && !top?.immersive;
   useOpenOnTap();
+  // A client's messages are there to read offline, whether or not Chat has been opened.
+  const { threadId } = useViewer();
+  useVisit(threadId ? threadScope(threadId) : null);
   return (
     <View style={styles.shell}>
       <LocalReminders />

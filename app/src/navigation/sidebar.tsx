@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Glyph, Icon } from '../ui/icon.tsx';
+import { Icon } from '../ui/icon.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { Logo } from '../ui/logo.tsx';
 import { Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS, TARGET } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
 import { useGo } from './use-go.ts';
-import { useOwnTabs } from './use-own-tabs.ts';
+import { type OwnTab, useOwnTabs } from './use-own-tabs.ts';
 
 const useStyles = makeStyles((colors) => ({
   sidebar: {
@@ -32,14 +32,12 @@ const useStyles = makeStyles((colors) => ({
   current: { backgroundColor: colors.accentSoft },
 }));
 
-interface ItemProps {
-  label: string;
-  icon: Glyph;
+interface ItemProps extends Omit<OwnTab, 'name'> {
   isCurrent: boolean;
   onPress: () => void;
 }
 
-function Item({ label, icon, isCurrent, onPress }: ItemProps): ReactNode {
+function Item({ label, icon, badge: Badge, isCurrent, onPress }: ItemProps): ReactNode {
   const styles = useStyles();
   const color = isCurrent ? 'accent' : 'muted';
   return (
@@ -50,9 +48,10 @@ function Item({ label, icon, isCurrent, onPress }: ItemProps): ReactNode {
       style={[styles.item, isCurrent && styles.current]}
     >
       <Icon glyph={icon} color={color} />
-      <Text variant={isCurrent ? 'label' : 'body'} color={color}>
+      <Text variant={isCurrent ? 'label' : 'body'} color={color} grow>
         {label}
       </Text>
+      {Badge && <Badge />}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
@@ -12,8 +13,11 @@ import { useOwnTabs } from './use-own-tabs.ts';
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
+  badge: { position: 'absolute', top: 3, left: '56%' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: 56,
     minHeight: 58,
     paddingTop: 4,
     alignItems: 'center',
@@ -38,7 +42,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
         gap={0}
         style={[styles.bar, { paddingBottom: bottom }]}
       >
-        {ownTabs.map(({ name, label, icon }) => {
+        {ownTabs.map(({ name, label, icon, badge: Badge }) => {
           const isCurrent = name === current;
           const color = isCurrent ? 'accent' : 'muted';
           return (
@@ -58,6 +62,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
               >
                 {label}
               </Text>
+              <View style={styles.badge}>{Badge && <Badge />}</View>
             </Touchable>
           );
         })}

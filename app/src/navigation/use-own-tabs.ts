@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Glyph } from '../ui/icon.tsx';
 import { type TabName, tabs } from './screens.ts';
@@ -7,6 +9,7 @@ export interface OwnTab {
   name: TabName;
   label: string;
   icon: Glyph;
+  badge?: () => ReactNode;
 }
 
 export function useOwnTabs(): OwnTab[] {
@@ -15,5 +18,5 @@ export function useOwnTabs(): OwnTab[] {
   // Object.keys forgets the keys' type.
   return (Object.keys(tabs) as TabName[])
     .filter((name) => tabs[name].role === role)
-    .map((name) => ({ name, label: t(tabs[name].title), icon: tabs[name].icon }));
+    .map((name) => ({ name, label: t(tabs[name].title), ...pick(tabs[name], ['icon', 'badge']) }));
 }

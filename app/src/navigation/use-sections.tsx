@@ -10,6 +10,7 @@ interface SectionDefinition {
   name: string;
   title: MessageKey;
   component: (props: object) => ReactNode;
+  badge?: () => ReactNode;
 }
 
 export type Sections = readonly [SectionDefinition, ...SectionDefinition[]];
@@ -23,7 +24,11 @@ export function useSections(
   const { dispatch } = useNavigation();
   const { name: value, component: Content } =
     sections.find(({ name }) => name === named) ?? sections[0];
-  const options = sections.map(({ name, title }) => ({ value: name, label: t(title) }));
+  const options = sections.map(({ name, title, badge: Badge }) => ({
+    value: name,
+    label: t(title),
+    badge: Badge && <Badge />,
+  }));
   const show = (section: string): void => dispatch(CommonActions.setParams({ section }));
   return {
     toolbar: (

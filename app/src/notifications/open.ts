@@ -11,6 +11,8 @@ const OPENERS: Record<Subject['kind'], (go: Go, id: string) => void> = {
   habit: (go, habitId) =>
     habitId === ALL_HABITS ? go.instead('Habits') : go.instead('Habit', { habitId }),
   measure: (go) => go.toTab('Progress', { section: 'measurements' }),
+  message: (go, threadId) => go.instead('Thread', { threadId }),
+  reply: (go, postId) => go.instead('Post', { postId }),
   rest(go) {
     go.toTab('Today');
     go.to('Player');

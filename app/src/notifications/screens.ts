@@ -1,6 +1,13 @@
 import { defineScreen } from '../navigation/define.ts';
 import { OpenScreen } from './open.ts';
+import { NotificationSettingsScreen } from './settings-screen.tsx';
 
 export const notificationScreens = {
+  NotificationSettings: defineScreen({
+    path: 'settings/notifications',
+    title: 'notifications.settings.title',
+    under: ['Settings'],
+    component: NotificationSettingsScreen,
+  }),
   Open: defineScreen({ path: 'open/:kind/:id', title: 'app.loading', component: OpenScreen }),
 };

@@ -3,7 +3,7 @@ import { REMINDER_KINDS } from '@coached/domain/notifications/notification';
 import { LEAD_MINUTES, type ReminderKind, settingOf } from '@coached/domain/reminders/setting';
 import type { Edit } from '@coached/domain/sync/entities';
 import { accountScope } from '@coached/domain/sync/scope';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { NotificationChoice } from '../notifications/notification-choice.tsx';
@@ -12,32 +12,9 @@ import { useRows } from '../sync/use-rows.ts';
 import { WeekdaysField } from '../time/weekdays-field.tsx';
 import { Card } from '../ui/card.tsx';
 import { ChoiceField } from '../ui/chips.tsx';
-import { Field } from '../ui/field.tsx';
-import { Picker } from '../ui/picker';
+import { SavedTime } from '../ui/saved-time.tsx';
 import { SwitchRow } from '../ui/switch-row.tsx';
 import { useAttempt } from '../ui/use-attempt.ts';
-
-function SavedTime({
-  label,
-  value,
-  onSave,
-}: {
-  label: string;
-  value: string;
-  onSave: (time: string) => void;
-}): ReactNode {
-  const [typed, setTyped] = useState<string>();
-  if (typed === value) setTyped(undefined);
-  function type(time: string): void {
-    setTyped(time);
-    if (time) onSave(time);
-  }
-  return (
-    <Field label={label} error={typed === '' ? { key: 'form.time' } : undefined}>
-      <Picker label={label} mode="time" value={typed ?? value} onChange={type} />
-    </Field>
-  );
-}
 
 function KindCard({ kind }: { kind: ReminderKind }): ReactNode {
   const { t } = useTranslation();

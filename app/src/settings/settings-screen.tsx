@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +43,12 @@ export function SettingsScreen(): ReactNode {
             onPress={() => go.to('WorkoutSettings')}
           />
         )}
+        <ListRow
+          leading={<IconTile glyph={MessageCircle} size={40} />}
+          title={t('notifications.settings.title')}
+          detail={t('notifications.settings.hint')}
+          onPress={() => go.to('NotificationSettings')}
+        />
         <ListRow
           leading={<IconTile glyph={ShieldCheck} size={40} />}
           title={t('accounts.security.title')}

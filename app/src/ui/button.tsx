@@ -43,6 +43,8 @@ interface Props {
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Makes it a toggle, which is on or off. */
+  pressed?: boolean;
 }
 
 export function Button({
@@ -63,6 +65,8 @@ export function Button({
       role="button"
       aria-label={name}
       aria-busy={busy}
+      aria-pressed={props.pressed}
+      accessibilityState={{ selected: props.pressed }}
       disabled={props.disabled}
       onPress={() => !busy && props.onPress()}
       style={[

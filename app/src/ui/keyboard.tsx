@@ -16,7 +16,12 @@ export function FormScroll(props: FormScrollProps): ReactNode {
 }
 
 export function AboveKeyboard(props: ViewProps): ReactNode {
-  return <KeyboardAvoidingView behavior="padding" {...props} />;
+  return <KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
 }
 
 export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };
+
+/** A touch keyboard's Enter breaks the line. */
+export function onEnter(_submit: () => void): TextInputProps {
+  return {};
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 // A browser keeps the focused field in sight by itself.
@@ -20,3 +20,13 @@ export const SELECTS_ON_FOCUS = {
     setTimeout(() => target.value === value && target.matches(':focus') && target.select());
   },
 };
+
+export function onEnter(submit: () => void): { onKeyPress(event: KeyboardEvent): void } {
+  return {
+    onKeyPress(event) {
+      if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+      event.preventDefault();
+      submit();
+    },
+  };
+}

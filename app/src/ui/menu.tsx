@@ -22,8 +22,11 @@ interface Props {
   items: readonly (MenuItem | false)[];
 }
 
-/** A "…" button, and the actions that it offers. */
-export function Menu({ label, title, items }: Props): ReactNode {
+/** A sheet of actions, for a control of one's own to open. */
+export function useMenu(
+  title: string,
+  items: Props['items'],
+): { open: () => void; dialogs: ReactNode } {
   const [isOpen, setOpen] = useState(false);
   const [chosen, setChosen] = useState<string>();
   const offered = compact(items);
@@ -34,9 +37,8 @@ export function Menu({ label, title, items }: Props): ReactNode {
     item.onPress?.();
   }
 
-  return (
+  const dialogs = (
     <>
-      <IconButton label={label} kind="bare" icon={Ellipsis} onPress={() => setOpen(true)} />
       {isOpen && (
         <Dialog title={title} onClose={() => setOpen(false)}>
           <View style={styles.items}>
@@ -53,6 +55,18 @@ export function Menu({ label, title, items }: Props): ReactNode {
         </Dialog>
       )}
       {offered.find((item) => item.label === chosen)?.dialog?.(() => setChosen(undefined))}
+    </>
+  );
+  return { open: () => setOpen(true), dialogs };
+}
+
+/** A "…" button, and the actions that it offers. */
+export function Menu({ label, title, items }: Props): ReactNode {
+  const { open, dialogs } = useMenu(title, items);
+  return (
+    <>
+      <IconButton label={label} kind="bare" icon={Ellipsis} onPress={open} />
+      {dialogs}
     </>
   );
 }

@@ -26,3 +26,7 @@ body {
 button:focus-visible {
   box-shadow: inset 0 0 0 4px Canvas;
 }
+
+textarea {
+  field-sizing: content;
+}

@@ -16,6 +16,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.control,
     borderWidth: 3,
     borderColor: colors.fill,
+    flexDirection: 'row',
+    gap: 6,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -24,7 +26,7 @@ const useStyles = makeStyles((colors) => ({
 
 export interface ChoiceProps<Value> {
   label: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { badge?: ReactNode })[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -58,6 +60,7 @@ export function Segmented<Value>({
               <Text variant="tag" color={isSelected ? 'text' : 'muted'}>
                 {option.label}
               </Text>
+              {option.badge}
             </Touchable>
           );
         })}

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
-import { button } from '../../harness/steps.ts';
+import { button, pickFile } from '../../harness/steps.ts';
 
-export async function chooseFromLibrary(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose from library').click(),
-  ]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+export function chooseFromLibrary(page: Page, buffer: Buffer) {
+  return pickFile(page, 'Choose from library', {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 }
 
 export async function compareFirstAndLast(page: Page) {

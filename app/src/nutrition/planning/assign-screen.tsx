@@ -1,4 +1,5 @@
 import { listAllergies } from '@coached/domain/nutrition/routes';
+import { changesRows } from '@coached/domain/sync/live';
 import { later } from '@coached/domain/time/instant';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
   const go = useGo();
   const { today } = usePerson();
   const roster = useClients();
-  const allergies = useAnswer(listAllergies, {}, { live: true });
+  const allergies = useAnswer(listAllergies, {}, { live: changesRows });
   const [chosen, setChosen] = useState(to ? [to] : []);
   const title = t('nutrition.plan.assign');
   const [clients, known] = [roster.data?.clients, allergies.data?.clients];

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
+import { Discussion } from '../../chat/discussion.tsx';
 import { ForPerson } from '../../coaching/for-person.tsx';
 import { MediaImage } from '../../media/media-image.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
@@ -64,6 +65,7 @@ function PhotoMenu({ photo }: { photo: ProgressPhoto }): ReactNode {
 }
 
 function PhotoDetail({ photo }: { photo: ProgressPhoto }): ReactNode {
+  const { t } = useTranslation();
   const words = useBodyWords();
   const name = usePhotoName(photo);
   const weightKg = useWeightKgNear(photo.date);
@@ -78,6 +80,15 @@ function PhotoDetail({ photo }: { photo: ProgressPhoto }): ReactNode {
         mediaKey={photo.storageKey}
         label={name}
         aspectRatio={photo.width / photo.height}
+      />
+      <Discussion
+        topic={{
+          kind: 'photo',
+          id: photo.id,
+          title: t('progress.photos.photo'),
+          date: photo.date,
+          part: null,
+        }}
       />
     </DetailScreen>
   );

@@ -1,3 +1,4 @@
+import { workoutTopic } from '@coached/domain/chat/topic';
 import { secondsBetween } from '@coached/domain/time/instant';
 import { setCount, volumeKg, type WorkoutLog } from '@coached/domain/workouts/log';
 import { setsPerMuscle } from '@coached/domain/workouts/muscles';
@@ -7,11 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { LogAchievements } from '../../achievements/log-achievements.tsx';
+import { Discussion } from '../../chat/discussion.tsx';
+import { TopicButton } from '../../chat/topic-dialog.tsx';
 import { useExercises } from '../../exercises/use-exercises.ts';
 import { useGo } from '../../navigation/use-go.ts';
 import { useBlockTags } from '../../programs/use-block-tags.ts';
 import { facts } from '../../strings/facts.ts';
 import { Card } from '../../ui/card.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Stats } from '../../ui/stats.tsx';
 import { useAmounts } from '../../units/use-amounts.ts';
@@ -19,7 +23,10 @@ import { MuscleBars } from '../muscles/muscle-bars.tsx';
 import { Feedback } from './feedback.tsx';
 import { LoggedSets } from './logged-sets.tsx';
 
-const styles = StyleSheet.create({ sets: { paddingHorizontal: 16, paddingBottom: 16 } });
+const styles = StyleSheet.create({
+  title: { paddingRight: 4 },
+  sets: { paddingHorizontal: 16, paddingBottom: 16 },
+});
 
 export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
@@ -45,22 +52,28 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
       <Feedback key={log.id} log={log} />
       {log.exercises.map((exercise) => (
         <Card key={exercise.id} flush role="group" aria-label={exercise.name}>
-          <ListRow
-            title={exercise.name}
-            detail={
-              facts(
-                tags.get(exercise.id)?.label,
-                exercise.perSide && t('workouts.terms.perSide.name'),
-              ) || undefined
-            }
-            onPress={() => go.to('Exercise', { exerciseId: exercise.exerciseId, clientId })}
-          />
+          <Row gap={0} style={styles.title}>
+            <Stack grow>
+              <ListRow
+                title={exercise.name}
+                detail={
+                  facts(
+                    tags.get(exercise.id)?.label,
+                    exercise.perSide && t('workouts.terms.perSide.name'),
+                  ) || undefined
+                }
+                onPress={() => go.to('Exercise', { exerciseId: exercise.exerciseId, clientId })}
+              />
+            </Stack>
+            <TopicButton topic={workoutTopic(log, exercise)} />
+          </Row>
           <View style={styles.sets}>
             <LoggedSets exercise={exercise} />
           </View>
         </Card>
       ))}
       {muscles.length > 0 && <MuscleBars muscles={muscles} />}
+      <Discussion topic={workoutTopic(log)} />
     </>
   );
 }

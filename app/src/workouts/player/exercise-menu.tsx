@@ -1,4 +1,5 @@
 import { ownRack } from '@coached/client/workouts/settings';
+import { workoutTopic } from '@coached/domain/chat/topic';
 import {
   insertExercise,
   joinNext,
@@ -18,8 +19,11 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
+import { TopicDialog } from '../../chat/topic-dialog.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Menu } from '../../ui/menu.tsx';
@@ -41,6 +45,9 @@ export function ExerciseMenu({ exercise, prescription, isGrouped }: Props): Reac
   const { name } = exercise;
   const position = useWorkout((workout) => positionOf(workout, id)) ?? 0;
   const next = useWorkout(({ exercises }) => exercises[position + 1]?.prescription);
+
+  const topic = useWorkout((workout) => workoutTopic(workout, { id, name }));
+  const hasCoach = usePerson().threadId !== null;
 
   function remove(): void {
     let removed: RunningExercise | undefined;
@@ -71,6 +78,12 @@ export function ExerciseMenu({ exercise, prescription, isGrouped }: Props): Reac
           icon: Pencil,
           dialog: (close) => <NotesDialog itemId={id} onClose={close} />,
         },
+        hasCoach &&
+          topic !== undefined && {
+            label: t('chat.formCheck'),
+            icon: Video,
+            dialog: (close) => <TopicDialog topic={topic} isFormCheck onClose={close} />,
+          },
         {
           label: t('workouts.player.menu.about'),
           icon: ChartLine,

@@ -1,0 +1,48 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { defineScreen, defineTab } from '../navigation/define.ts';
+import { CommunitiesScreen } from './communities-screen.tsx';
+import { CommunityScreen } from './community-screen.tsx';
+import { MembersScreen } from './moderation/members-screen.tsx';
+import { ReportsScreen } from './moderation/reports-screen.tsx';
+import { PostScreen } from './posts/post-screen.tsx';
+import { RepliesBadge } from './replies.tsx';
+
+export const communitiesTab = defineTab({
+  path: 'communities',
+  title: 'communities.title',
+  role: 'coach',
+  icon: UsersRound,
+  badge: RepliesBadge,
+  component: CommunitiesScreen,
+});
+
+const under = ['Chat', 'Communities'];
+
+export const communityScreens = {
+  Community: defineScreen({
+    path: 'communities/:communityId',
+    title: 'communities.community',
+    under,
+    component: CommunityScreen,
+  }),
+  Post: defineScreen({
+    path: 'posts/:postId',
+    title: 'communities.post',
+    under,
+    component: PostScreen,
+  }),
+  Reports: defineScreen({
+    path: 'communities/:communityId/reports',
+    title: 'communities.review.title',
+    role: 'coach',
+    under,
+    component: ReportsScreen,
+  }),
+  Members: defineScreen({
+    path: 'communities/:communityId/members',
+    title: 'communities.members.title',
+    role: 'coach',
+    under,
+    component: MembersScreen,
+  }),
+};
