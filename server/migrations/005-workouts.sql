@@ -4,6 +4,7 @@ create table workout_logs (
   ended_at timestamptz not null check (ended_at >= started_at),
   title text not null,
   source text not null check (source in ('manual', 'watch', 'device', 'import')),
+  origin jsonb,
   scheduled_workout_id row_id,
   note text not null,
   effort smallint check (effort between 1 and 5),

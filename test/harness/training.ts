@@ -44,6 +44,7 @@ export function squatLog(
     source: 'manual',
     scheduledWorkoutId: null,
     note: '',
+    origin: null,
     effort: null,
     exercises: [
       {

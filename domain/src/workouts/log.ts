@@ -2,9 +2,10 @@ import { sumBy, uniqBy } from 'es-toolkit';
 import {
   choice,
   day,
+  decimal,
+  flag,
   type Infer,
   instant,
-  flag,
   integer,
   list,
   record,
@@ -47,6 +48,14 @@ const loggedExercise = record({
   note: exerciseNote.optional(),
 });
 
+/** The app or device that recorded a workout, and what it measured. */
+const origin = record({
+  source: requiredText(40),
+  device: requiredText(60).optional(),
+  kcal: decimal(0, 20_000).optional(),
+  distanceMeters: decimal(0, 2_000_000).optional(),
+});
+
 const schema = record({
   id: rowId,
   /** The lifter's own day when the workout began. */
@@ -55,6 +64,8 @@ const schema = record({
   endedAt: instant,
   title: requiredText(100),
   source: choice(['manual', 'watch', 'device', 'import']),
+  /** Null for a workout that was logged here. */
+  origin: origin.nullable(),
   /** Not a foreign key: a log is accepted even if its day has left the plan. */
   scheduledWorkoutId: rowId.nullable(),
   note: workoutNote,
@@ -72,7 +83,16 @@ export const workoutLogs = defineEntity({
   writes: {
     by: ['owner'],
     create: 'append',
-    edit: ['date', 'startedAt', 'endedAt', 'title', 'note', 'effort', 'exercises'],
+    edit: [
+      'date',
+      'startedAt',
+      'endedAt',
+      'title',
+      'note',
+      'effort',
+      'exercises',
+      'scheduledWorkoutId',
+    ],
     delete: true,
   },
   shelf: { kind: 'history', field: 'date' },

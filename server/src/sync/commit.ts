@@ -16,6 +16,32 @@ function rowIn(state: RowState | undefined): AnyRow | undefined {
   return state?.kind === 'live' ? state.row : undefined;
 }
 
+/** Stores what the conflict rules made of some rows, and runs their entity's effect. */
+export async function commitStates(
+  writer: Writer,
+  scope: Scope,
+  entity: EntityName,
+  moves: readonly { id: string; before: RowState; after: RowState }[],
+): Promise<void> {
+  const states = moves.map(({ id, after }) => ({ id, ...after }));
+  const deleted = states.filter((state) => state.kind === 'deleted');
+  const deletedIds = deleted.map(({ id }) => id);
+  await commitChanges(writer, scope, await deletesOfChildren(writer.db, scope, entity, deletedIds));
+  await buryRows(writer, scope, entity, deleted);
+  await storeRows(
+    writer,
+    scope,
+    entity,
+    states.filter((state) => state.kind === 'live'),
+  );
+
+  const rows = moves
+    .map(({ before, after }) => ({ before: rowIn(before), after: rowIn(after) }))
+    .filter((row) => row.before ?? row.after);
+  // These are rows of the entity that the effect was declared for.
+  if (rows.length > 0) await writer.effects[entity]?.(writer, scope, rows as never);
+}
+
 async function commitEntity(
   writer: Writer,
   scope: Scope,
@@ -35,23 +61,12 @@ async function commitEntity(
     after.set(change.id, next);
   }
 
-  const states = [...after].map(([id, state]) => ({ id, ...state }));
-  const deleted = states.filter((state) => state.kind === 'deleted');
-  const deletedIds = deleted.map(({ id }) => id);
-  await commitChanges(writer, scope, await deletesOfChildren(writer.db, scope, entity, deletedIds));
-  await buryRows(writer, scope, entity, deleted);
-  await storeRows(
-    writer,
-    scope,
-    entity,
-    states.filter((state) => state.kind === 'live'),
-  );
-
-  const rows = states
-    .map((state) => ({ before: rowIn(before.get(state.id)), after: rowIn(state) }))
-    .filter((row) => row.before ?? row.after);
-  // These are rows of the entity that the effect was declared for.
-  if (rows.length > 0) await writer.effects[entity]?.(writer, scope, rows as never);
+  const moves = [...after].map(([id, state]) => ({
+    id,
+    before: before.get(id) ?? ABSENT,
+    after: state,
+  }));
+  await commitStates(writer, scope, entity, moves);
 }
 
 /**

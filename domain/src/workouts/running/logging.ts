@@ -40,6 +40,7 @@ export function toLog(workout: RunningWorkout, now: Instant): WorkoutLog {
     endedAt: later(endedAt, workout.startedAt),
     source: 'manual',
     note: '',
+    origin: null,
     effort: null,
     exercises: loggedExercises(workout),
   };
