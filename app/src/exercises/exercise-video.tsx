@@ -66,7 +66,9 @@ function Clip({
 
   // A clip that stops working part of the way has most likely outlived its signed URL.
   const hasLapsed = isReady && status === 'error';
-  useEffect(() => void (hasLapsed && renew()), [hasLapsed, renew]);
+  useEffect(() => {
+    if (hasLapsed) renew();
+  }, [hasLapsed, renew]);
 
   if (status === 'error') return <Missing />;
   return (
