@@ -1,22 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { library } from '@coached/content/library';
 import { ACTION_NAMES } from '@coached/domain/sync/actions';
-import { loadLibrary } from '@coached/server/library/load';
 import { difference } from 'es-toolkit';
 import { serverForFile } from '../harness/suite.ts';
-import { FOUNDATIONS } from '../harness/training.ts';
 import { WRITTEN_ENTITIES } from './model.ts';
 import type { Send } from './network.ts';
 import { simulate } from './simulate.ts';
 
 const server = await serverForFile();
-// Every simulated device would otherwise spend its time fetching programs that no move uses.
-await loadLibrary(server.services, {
-  ...library,
-  programDays: library.programDays?.filter(({ programId }) => programId === FOUNDATIONS),
-});
 
 test('over a bad network, no write of any kind is lost or doubled, and all devices converge', async () => {
   const writes = [];

@@ -21,11 +21,14 @@ import { type OpenProgram, WithProgram } from './with-program.tsx';
 
 function WeekCard({ week, days }: ProgramWeek): ReactNode {
   const { t } = useTranslation();
+  const note = days[0]?.notes ?? '';
+  const isForWholeWeek = note !== '' && days.every(({ notes }) => notes === note);
   return (
     <Card gap={16}>
       <Text variant="strong" level={2}>
         {t('programs.week', { week })}
       </Text>
+      {isForWholeWeek && <Caption>{note}</Caption>}
       {days.length === 0 && <Caption>{t('programs.restWeek')}</Caption>}
       {days.map(({ id, day, title, items }) => (
         <Stack key={id} gap={4}>

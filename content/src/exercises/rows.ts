@@ -126,6 +126,7 @@ export const rows = {
     name: 'Seated cable row',
     nicknames: [
       'low row',
+      'Row (Seated, Wide)',
       'Seated Row (Cable)',
       'Seated Cable Row - V Grip (Cable)',
       'Seated Cable Row - Bar Grip',

@@ -6,7 +6,7 @@ export const lowImpactBurn = defineProgram({
   id: 'low-impact-burn',
   title: 'Low-Impact Burn',
   description:
-    'For beginners, sore joints and thin floors: nothing here jumps. Press start and follow the video for about twenty minutes. It supports fat loss alongside eating a little less and walking more.',
+    'For beginners, sore joints and thin floors: nothing here jumps. Press start and follow the video for fifteen to thirty minutes. It supports fat loss alongside eating a little less and walking more.',
   level: 'beginner',
   goal: 'fatLoss',
   equipment: 'none',

@@ -6,7 +6,7 @@ export const loadedFlow = defineProgram({
   id: 'loaded-flow',
   title: 'Loaded Flow',
   description:
-    'For mobile, experienced movers who want control as well as range. Slow rounds mix light dumbbell lifts with deep bodyweight positions, and the timer keeps you moving for about half an hour.',
+    'For mobile, experienced movers who want control as well as range. Slow rounds mix light dumbbell lifts with deep bodyweight positions, and the timer keeps you moving for about twenty minutes.',
   level: 'advanced',
   goal: 'mobility',
   equipment: 'dumbbells',

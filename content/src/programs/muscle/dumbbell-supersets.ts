@@ -6,7 +6,7 @@ export const dumbbellSupersets = defineProgram({
   id: 'dumbbell-supersets',
   title: 'Dumbbell Supersets',
   description:
-    'For busy lifters with dumbbells and an adjustable bench. Opposing muscles take turns, which fits a full session into about forty minutes. Sets build for three weeks at a time.',
+    'For busy lifters with dumbbells and an adjustable bench. Opposing muscles take turns, which fits a full session into about half an hour. Sets build for three weeks at a time.',
   level: 'intermediate',
   goal: 'muscle',
   equipment: 'dumbbells',
