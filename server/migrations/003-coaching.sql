@@ -1,6 +1,10 @@
 create table invites (
   code text primary key check (length(code) = 8),
+  id uuid not null unique,
   coach_id uuid not null references users on delete cascade,
+  -- With a name, an unused invite is a pending client.
+  name text,
+  email text,
   expires_at timestamptz not null,
   used_at timestamptz,
   used_by uuid references users on delete set null

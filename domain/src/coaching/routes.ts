@@ -1,5 +1,14 @@
 import { displayName, namedPerson } from '../accounts/profile.ts';
-import { flag, type Infer, instant, list, nothing, record, uuid } from '../contract/fields.ts';
+import {
+  email,
+  flag,
+  type Infer,
+  instant,
+  list,
+  nothing,
+  record,
+  uuid,
+} from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { definePublicRoute, defineRoute } from '../contract/route.ts';
 import { clientScope } from '../sync/scope.ts';
@@ -11,17 +20,24 @@ export const hasCoach = defineProblem(409, 'has-coach', 'coaching.link.exists');
 
 export const LISTED_INVITES = 50;
 
-const invite = record({ code: inviteCode, expiresAt: instant, used: flag });
+const invite = record({
+  id: uuid,
+  code: inviteCode,
+  name: displayName.nullable(),
+  email: email.nullable(),
+  expiresAt: instant,
+  used: flag,
+});
 
 export type Invite = Infer<typeof invite>;
 
 export const joinForm = record({ code: inviteCode });
 
 export const createInvite = defineRoute({
-  summary: 'Create an invite code',
+  summary: 'Create an invite. With a name or an e-mail address, it is a pending client',
   method: 'POST',
   path: '/api/invites',
-  input: nothing,
+  input: record({ name: displayName.optional(), email: email.optional() }),
   output: invite,
   access: { role: 'coach' },
 });

@@ -4,6 +4,7 @@ import { INVITE_ALPHABET, INVITE_DAYS, INVITE_LENGTH } from '@coached/domain/coa
 import { badInvite, type Invite, LISTED_INVITES } from '@coached/domain/coaching/routes';
 import { Refusal } from '@coached/domain/contract/problem';
 import { addMs, DAY_MS, type Instant } from '@coached/domain/time/instant';
+import { v7 as newId } from 'uuid';
 import type { Database } from '../database/schema.ts';
 
 function randomCode(): string {
@@ -11,20 +12,39 @@ function randomCode(): string {
   return Array.from({ length: INVITE_LENGTH }, character).join('');
 }
 
-export async function issueInvite(db: Database, coachId: string, now: Instant): Promise<Invite> {
+const SHOWN = ['id', 'code', 'name', 'email', 'expiresAt'] as const;
+
+interface Invitee {
+  name?: string | null;
+  email?: string | null;
+}
+
+function expiryFrom(now: Instant): Instant {
+  return addMs(now, INVITE_DAYS * DAY_MS);
+}
+
+/** Given a name or an address, this makes a pending client. It sends no mail. */
+export async function issueInvite(
+  db: Database,
+  coachId: string,
+  now: Instant,
+  invitee: Invitee = {},
+): Promise<Invite> {
+  const email = invitee.email?.toLowerCase() || null;
+  const name = invitee.name?.trim() || email?.slice(0, 60) || null;
   const invite = await db
     .insertInto('invites')
-    .values({ code: randomCode(), coachId, expiresAt: addMs(now, INVITE_DAYS * DAY_MS) })
+    .values({ id: newId(), code: randomCode(), coachId, name, email, expiresAt: expiryFrom(now) })
     .onConflict((conflict) => conflict.doNothing())
-    .returning(['code', 'expiresAt'])
+    .returning(SHOWN)
     .executeTakeFirst();
-  return invite ? { ...invite, used: false } : issueInvite(db, coachId, now);
+  return invite ? { ...invite, used: false } : issueInvite(db, coachId, now, invitee);
 }
 
 export async function invitesOf(db: Database, coachId: string, now: Instant): Promise<Invite[]> {
   const invites = await db
     .selectFrom('invites')
-    .select(['code', 'expiresAt', 'usedAt'])
+    .select([...SHOWN, 'usedAt'])
     .where('coachId', '=', coachId)
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc')
