@@ -30,7 +30,8 @@ create table programs (
   equipment text not null check (equipment in ('gym', 'dumbbells', 'none')),
   weeks smallint not null check (weeks between 1 and 52),
   cover_exercise_id text,
-  outline jsonb
+  outline jsonb,
+  archived boolean not null
 );
 call make_synced('programs');
 
@@ -41,17 +42,22 @@ create table program_days (
   title text not null,
   notes text not null,
   follow_along boolean not null,
+  video_key text,
   items jsonb not null
 );
 call make_synced('program_days');
 alter table program_days add foreign key (scope, program_id) references programs initially deferred;
 create index on program_days (scope, program_id);
+create index on program_days (video_key) where video_key is not null;
 
 create table enrollments (
   program_id row_id not null,
   assigned_by uuid references users on delete set null,
   title text not null,
   weeks smallint not null check (weeks between 1 and 52),
+  first_week smallint not null,
+  revision text not null,
+  swaps jsonb not null,
   start_date date not null,
   weekdays smallint[] not null check (weekdays <@ '{1,2,3,4,5,6,7}'),
   time time_of_day not null,
@@ -66,11 +72,13 @@ create table scheduled_workouts (
   date date,
   time time_of_day not null,
   skipped boolean not null,
+  tailored boolean not null,
   week smallint not null check (week between 1 and 52),
   day smallint not null check (day between 1 and 7),
   title text not null,
   notes text not null,
   follow_along boolean not null,
+  video_key text,
   items jsonb not null
 );
 call make_synced('scheduled_workouts');
@@ -78,3 +86,4 @@ alter table scheduled_workouts
   add foreign key (scope, enrollment_id) references enrollments initially deferred;
 create index on scheduled_workouts (scope, date);
 create index on scheduled_workouts (scope, enrollment_id);
+create index on scheduled_workouts (video_key) where video_key is not null;

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { library } from '@coached/content/library';
+import { at, commit } from '@coached/dev/demo/step';
 import { NEW_PROGRAM, type ProgramDay } from '@coached/domain/programs/program';
 import { assignProgram, startProgram } from '@coached/domain/programs/routes';
 import { defaultWeekdays } from '@coached/domain/programs/schedule';
 import type { ActionInput } from '@coached/domain/sync/actions';
 import { createRow } from '@coached/domain/sync/change';
-import { type Day, toDay } from '@coached/domain/time/day';
+import { addDays, type Day, toDay } from '@coached/domain/time/day';
 import { addMs, HOUR_MS, toInstant } from '@coached/domain/time/instant';
 import type { WorkoutLog } from '@coached/domain/workouts/log';
-import type { TestPerson } from './people.ts';
+import { enrollClients } from '@coached/server/programs/enrollments';
+import { writeScopes } from '@coached/server/sync/writer';
+import type { Host, TestPerson } from './people.ts';
 
 /** Three days a week. Its first workout is "Squat and bench", which begins with 3 × 8 back squats. */
 export const FOUNDATIONS = 'foundations-of-strength';
@@ -89,6 +92,34 @@ export async function assignDay(
   });
 }
 
+/** A program of the coach's, which they assigned on a day that may be past. */
+export async function assignedSince(
+  { services }: Host,
+  coach: TestPerson,
+  client: TestPerson,
+  startDate: Day,
+  contents: Partial<ProgramDay>[],
+) {
+  const program = { ...sampleProgram(), weeks: contents.at(-1)?.week ?? 1 };
+  const days = contents.map((content) => sampleDay(program.id, content));
+  await commit(services, coach.account, [
+    createRow('programs', program),
+    ...days.map((day) => createRow('programDays', day)),
+  ]);
+  const enrollmentId = randomUUID();
+  await writeScopes(at(services, toInstant(addDays(startDate, -1))), [client.scope], (writer) =>
+    enrollClients(writer, {
+      programId: program.id,
+      enrollmentId,
+      actorId: coach.userId,
+      clientIds: [client.userId],
+      timetable: { startDate, weekdays: defaultWeekdays(days, startDate), time: '18:00' },
+      pauseCurrent: true,
+    }),
+  );
+  return { program, enrollmentId };
+}
+
 export const OWN_EXERCISE = {
   id: 'own-1',
   name: 'Belt squat',
@@ -114,6 +145,7 @@ export function sampleDay(programId: string, rest: Partial<ProgramDay> = {}): Pr
     title: 'Squats',
     notes: '',
     followAlong: false,
+    videoKey: null,
     items,
     ...rest,
   };

@@ -1,22 +1,10 @@
-import { MAX_WEEKS, type Program, type ProgramDay } from '@coached/domain/programs/program';
-import type { Edit } from '@coached/domain/sync/entities';
-import { accountScope } from '@coached/domain/sync/scope';
+import type { Program, ProgramDay } from '@coached/domain/programs/program';
+import type { Sheet } from '@coached/domain/programs/sheet';
+import { changedFields } from '@coached/domain/sync/change';
+import { accountScope, type Scope } from '@coached/domain/sync/scope';
+import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 import type { Client } from '../client.ts';
-
-type Items = ProgramDay['items'];
-
-/** The edits that a coach can make to one of their programs. Each works offline. */
-export interface ProgramEditor {
-  edit(fields: Edit<'programs'>): Promise<void>;
-  delete(): Promise<void>;
-  addDay(day: Omit<ProgramDay, 'id' | 'programId'>): Promise<string>;
-  editDay(dayId: string, fields: Edit<'programDays'>): Promise<void>;
-  changeItems(dayId: string, change: (items: Items) => Items): Promise<void>;
-  deleteDay(dayId: string): Promise<void>;
-  /** Adds a week at the end, holding copies of these days. */
-  appendWeek(days: readonly ProgramDay[]): Promise<void>;
-  removeLastWeek(): Promise<void>;
-}
+import type { Command } from '../sync/command.ts';
 
 /** Makes a program of the coach's own, with copies of these days, and gives its id. */
 export async function createProgram(
@@ -27,55 +15,66 @@ export async function createProgram(
   const scope = accountScope(client.userId);
   const programId = client.newId();
   await client.command((command) => {
-    command.create(scope, 'programs', { ...program, id: programId, outline: null });
+    command.create(scope, 'programs', {
+      ...program,
+      id: programId,
+      outline: null,
+      archived: false,
+    });
     for (const day of days)
       command.create(scope, 'programDays', { ...day, id: client.newId(), programId });
   });
   return programId;
 }
 
-/** The program's days must be loaded. */
-export function programEditor(client: Client, programId: string): ProgramEditor {
-  const scope = accountScope(client.userId);
-  const weekCount = (): number =>
-    client.rows(scope, 'programs').find(({ id }) => id === programId)?.weeks ?? 0;
-  const days = (): ProgramDay[] =>
-    client.rows(scope, 'programDays').filter((day) => day.programId === programId);
+/** Writes no more than differs, so that an edit competes with no other device's edit of anything else. */
+function writeDifference(command: Command, scope: Scope, before: Sheet, after: Sheet): void {
+  const programId = after.program.id;
+  if (!isEqual(before.program, after.program))
+    command.edit(scope, 'programs', programId, changedFields(before.program, after.program));
+  for (const { id } of differenceBy(before.days, after.days, (day) => day.id))
+    command.delete(scope, 'programDays', id);
+  const earlier = keyBy(before.days, ({ id }) => id);
+  for (const day of after.days) {
+    const was = earlier[day.id];
+    if (!was) {
+      command.create(scope, 'programDays', day);
+      continue;
+    }
+    const { items, ...fields } = changedFields(was, day);
+    if (Object.keys(fields).length > 0) command.edit(scope, 'programDays', day.id, fields);
+    if (items)
+      command.act(scope, 'reviseItems', {
+        programId,
+        dayId: day.id,
+        before: was.items,
+        after: items,
+      });
+  }
+}
 
-  return {
-    edit: (fields) =>
-      client.command((command) => command.edit(scope, 'programs', programId, fields)),
-    delete: () => client.command((command) => command.delete(scope, 'programs', programId)),
-    async addDay(day) {
-      const id = client.newId();
-      await client.command((command) =>
-        command.create(scope, 'programDays', { ...day, id, programId }),
-      );
-      return id;
-    },
-    editDay: (dayId, fields) =>
-      client.command((command) => command.edit(scope, 'programDays', dayId, fields)),
-    changeItems: (dayId, change) =>
-      client.command((command) => {
-        const day = days().find(({ id }) => id === dayId);
-        if (day) command.edit(scope, 'programDays', dayId, { items: change(day.items) });
-      }),
-    deleteDay: (dayId) => client.command((command) => command.delete(scope, 'programDays', dayId)),
-    appendWeek: (copied) =>
-      client.command((command) => {
-        const week = weekCount() + 1;
-        if (week > MAX_WEEKS) return;
-        command.edit(scope, 'programs', programId, { weeks: week });
-        for (const day of copied)
-          command.create(scope, 'programDays', { ...day, id: client.newId(), week });
-      }),
-    removeLastWeek: () =>
-      client.command((command) => {
-        const last = weekCount();
-        if (last <= 1) return;
-        command.edit(scope, 'programs', programId, { weeks: last - 1 });
-        for (const { id, week } of days())
-          if (week === last) command.delete(scope, 'programDays', id);
-      }),
-  };
+/**
+ * Edits one of the coach's programs, whose days must be loaded. It works offline, and gives the
+ * function that takes the edit back, unless nothing changed.
+ */
+export async function reviseProgram(
+  client: Client,
+  programId: string,
+  change: (sheet: Sheet) => Sheet,
+): Promise<(() => Promise<void>) | undefined> {
+  const scope = accountScope(client.userId);
+  let takeBack: (() => Promise<void>) | undefined;
+  await client.command((command) => {
+    const program = client.rows(scope, 'programs').find(({ id }) => id === programId);
+    if (!program) return;
+    const before = {
+      program,
+      days: client.rows(scope, 'programDays').filter((day) => day.programId === programId),
+    };
+    const after = change(before);
+    if (isEqual(before, after)) return;
+    writeDifference(command, scope, before, after);
+    takeBack = () => client.command((undoing) => writeDifference(undoing, scope, after, before));
+  });
+  return takeBack;
 }

@@ -14,7 +14,10 @@ interface Workout extends Pick<ProgramDay, 'title' | 'followAlong'> {
 type Progression = Record<string, readonly Dose[] | readonly number[]>;
 type Step<Of extends Progression> = { [Name in keyof Of]: Of[Name][number] };
 
-interface ProgramEntry<Of extends Progression> extends Omit<Program, 'weeks' | 'outline'> {
+interface ProgramEntry<Of extends Progression> extends Omit<
+  Program,
+  'weeks' | 'outline' | 'archived'
+> {
   coverExerciseId: ExerciseId;
   /** Said in each workout's notes, where the warm-up is not among its exercises. */
   warmUp?: string;
@@ -58,6 +61,7 @@ export function defineProgram<const Of extends Progression>(
       numbers.map((day) => ({
         id: `${id}-w${week}-d${day}`,
         programId: id,
+        videoKey: null,
         week,
         day,
         ...about,
@@ -66,7 +70,16 @@ export function defineProgram<const Of extends Progression>(
       })),
     );
   });
-  const about = { id, title, description, level, goal, equipment, coverExerciseId };
+  const about = {
+    id,
+    title,
+    description,
+    level,
+    goal,
+    equipment,
+    coverExerciseId,
+    archived: false,
+  };
   return {
     program: { ...about, weeks: steps.length, outline: outlineOf(days) },
     days: inProgramOrder(days),

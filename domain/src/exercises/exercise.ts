@@ -1,5 +1,6 @@
 import { LEVELS } from '../accounts/profile.ts';
 import { choice, type Infer, list, record, requiredText, rowId, text } from '../contract/fields.ts';
+import { videoSource } from '../media/video.ts';
 import { defineEntity } from '../sync/entity.ts';
 
 export const MUSCLES = [
@@ -67,7 +68,9 @@ export const exerciseFacts = {
   load: choice(['weighted', 'bodyweight', 'added', 'assisted']),
 };
 
-const schema = record({
+export const exerciseRemark = text(300);
+
+export const exerciseSchema = record({
   id: rowId,
   ...exerciseFacts,
   nicknames: list(requiredText(100), 20),
@@ -76,25 +79,49 @@ const schema = record({
   equipment: choice(EQUIPMENT),
   level: choice(LEVELS),
   pattern: choice(PATTERNS).nullable(),
-  setup: text(300),
+  setup: exerciseRemark,
   cues: list(requiredText(300), 10),
   /** The fault that coaches most often correct. */
-  mistake: text(300),
+  mistake: exerciseRemark,
   /** Alternatives, which are always exercises of the library. */
   easierIds: list(rowId, 5),
   harderIds: list(rowId, 5),
-  videoKey: text(200).nullable(),
+  videoKey: videoSource.nullable(),
   posterKey: text(200).nullable(),
 });
 
-export type Exercise = Infer<typeof schema>;
+export type Exercise = Infer<typeof exerciseSchema>;
 export type Muscle = (typeof MUSCLES)[number];
 export type Pattern = (typeof PATTERNS)[number];
 export type ExerciseKind = Pick<Exercise, 'measure' | 'load'>;
 
-/** Starting a program copies its exercises into the client's scope. */
+/**
+ * A coach's account holds their own, and under a bundled exercise's id, their version of it.
+ * Starting a program copies its exercises into the client's scope.
+ */
 export const exercises = defineEntity({
-  schema,
-  scopes: ['library', 'client'],
+  schema: exerciseSchema,
+  scopes: ['library', 'account', 'client'],
+  writes: {
+    by: ['owner'],
+    role: 'coach',
+    create: 'append',
+    edit: [
+      'name',
+      'measure',
+      'load',
+      'nicknames',
+      'muscleGroups',
+      'secondaryMuscles',
+      'equipment',
+      'setup',
+      'cues',
+      'mistake',
+      'easierIds',
+      'harderIds',
+      'videoKey',
+    ],
+    delete: true,
+  },
   media: ['videoKey', 'posterKey'],
 });

@@ -7,6 +7,7 @@ import type { Enrollment, Timetable } from './enrollment.ts';
 import { pauseFrom } from './pause.ts';
 import type { Plan } from './plan.ts';
 import { type Program, type ProgramDay, trainingDays } from './program.ts';
+import { revisionOf } from './publish.ts';
 import { emptyProgram } from './routes.ts';
 import { rescheduleWorkouts, scheduleWorkouts } from './schedule.ts';
 
@@ -25,16 +26,27 @@ export interface Enrolling {
   days: readonly ProgramDay[];
   timetable: Timetable;
   assignedBy: string | null;
+  firstWeek?: number;
 }
 
-export function enroll({ id, program, days, timetable, assignedBy }: Enrolling): Change[] {
-  const training = trainingDays(program, days);
+export function enroll({
+  id,
+  program,
+  days,
+  timetable,
+  assignedBy,
+  firstWeek = 1,
+}: Enrolling): Change[] {
+  const training = trainingDays(program, days).filter(({ week }) => week >= firstWeek);
   if (training.length === 0) throw new Refusal(emptyProgram);
   const enrollment: Enrollment = {
     id,
     programId: program.id,
     assignedBy,
     ...pick(program, ['title', 'weeks']),
+    firstWeek,
+    revision: revisionOf(program, days),
+    swaps: [],
     ...timetable,
     state: 'active',
     stateFrom: timetable.startDate,

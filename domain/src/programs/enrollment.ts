@@ -8,6 +8,7 @@ import {
   record,
   type RecordSchema,
   rowId,
+  text,
   timeOfDay,
   uuid,
 } from '../contract/fields.ts';
@@ -23,6 +24,8 @@ export const timetable = {
   time: timeOfDay,
 };
 
+export const swap = record({ fromId: rowId, toId: rowId });
+
 const enrollment = record({
   id: rowId,
   /** Not a foreign key: a plan outlives its program and its coach. */
@@ -30,6 +33,12 @@ const enrollment = record({
   assignedBy: uuid.nullable(),
   title,
   weeks,
+  /** The week of the program at which the plan began. */
+  firstWeek: weeks,
+  /** The state of the program that it was copied from. */
+  revision: text(100),
+  /** The coach's swaps for this client, in order. They apply again whenever the program is published. */
+  swaps: list(swap, 200),
   ...timetable,
   state: choice(['active', 'paused', 'completed', 'abandoned']),
   /** The day on which `state` takes effect. A plan that a later one replaces runs until then. */
@@ -45,6 +54,8 @@ const scheduledWorkout = record({
   time: timeOfDay,
   /** It stays on the calendar and counts as not done, but is no longer coming. */
   skipped: flag,
+  /** The coach has changed it for this client alone. */
+  tailored: flag,
   ...dayContent,
 });
 
@@ -71,6 +82,7 @@ export const scheduledWorkouts = defineEntity({
   scopes: ['client'],
   parent: { entity: enrollments, field: 'enrollmentId' },
   shelf: { kind: 'history', field: 'date' },
+  media: ['videoKey'],
 });
 
 export type Standing = Enrollment['state'] | 'upcoming';

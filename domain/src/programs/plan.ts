@@ -21,3 +21,8 @@ export function enrollmentsInTheWay(plan: Plan, from: Day): Enrollment[] {
   const ids = new Set(comingWorkouts(plan, from).map(({ enrollmentId }) => enrollmentId));
   return plan.enrollments.filter(({ id }) => ids.has(id));
 }
+
+/** Every change to one plan shares its subject, so that a move and a later pause arrive in order. */
+export function enrollmentIdOf(workoutId: string): string {
+  return workoutId.split(':')[0] ?? workoutId;
+}

@@ -1,4 +1,4 @@
-import { omit, partition, pick, range, sumBy } from 'es-toolkit';
+import { intersection, partition, pick, range, sumBy } from 'es-toolkit';
 import {
   choice,
   flag,
@@ -26,8 +26,6 @@ export const PRESCRIBED_QUANTITIES = {
   everySeconds: { dimension: 'duration', min: 10, max: 1800 },
 } as const satisfies Record<string, Quantity>;
 
-export type PrescribedField = keyof typeof PRESCRIBED_QUANTITIES;
-
 /** What may differ from set to set. The load is the first given of weight, percentage and RPE. */
 const setTarget = {
   targetReps: quantitySchema(PRESCRIBED_QUANTITIES.targetReps).optional(),
@@ -42,12 +40,21 @@ const setTarget = {
   rpe: rpe.optional(),
 };
 
+export const PROGRESSION_QUANTITIES = {
+  stepKg: { dimension: 'weight', min: 0.1, max: 50 },
+  afterMisses: { dimension: 'reps', min: 1, max: 5 },
+  percent: { dimension: 'percent', min: 1, max: 50 },
+} as const satisfies Record<string, Quantity>;
+
 const progression = record({
   /** `load` adds a step once every rep is made. `reps` first climbs to the top of the range. */
   rule: choice(['load', 'reps']),
-  stepKg: quantitySchema({ dimension: 'weight', min: 0.1, max: 50 }),
+  stepKg: quantitySchema(PROGRESSION_QUANTITIES.stepKg),
   /** Takes this share off the load after so many workouts in a row with missed reps. */
-  backOff: record({ afterMisses: integer(1, 5), percent: integer(1, 50) }).optional(),
+  backOff: record({
+    afterMisses: quantitySchema(PROGRESSION_QUANTITIES.afterMisses),
+    percent: quantitySchema(PROGRESSION_QUANTITIES.percent),
+  }).optional(),
 });
 
 export const MAX_EXTRA_SETS = 6;
@@ -128,18 +135,6 @@ export function blocksOf<Item>(
   return blocks;
 }
 
-const TARGET_FIELDS = {
-  reps: 'targetReps',
-  time: 'targetSeconds',
-  distance: 'targetMeters',
-} as const;
-
-/** The fields that a coach fills in for this exercise, in the order shown. */
-export function prescribedFields({ measure, load }: Exercise): PrescribedField[] {
-  const weight = load === 'bodyweight' ? [] : (['weightKg'] as const);
-  return ['sets', TARGET_FIELDS[measure], ...weight, 'restSeconds'];
-}
-
 const USUAL = {
   reps: { sets: 3, targetReps: 10, restSeconds: 90 },
   time: { sets: 3, targetSeconds: 30, restSeconds: 60 },
@@ -153,27 +148,28 @@ export function usualPrescription(
   return { id, exerciseId: exercise.id, ...USUAL[exercise.measure] };
 }
 
-/** One value for every set. It replaces any range or per-set values of that field. */
-export function withField(
-  item: Prescription,
-  field: PrescribedField,
-  value: number | undefined,
-): Prescription {
-  const replaced = SET_TARGET_FIELDS.filter(
-    (each) => each === field || (each === 'maxReps' && field === 'targetReps'),
-  );
-  return {
-    ...omit(item, replaced),
-    perSet: item.perSet?.map((target) => omit(target, replaced)),
-    [field]: value,
-  };
-}
-
 /** Moves one item up (a negative step) or down the list. */
 export function movedItem(items: Prescription[], id: string, step: number): Prescription[] {
   const to = Math.max(0, items.findIndex((item) => item.id === id) + step);
   const [moved, others] = partition(items, (item) => item.id === id);
   return [...others.slice(0, to), ...moved, ...others.slice(to)];
+}
+
+/** Joins an item to the next in a superset or circuit, or parts them. */
+export function withJoin(
+  items: Prescription[],
+  id: string,
+  isJoined: boolean,
+  newGroup: string,
+): Prescription[] {
+  const index = items.findIndex((item) => item.id === id);
+  const pair = items.slice(index, index + 2);
+  const touched = blocksOf(items, ({ group }) => group)
+    .filter((block) => intersection(block, pair).length > 0)
+    .flat();
+  return items.map((item, nth) =>
+    touched.includes(item) && (isJoined || nth > index) ? { ...item, group: newGroup } : item,
+  );
 }
 
 const SECONDS_PER_REP = 4;

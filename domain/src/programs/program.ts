@@ -1,4 +1,4 @@
-import { groupBy, range, sortBy } from 'es-toolkit';
+import { groupBy, range, sortBy, uniq } from 'es-toolkit';
 import { GOALS, LEVELS } from '../accounts/profile.ts';
 import {
   choice,
@@ -12,6 +12,7 @@ import {
   rowId,
   text,
 } from '../contract/fields.ts';
+import { videoSource } from '../media/video.ts';
 import { defineEntity } from '../sync/entity.ts';
 import { MAX_EXERCISES_PER_WORKOUT } from '../workouts/log.ts';
 import { prescription } from './prescription.ts';
@@ -35,6 +36,7 @@ const program = record({
   coverExerciseId: rowId.nullable(),
   /** Lets the library be listed without loading its days. Null where they can be edited. */
   outline: record({ daysPerWeek: integer(0, 7), minutes: count, followAlong: flag }).nullable(),
+  archived: flag,
 });
 
 /** What a scheduled workout copies from its program's day. */
@@ -46,6 +48,8 @@ export const dayContent = {
   notes: description,
   /** The player opens hands-free, and runs the sets against the clock. */
   followAlong: flag,
+  /** A video of the whole workout. */
+  videoKey: videoSource.nullable(),
   items: list(prescription, MAX_EXERCISES_PER_WORKOUT),
 };
 
@@ -61,7 +65,7 @@ export const programs = defineEntity({
     by: ['owner'],
     role: 'coach',
     create: 'append',
-    edit: ['title', 'description', 'level', 'goal', 'equipment', 'weeks'],
+    edit: ['title', 'description', 'level', 'goal', 'equipment', 'weeks', 'archived'],
     delete: true,
   },
 });
@@ -73,11 +77,12 @@ export const programDays = defineEntity({
     by: ['owner'],
     role: 'coach',
     create: 'append',
-    edit: ['week', 'day', 'title', 'notes', 'followAlong', 'items'],
+    edit: ['week', 'day', 'title', 'notes', 'followAlong', 'videoKey'],
     delete: true,
   },
   parent: { entity: programs, field: 'programId' },
   shelf: { kind: 'group', field: 'programId' },
+  media: ['videoKey'],
 });
 
 export const newProgramForm = record({ title: title.trim() });
@@ -90,7 +95,19 @@ export const NEW_PROGRAM: Omit<Program, 'id' | 'title'> = {
   weeks: 1,
   coverExerciseId: null,
   outline: null,
+  archived: false,
 };
+
+export const BLANK_DAY = { notes: '', followAlong: false, videoKey: null, items: [] };
+
+/** The exercises that these days name, alternatives included. */
+export function exerciseIdsIn(days: readonly Pick<ProgramDay, 'items'>[]): string[] {
+  return uniq(
+    days.flatMap(({ items }) =>
+      items.flatMap(({ exerciseId, alternativeIds = [] }) => [exerciseId, ...alternativeIds]),
+    ),
+  );
+}
 
 export interface ProgramWeek {
   id: string;

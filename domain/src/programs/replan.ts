@@ -3,7 +3,7 @@ import { message } from '../strings/message.ts';
 import { defineAction } from '../sync/action.ts';
 import { editRow } from '../sync/change.ts';
 import { timetable } from './enrollment.ts';
-import { comingWorkouts, PLAN_TABLES } from './plan.ts';
+import { comingWorkouts, enrollmentIdOf, PLAN_TABLES } from './plan.ts';
 import { rescheduleWorkouts } from './schedule.ts';
 
 // `from` is the client's today. Nothing before it changes, so a miss stays a miss.
@@ -81,8 +81,3 @@ export const endEnrollment = defineAction({
       .map(({ id }) => editRow('scheduledWorkouts', id, { date: null })),
   ],
 });
-
-/** Every change to one plan shares its subject, so that a move and a later pause arrive in order. */
-function enrollmentIdOf(workoutId: string): string {
-  return workoutId.split(':')[0] ?? workoutId;
-}

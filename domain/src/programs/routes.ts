@@ -1,8 +1,9 @@
-import { flag, list, nothing, record, rowId, uuid } from '../contract/fields.ts';
+import { flag, type Infer, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
 import { clientScope } from '../sync/scope.ts';
 import { timetable } from './enrollment.ts';
+import { weeks } from './program.ts';
 
 export const emptyProgram = defineProblem(422, 'empty-program', 'programs.empty');
 export const startsInPast = defineProblem(422, 'starts-in-past', 'programs.startsInPast');
@@ -32,7 +33,11 @@ export const assignProgram = defineRoute({
   summary: 'Assign a program to clients',
   method: 'POST',
   path: '/api/programs/:programId/assignments',
-  input: record({ ...enrolling, clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1) }),
+  input: record({
+    ...enrolling,
+    firstWeek: weeks.optional(),
+    clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1),
+  }),
   output: nothing,
   access: {
     role: 'coach',
@@ -50,4 +55,25 @@ export const resumeEnrollment = defineRoute({
     role: 'any',
     claims: ({ clientId }) => [{ scope: clientScope(clientId), as: ['owner', 'coach'] }],
   },
+});
+
+const follower = record({ clientId: uuid, enrollmentId: rowId, revision: text(100) });
+export type Follower = Infer<typeof follower>;
+
+export const listFollowers = defineRoute({
+  summary: "List the caller's clients who are on a program, and the state of it that each has",
+  method: 'GET',
+  path: '/api/programs/:programId/assignments',
+  input: record({ programId: rowId }),
+  output: record({ followers: list(follower, Infinity) }),
+  access: { role: 'coach' },
+});
+
+export const publishProgram = defineRoute({
+  summary: "Bring a program's edits to the coming days of the caller's clients who are on it",
+  method: 'POST',
+  path: '/api/programs/:programId/publications',
+  input: record({ programId: rowId }),
+  output: nothing,
+  access: { role: 'coach' },
 });

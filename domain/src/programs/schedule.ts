@@ -8,8 +8,8 @@ import {
   timetableForm,
 } from './enrollment.ts';
 import { inProgramOrder, type ProgramDay } from './program.ts';
-
-type Slot = Pick<ProgramDay, 'week' | 'day'>;
+import type { Slot } from './sheet.ts';
+import { withSwaps } from './tailor.ts';
 
 function ascending(numbers: readonly number[]): number[] {
   return uniq(numbers).sort((a, b) => a - b);
@@ -36,11 +36,32 @@ function trainingDates({ startDate, weekdays }: Omit<Timetable, 'time'>): (nth: 
 /** Dates a program's days: the first of each week falls on the first weekday, and so on. */
 export function dateFinder(
   days: readonly Slot[],
-  timetable: Omit<Timetable, 'time'>,
+  { firstWeek = 1, ...timetable }: Omit<Timetable, 'time'> & { firstWeek?: number },
 ): (slot: Slot) => Day {
   const numbers = dayNumbers(days);
   const nthDate = trainingDates(timetable);
-  return ({ week, day }) => nthDate((week - 1) * numbers.length + numbers.indexOf(day));
+  return ({ week, day }) => nthDate((week - firstWeek) * numbers.length + numbers.indexOf(day));
+}
+
+export function positionOf({ week, day }: Slot): number {
+  return week * 7 + day;
+}
+
+export function workoutFor(
+  enrollment: Enrollment,
+  day: ProgramDay,
+  date: Day | null,
+): ScheduledWorkout {
+  return {
+    id: `${enrollment.id}:${day.id}`,
+    enrollmentId: enrollment.id,
+    date,
+    time: enrollment.time,
+    skipped: false,
+    tailored: false,
+    ...pick(day, ['week', 'day', 'title', 'notes', 'followAlong', 'videoKey']),
+    items: withSwaps(day.items, enrollment.swaps),
+  };
 }
 
 export function scheduleWorkouts(
@@ -52,14 +73,7 @@ export function scheduleWorkouts(
     pick(enrollment, ['startDate', 'weekdays', 'time']),
   );
   const dateOf = dateFinder(days, enrollment);
-  return days.map((day) => ({
-    id: `${enrollment.id}:${day.id}`,
-    enrollmentId: enrollment.id,
-    date: dateOf(day),
-    time: enrollment.time,
-    skipped: false,
-    ...pick(day, ['week', 'day', 'title', 'notes', 'followAlong', 'items']),
-  }));
+  return days.map((day) => workoutFor(enrollment, day, dateOf(day)));
 }
 
 /** Lays workouts out again in their order, one program day on each training day. */
@@ -67,12 +81,11 @@ export function rescheduleWorkouts(
   workouts: readonly ScheduledWorkout[],
   timetable: Timetable,
 ): ScheduledWorkout[] {
-  const position = ({ week, day }: Slot): number => week * 7 + day;
-  const positions = ascending(workouts.map(position));
+  const positions = ascending(workouts.map(positionOf));
   const dateOf = trainingDates(timetable);
   return inProgramOrder(workouts).map((workout) => ({
     ...workout,
-    date: dateOf(positions.indexOf(position(workout))),
+    date: dateOf(positions.indexOf(positionOf(workout))),
     time: timetable.time,
   }));
 }

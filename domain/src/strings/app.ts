@@ -30,6 +30,7 @@ export const app = {
   optionsFor: 'Options for {{name}}',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
+  drag: 'Drag {{name}}',
   copied: 'Copied',
   labelled: '{{label}}: {{value}}',
   none: '—',

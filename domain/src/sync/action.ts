@@ -21,6 +21,8 @@ export interface Action<Input = object, Reads extends EntityName = EntityName> {
   claims?(input: Input): Claim[];
   /** `run` gets the working set of these. */
   reads: readonly Reads[];
+  /** It gets only these rows, wherever they are shelved, in place of the working set. */
+  rowIds?(input: Input): string[];
   /** The id of the row that it is about, so that writes to that row are sent in order. */
   subject(input: Input): string;
   run(tables: Tables<Reads>, input: Input): Change[];

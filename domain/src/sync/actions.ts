@@ -1,8 +1,10 @@
 import { readMessages } from '../chat/read.ts';
 import { deleteOwnExercise, saveOwnExercise } from '../exercises/own.ts';
 import { deleteHabit, rescheduleHabit } from '../habits/actions.ts';
+import { reviseItems } from '../programs/merge.ts';
 import { pauseEnrollment } from '../programs/pause.ts';
 import { endEnrollment, moveWorkout, replanEnrollment, skipWorkout } from '../programs/replan.ts';
+import { swapInPlan, tailorWorkout } from '../programs/tailor.ts';
 import type { Action } from './action.ts';
 
 const actions = {
@@ -13,6 +15,9 @@ const actions = {
   endEnrollment,
   moveWorkout,
   skipWorkout,
+  reviseItems,
+  tailorWorkout,
+  swapInPlan,
   saveOwnExercise,
   deleteOwnExercise,
   readMessages,

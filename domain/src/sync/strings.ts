@@ -35,8 +35,11 @@ export const sync = {
     pauseEnrollment: 'Paused program',
     readMessages: 'Read messages',
     replanEnrollment: 'Changed training days',
+    reviseItems: 'Changed exercises of a program day',
     saveOwnExercise: 'Saved exercise',
     skipWorkout: 'Skipped workout',
+    swapInPlan: 'Swapped exercise',
+    tailorWorkout: 'Tailored workout',
   },
   entity: {
     badges: 'badge',

@@ -11,14 +11,14 @@ export interface MuscleSets {
 const NOT_RESISTANCE: Exercise['pattern'][] = ['cardio', 'mobility', 'stretch'];
 
 /** Most worked first. A set counts once for its main muscles, and half for those that help. */
-export function setsPerMuscle(
-  logs: readonly WorkoutLog[],
+export function shareAmongMuscles(
+  work: readonly { exerciseId: string; sets: number }[],
   exercises: ReadonlyMap<string, Exercise>,
 ): MuscleSets[] {
   const totals = new Map<MuscleSets['muscle'], number>();
-  for (const logged of logs.flatMap((log) => log.exercises)) {
-    const exercise = exercises.get(logged.exerciseId);
-    const sets = logged.sets.filter((set) => counts(set, logged)).length;
+  for (const { exerciseId, sets } of work) {
+    const exercise = exercises.get(exerciseId);
+
     if (!exercise || sets === 0 || NOT_RESISTANCE.includes(exercise.pattern)) continue;
     for (const muscle of new Set([...exercise.muscleGroups, ...exercise.secondaryMuscles])) {
       const share = exercise.muscleGroups.includes(muscle) ? 1 : 0.5;
@@ -30,4 +30,17 @@ export function setsPerMuscle(
     ['sets', 'muscle'],
     ['desc', 'asc'],
   );
+}
+
+export function setsPerMuscle(
+  logs: readonly WorkoutLog[],
+  exercises: ReadonlyMap<string, Exercise>,
+): MuscleSets[] {
+  const work = logs
+    .flatMap((log) => log.exercises)
+    .map((logged) => ({
+      exerciseId: logged.exerciseId,
+      sets: logged.sets.filter((set) => counts(set, logged)).length,
+    }));
+  return shareAmongMuscles(work, exercises);
 }

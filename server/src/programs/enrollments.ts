@@ -14,15 +14,16 @@ export async function enrollClients(
   {
     programId,
     enrollmentId: id,
+    firstWeek,
     ...placing
-  }: Placing & { programId: string; enrollmentId: string },
+  }: Placing & { programId: string; enrollmentId: string; firstWeek?: number },
 ): Promise<void> {
   const { actorId, timetable } = placing;
   const { program, days, exercises } = await readProgram(writer.db, actorId, programId);
   const assignedBy = placing.clientIds.includes(actorId) ? null : actorId;
   const changes = [
     ...exercises.map((exercise) => createRow('exercises', exercise)),
-    ...enroll({ id, program, days, timetable, assignedBy }),
+    ...enroll({ id, program, days, timetable, assignedBy, firstWeek }),
   ];
 
   const clientIds: string[] = [];

@@ -1,8 +1,15 @@
-import { assignProgram, resumeEnrollment, startProgram } from '@coached/domain/programs/routes';
+import {
+  assignProgram,
+  listFollowers,
+  publishProgram,
+  resumeEnrollment,
+  startProgram,
+} from '@coached/domain/programs/routes';
 import type { Feature } from '../feature.ts';
 import { handle } from '../http/handler.ts';
 import { writeAs } from '../sync/writer.ts';
 import { enrollClients, resumePlan } from './enrollments.ts';
+import { followersOf, publish } from './publish.ts';
 
 export const programs: Feature = {
   handlers: [
@@ -15,6 +22,15 @@ export const programs: Feature = {
     handle(assignProgram, async (input, { services, actor }) => {
       const assigning = { ...input, actorId: actor.userId };
       await writeAs(services, actor, (writer) => enrollClients(writer, assigning));
+      return {};
+    }),
+
+    handle(listFollowers, async ({ programId }, { services: { db, clock }, actor }) => ({
+      followers: await followersOf(db, actor.userId, programId, clock()),
+    })),
+
+    handle(publishProgram, async ({ programId }, { services, actor }) => {
+      await publish(services, actor.userId, programId);
       return {};
     }),
 

@@ -1,9 +1,9 @@
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import type { Exercise } from '@coached/domain/exercises/exercise';
-import type { Program, ProgramDay } from '@coached/domain/programs/program';
+import { exerciseIdsIn, type Program, type ProgramDay } from '@coached/domain/programs/program';
 import { accountScope, LIBRARY } from '@coached/domain/sync/scope';
-import { uniq } from 'es-toolkit';
 import type { Database } from '../database/schema.ts';
+import { readExercises } from '../exercises/copies.ts';
 import { readRow, readRows } from '../sync/read.ts';
 
 /** All that is needed to follow a program. */
@@ -26,8 +26,8 @@ export async function readProgram(
       field: 'programId',
       anyOf: [programId],
     });
-    const ids = uniq(days.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)));
-    const exercises = await readRows(db, LIBRARY, 'exercises', { field: 'id', anyOf: ids });
+    const ids = exerciseIdsIn(days);
+    const exercises = await readExercises(db, userId, ids);
     if (exercises.length === ids.length) return { program, days, exercises };
   }
   throw new Refusal(noAccess);

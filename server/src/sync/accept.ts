@@ -24,7 +24,13 @@ async function recordWrite(
 async function carryOut(writer: Writer, { scope, intent, stamp }: Write): Promise<void> {
   if (intent.kind !== 'action') return commitChanges(writer, scope, [intent], stamp);
   const action = actionOf(intent.action);
-  const tables = await readWorkingSet(writer.db, scope, action.reads, recentSince(stamp));
+  const tables = await readWorkingSet(
+    writer.db,
+    scope,
+    action.reads,
+    recentSince(stamp),
+    action.rowIds?.(intent.input),
+  );
   // Its changes follow from the rows as they now are, and stand or fall together: no stamp.
   return commitChanges(writer, scope, action.run(tables, intent.input));
 }

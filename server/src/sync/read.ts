@@ -41,17 +41,20 @@ export async function readRow<Name extends EntityName>(
   return row;
 }
 
-/** The rows that a device has in memory, when its recent history starts at `since`. */
+/** The rows that a device has in memory, when its recent history starts at `since`; or only some. */
 export async function readWorkingSet<Name extends EntityName>(
   db: Database,
   scope: Scope,
   entities: readonly Name[],
   since: Day,
+  ids?: string[],
 ): Promise<Tables<Name>> {
   const tables: Partial<Tables<Name>> = {};
   for (const entity of entities) {
     const values = entityOf(entity).shelf?.kind === 'history' ? [scope, since] : [scope];
-    tables[entity] = await select(db, entity, inWorkingSet(entity, '$2'), values);
+    tables[entity] = await (ids
+      ? select(db, entity, 'id = any($2)', [scope, ids])
+      : select(db, entity, inWorkingSet(entity, '$2'), values));
   }
   // The loop filled in every table.
   return tables as Tables<Name>;

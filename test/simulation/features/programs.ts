@@ -1,5 +1,8 @@
+import { bareExercise } from '@coached/domain/exercises/own';
+import { createRow } from '@coached/domain/sync/change';
 import { addDays } from '@coached/domain/time/day';
-import { enroll, sampleDay, sampleProgram } from '../../harness/training.ts';
+import { pick } from 'es-toolkit';
+import { enroll, OWN_EXERCISE, sampleDay, sampleProgram } from '../../harness/training.ts';
 import type { SimulatedFeature, Turn } from '../move.ts';
 
 function pause({ command, device, athlete, random }: Turn) {
@@ -32,9 +35,45 @@ function replan({ command, device, athlete, random }: Turn) {
   });
 }
 
+function tailor({ command, device, athlete, random }: Turn) {
+  const workout = random.pick(device.rows(athlete.scope, 'scheduledWorkouts'));
+  if (!workout) return;
+  const from = athlete.today();
+  const before = pick(workout, ['title', 'notes', 'items']);
+  command.act(athlete.scope, 'tailorWorkout', {
+    workoutId: workout.id,
+    from,
+    before,
+    after: { ...before, items: before.items.toReversed() },
+  });
+  command.act(athlete.scope, 'swapInPlan', {
+    enrollmentId: workout.enrollmentId,
+    from,
+    swap: { fromId: 'back-squat', toId: 'leg-press' },
+  });
+}
+
+const builtDay = sampleDay('built');
+
+function build({ command, coach: { account }, random }: Turn) {
+  const after = builtDay.items.map((item) => ({ ...item, sets: random.integer(1, 9) }));
+  command.act(account, 'reviseItems', {
+    programId: 'built',
+    dayId: builtDay.id,
+    before: builtDay.items,
+    after,
+  });
+  command.create(account, 'exercises', bareExercise({ ...OWN_EXERCISE, id: 'lift' }));
+  command.edit(account, 'exercises', 'lift', { name: `Lift ${random.integer(1, 9)}` });
+}
+
 export const feature: SimulatedFeature = {
-  prepare: ({ athlete }) => enroll(athlete),
-  coachMoves: [pause, replan],
+  async prepare({ athlete, coach }) {
+    await enroll(athlete);
+    await coach.write(coach.account, createRow('programs', { ...sampleProgram(), id: 'built' }));
+    await coach.write(coach.account, createRow('programDays', builtDay));
+  },
+  coachMoves: [pause, replan, tailor, build],
   athleteMoves: [
     replan,
     pause,

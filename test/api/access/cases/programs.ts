@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { bareExercise } from '@coached/domain/exercises/own';
+import { newKey } from '@coached/domain/media/key';
 import * as routes from '@coached/domain/programs/routes';
 import { createRow, deleteRow, editRow } from '@coached/domain/sync/change';
 import {
+  assignedSince,
   enroll,
   FOUNDATIONS,
+  OWN_EXERCISE,
   sampleDay,
   sampleProgram,
   timetableFor,
 } from '../../../harness/training.ts';
-import { type AccessCase, type Cast, CLIENTS, writeCase } from '../case.ts';
+import { type AccessCase, type Cast, CLIENTS, COACHES, writeCase } from '../case.ts';
 
 function placement({ owner }: Cast) {
   return { timetable: timetableFor(FOUNDATIONS, owner.today()), pauseCurrent: true };
@@ -24,6 +28,7 @@ async function pausing({ owner }: Cast) {
 }
 
 const from = '2027-03-01';
+const emptyDay = { title: 'Legs', notes: '', items: [] };
 const PLAN_ACTIONS = [
   ['moveWorkout', { workoutId: 'a:b', from, date: from, time: '07:00' }],
   ['skipWorkout', { workoutId: 'a:b', skipped: true }],
@@ -38,6 +43,59 @@ export const cases: AccessCase[] = [
       { kind: 'action', action, input },
     ]),
   ),
+  { route: routes.listFollowers, allowed: COACHES, input: () => ({ programId: FOUNDATIONS }) },
+  {
+    route: routes.publishProgram,
+    allowed: ['coach'],
+    async input({ server, coach, owner }) {
+      const { program } = await assignedSince(server, coach, owner, owner.today(), [{}]);
+      return { programId: program.id };
+    },
+  },
+  writeCase('action reviseItems', ['coach'], ({ coach }) => [
+    coach.account,
+    {
+      kind: 'action',
+      action: 'reviseItems',
+      input: { programId: 'a', dayId: 'b', before: [], after: [] },
+    },
+  ]),
+  writeCase('action tailorWorkout', ['coach'], ({ owner }) => [
+    owner.scope,
+    {
+      kind: 'action',
+      action: 'tailorWorkout',
+      input: { workoutId: 'a:b', from, before: emptyDay, after: emptyDay },
+    },
+  ]),
+  writeCase('action swapInPlan', ['coach'], ({ owner }) => [
+    owner.scope,
+    {
+      kind: 'action',
+      action: 'swapInPlan',
+      input: { enrollmentId: 'a', from, swap: { fromId: 'b', toId: 'c' } },
+    },
+  ]),
+  writeCase('create exercises', ['coach'], ({ coach }) => [
+    coach.account,
+    createRow('exercises', bareExercise(OWN_EXERCISE)),
+  ]),
+  writeCase('edit exercises', ['coach'], ({ coach }) => [
+    coach.account,
+    editRow('exercises', 'a', { name: 'Lift' }),
+  ]),
+  writeCase('edit exercises', [], () => [
+    'library',
+    editRow('exercises', 'plank', { name: 'Lift' }),
+  ]),
+  writeCase('edit exercises', [], ({ coach, owner }) => [
+    coach.account,
+    editRow('exercises', 'a', { videoKey: newKey(owner.userId, randomUUID()) }),
+  ]),
+  writeCase('delete exercises', ['coach'], ({ coach }) => [
+    coach.account,
+    deleteRow('exercises', 'a'),
+  ]),
   { route: routes.startProgram, allowed: CLIENTS, input: enrolling },
   {
     route: routes.assignProgram,
