@@ -1,9 +1,10 @@
 import { EQUIPMENT, MUSCLES } from '@coached/domain/exercises/exercise';
 import { type ExerciseFilter, matchesFilter } from '@coached/domain/exercises/filter';
 import { createExerciseSearch } from '@coached/domain/exercises/search';
+import { LIBRARY } from '@coached/domain/sync/scope';
+import { partition } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePerson } from '../accounts/person.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { useOptions } from '../strings/use-say.ts';
 import { Awaited } from '../sync/awaited.tsx';
@@ -14,6 +15,7 @@ import { SearchField } from '../ui/search-field.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { Tile } from '../ui/tile.tsx';
 import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
+import { useExerciseScope } from './use-coach-exercises.ts';
 import { useExerciseFacts } from './use-exercise-facts.ts';
 import { useExercises } from './use-exercises.ts';
 
@@ -22,15 +24,21 @@ export function ExerciseBrowser(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const factsOf = useExerciseFacts();
-  const exercises = useExercises(usePerson().scope);
+  const exercises = useExercises(useExerciseScope());
   const search = useMemo(() => createExerciseSearch([...exercises.values()]), [exercises]);
   const [filter, setFilter] = useState<ExerciseFilter & { query?: string }>({});
   const { query = '' } = filter;
   const found = search(query).filter((exercise) => matchesFilter(exercise, filter));
+  const library = useExercises(LIBRARY);
+  const [bundled, yours] = partition(found, ({ id }) => library.has(id));
+
   return (
     <Grid
       columns={useIsWide() ? 4 : 2}
-      sections={[{ title: t('exercises.count', { count: found.length }), items: found }]}
+      sections={[
+        { title: t('programs.yours'), items: yours },
+        { title: t('exercises.count', { count: bundled.length }), items: bundled },
+      ]}
       renderItem={(exercise) => (
         <Tile
           picture={<ExerciseThumbnail exercise={exercise} fill />}

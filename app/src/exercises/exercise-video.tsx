@@ -1,3 +1,4 @@
+import { isVideoLink } from '@coached/domain/media/video';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import Pause from 'lucide-react-native/icons/pause';
@@ -7,6 +8,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useMedia } from '../media/use-media.ts';
+import { VideoLink } from '../media/video-link.tsx';
 import { useSelected } from '../sync/use-client.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -61,7 +63,9 @@ function Clip({
     void AccessibilityInfo.isReduceMotionEnabled().then(
       (isStill) => isShown && !isStill && player.play(),
     );
-    return () => void (isShown = false);
+    return () => {
+      isShown = false;
+    };
   }, [player, isReady]);
 
   // A clip that stops working part of the way has most likely outlived its signed URL.
@@ -105,5 +109,6 @@ export function ExerciseVideo(props: Props): ReactNode {
   const [seen, setSeen] = useState({ isOffline, returns: 0 });
   if (seen.isOffline !== isOffline)
     setSeen({ isOffline, returns: seen.returns + (isOffline ? 0 : 1) });
+  if (isVideoLink(props.videoKey)) return <VideoLink url={props.videoKey} />;
   return <LocatedClip key={seen.returns} {...props} />;
 }

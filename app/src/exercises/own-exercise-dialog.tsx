@@ -1,4 +1,4 @@
-import { EQUIPMENT, type Exercise, MUSCLES } from '@coached/domain/exercises/exercise';
+import type { Exercise } from '@coached/domain/exercises/exercise';
 import {
   bareExercise,
   type OwnExercise,
@@ -8,12 +8,12 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
-import { useOptions } from '../strings/use-say.ts';
 import { useClient } from '../sync/use-client.ts';
 import { ChooseMany } from '../ui/chips.tsx';
 import { Field } from '../ui/field.tsx';
 import { FormChoice, FormText, useBound, useSchemaForm } from '../ui/form.tsx';
 import { SaveDialog } from '../ui/save-dialog.tsx';
+import { useFactOptions } from './use-fact-options.ts';
 
 interface Props {
   /** With an id, the exercise to change. */
@@ -36,18 +36,7 @@ export function OwnExerciseDialog({ from, onSaved, onClose }: Props): ReactNode 
   const form = useSchemaForm(ownExerciseForm, { name, measure, load, equipment, muscleGroups });
   const { control } = form;
   const muscles = useBound({ control, name: 'muscleGroups' });
-  const options = {
-    measure: useOptions(
-      ['reps', 'time', 'distance'],
-      (each) => `workouts.ownExercise.measures.${each}`,
-    ),
-    load: useOptions(
-      ['weighted', 'bodyweight', 'added', 'assisted'],
-      (each) => `workouts.ownExercise.loads.${each}`,
-    ),
-    equipment: useOptions(EQUIPMENT, (each) => `exercises.equipment.${each}`),
-    muscles: useOptions(MUSCLES, (each) => `exercises.muscles.${each}`),
-  };
+  const options = useFactOptions();
 
   async function save(values: OwnExercise): Promise<void> {
     const exercise = { ...values, id: from.id ?? ownExerciseId(client.newId()) };

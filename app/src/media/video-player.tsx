@@ -1,3 +1,4 @@
+import { isVideoLink } from '@coached/domain/media/video';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -11,6 +12,7 @@ import { Link } from '../ui/link';
 import { Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
 import { useMedia } from './use-media.ts';
+import { VideoLink } from './video-link.tsx';
 
 const SPEEDS = [0.25, 0.5, 1];
 
@@ -60,9 +62,13 @@ function Playing({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactN
   );
 }
 
-/** A user's video with its sound and controls, which can be slowed to study a movement. */
-export function VideoPlayer({ mediaKey }: { mediaKey: string }): ReactNode {
+function Located({ mediaKey }: { mediaKey: string }): ReactNode {
   const { uri, error, renew } = useMedia(mediaKey);
   if (uri) return <Playing key={uri} uri={uri} onRetry={renew} />;
   return error ? <Failure error={error} onRetry={renew} /> : <Loading />;
+}
+
+/** A user's video with its sound and controls, which can be slowed to study a movement. */
+export function VideoPlayer({ mediaKey }: { mediaKey: string }): ReactNode {
+  return isVideoLink(mediaKey) ? <VideoLink url={mediaKey} /> : <Located mediaKey={mediaKey} />;
 }

@@ -1,11 +1,12 @@
 import { outlineOf } from '@coached/domain/programs/outline';
 import { estimatedMinutes } from '@coached/domain/programs/prescription';
 import { type ProgramWeek, trainingDays, weeksOf } from '@coached/domain/programs/program';
-import { LIBRARY } from '@coached/domain/sync/scope';
+import { accountScope } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { facts } from '../strings/facts.ts';
+import { useClient } from '../sync/use-client.ts';
 import { Card } from '../ui/card.tsx';
 import { Row, Stack } from '../ui/layout.tsx';
 import { List } from '../ui/list.tsx';
@@ -20,6 +21,7 @@ import { useProgramFacts } from './program-row.tsx';
 import { type OpenProgram, WithProgram } from './with-program.tsx';
 
 function WeekCard({ week, days }: ProgramWeek): ReactNode {
+  const scope = accountScope(useClient().userId);
   const { t } = useTranslation();
   const note = days[0]?.notes ?? '';
   const isForWholeWeek = note !== '' && days.every(({ notes }) => notes === note);
@@ -38,7 +40,7 @@ function WeekCard({ week, days }: ProgramWeek): ReactNode {
             </Text>
             <Caption>{t('programs.about', { minutes: estimatedMinutes(items) })}</Caption>
           </Row>
-          <ItemLines items={items} scope={LIBRARY} />
+          <ItemLines items={items} scope={scope} />
         </Stack>
       ))}
     </Card>

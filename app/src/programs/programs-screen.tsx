@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseBrowser } from '../exercises/exercise-browser.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
+import { useGo } from '../navigation/use-go.ts';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
+import { useClient } from '../sync/use-client.ts';
 import { Button } from '../ui/button.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { NewProgramDialog } from './editor/new-program-dialog.tsx';
@@ -14,22 +16,30 @@ const SECTIONS: Sections = [
   { name: 'exercises', title: 'exercises.title', component: ExerciseBrowser },
 ];
 
-export function ProgramsScreen({ section }: { section?: string }): ReactNode {
+export function ProgramsScreen({ section = 'programs' }: { section?: string }): ReactNode {
   const { t } = useTranslation();
+  const go = useGo();
+  const { newId } = useClient();
   const [isCreating, setCreating] = useState(false);
   const { children, ...sections } = useSections(SECTIONS, section);
+  const look = { kind: 'primary', icon: Plus, iconOnly: !useIsWide() } as const;
   return (
     <TabScreen
-      title={t('programs.title')}
+      title={t('programs.library')}
       {...sections}
       actions={
-        <Button
-          label={t('programs.new')}
-          kind="primary"
-          icon={Plus}
-          iconOnly={!useIsWide()}
-          onPress={() => setCreating(true)}
-        />
+        <>
+          {section === 'programs' && (
+            <Button {...look} label={t('programs.new')} onPress={() => setCreating(true)} />
+          )}
+          {section === 'exercises' && (
+            <Button
+              {...look}
+              label={t('exercises.editor.new')}
+              onPress={() => go.to('ExerciseEditor', { exerciseId: newId() })}
+            />
+          )}
+        </>
       }
     >
       {children}

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { ExerciseEditorScreen } from '../exercises/editor/editor-screen.tsx';
 import { defineScreen, defineTab } from '../navigation/define.ts';
 import { EditorScreen } from './editor/editor-screen.tsx';
 import { AssignScreen } from './placing/assign-screen.tsx';
@@ -10,7 +11,7 @@ import { ProgramsScreen } from './programs-screen.tsx';
 
 export const programsTab = defineTab({
   path: 'programs',
-  title: 'programs.title',
+  title: 'programs.library',
   role: 'coach',
   icon: CalendarDays,
   component: ProgramsScreen,
@@ -29,6 +30,13 @@ export const programScreens = {
     role: 'coach',
     under: ['Programs'],
     component: EditorScreen,
+  }),
+  ExerciseEditor: defineScreen({
+    path: 'exercises/:exerciseId/edit',
+    title: 'exercises.editor.title',
+    role: 'coach',
+    under: ['Programs'],
+    component: ExerciseEditorScreen,
   }),
   StartProgram: defineScreen({
     path: 'programs/:programId/start',

@@ -42,9 +42,14 @@ export function useProgramSections(filter: ProgramFilter): GridSection<Program>[
   const matches = (program: Program): boolean => matchesFilter(program, filter);
   const own = useOwnPrograms(filter.daysPerWeek !== undefined).filter(matches);
   const bundled = useRows(LIBRARY, 'programs').filter(matches);
-  const yours = { title: t('programs.yours'), items: sortBy(own, ['title']) };
+  const [archived, current] = partition(sortBy(own, ['title']), (program) => program.archived);
+  const yours = { title: t('programs.yours'), items: current };
   if (useRole() === 'coach')
-    return [yours, { title: t('programs.library'), items: sortBy(bundled, ['title']) }];
+    return [
+      yours,
+      { title: t('programs.library'), items: sortBy(bundled, ['title']) },
+      { title: t('programs.archived'), items: archived },
+    ];
 
   const [recommended, others] = partition(bestFitFirst(bundled, viewer), (program) =>
     isRecommended(program, viewer),

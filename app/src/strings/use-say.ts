@@ -10,10 +10,10 @@ export function useSay(): (message: Message) => string {
 }
 
 /** Labels each of some values with the string that `keyOf` names. */
-export function useOptions<Value extends string>(
+export function useOptions<const Value extends string>(
   values: readonly Value[],
   keyOf: (value: Value) => MessageKey,
-): Option<Value>[] {
+): Option<NoInfer<Value>>[] {
   const say = useSay();
   return values.map((value) => ({ value, label: say({ key: keyOf(value) }) }));
 }

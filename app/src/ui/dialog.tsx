@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button.tsx';
 import { ErrorBanner } from './failure.tsx';
 import { AboveKeyboard } from './keyboard';
-import { Row } from './layout.tsx';
+import { Row, Stack } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, useIsWide } from './theme.ts';
 
@@ -42,10 +42,12 @@ interface Props {
   large?: boolean;
   /** Keeps one height, so that a search field stays put while its results change. */
   tall?: boolean;
+  /** The content scrolls itself, as a list does. */
+  fill?: boolean;
 }
 
 /** A sheet on a phone, and a window at a desk. It is open while it is rendered. */
-export function Dialog({ title, onClose, children, actions, large, tall }: Props): ReactNode {
+export function Dialog({ title, onClose, children, actions, large, tall, fill }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -72,9 +74,15 @@ export function Dialog({ title, onClose, children, actions, large, tall }: Props
             </Text>
             <IconButton label={t('app.close')} icon={X} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {fill ? (
+            <Stack grow style={styles.content}>
+              {children}
+            </Stack>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {actions !== undefined && (
             <Row wrap style={styles.actions}>
               {actions}

@@ -31,6 +31,8 @@ interface Props<Item> {
   footer?: ReactNode;
   /** Items stand apart, rather than as rows of one card. */
   spaced?: boolean;
+  /** About how many items fill the screen. */
+  firstScreenItems?: number;
   onEndReached?: () => void;
 }
 
@@ -42,6 +44,7 @@ export function List<Item extends { id: string }>({
   header,
   footer,
   spaced,
+  firstScreenItems = spaced ? 5 : 11,
   onEndReached,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
@@ -68,7 +71,7 @@ export function List<Item extends { id: string }>({
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : undefined}
       ListFooterComponent={<Stack>{footer}</Stack>}
       contentContainerStyle={{ paddingBottom: 12 + useSafeAreaInsets().bottom }}
-      initialNumToRender={spaced ? 5 : 11}
+      initialNumToRender={firstScreenItems}
       windowSize={5}
       {...SCROLLS_BY_KEYBOARD}
       keyboardShouldPersistTaps="handled"

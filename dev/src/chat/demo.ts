@@ -19,11 +19,7 @@ const CONVERSATIONS: Line[][] = [
     [73, 'coach', 'Good news. Squats stay in, then. Warm up a little longer than usual.'],
     [27, 'client', 'The last set was a real grind. Should I go lighter?', true],
     [26, 'coach', 'You got every rep, so no need.'],
-    [
-      2,
-      'coach',
-      'Keep the weight where it is today, and take a full three minutes between sets 💪',
-    ],
+    [2, 'coach', 'Keep the weight where it is today, and take a full three minutes between sets.'],
   ],
   [
     [50, 'coach', 'I saw a couple of sessions slip. Is everything all right?'],

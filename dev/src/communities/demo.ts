@@ -91,7 +91,7 @@ export async function gatherCommunities({
     6,
     'Twenty minutes without walking. Eight weeks ago I could not run for the bus.',
   );
-  const parentId = await write(ana, 6, 8, 'Four months in, and the bar keeps getting heavier 🎉', {
+  const parentId = await write(ana, 6, 8, 'Four months in, and the bar keeps getting heavier!', {
     shared: { badgeId: 'pb_count:25' },
   });
   await write(coachId, 5, 2, 'That is a big jump from where you began. Well earned.', { parentId });

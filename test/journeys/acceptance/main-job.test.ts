@@ -11,18 +11,14 @@ test('a coach assigns a program, the client trains offline, and the coach sees i
   const coach = await open(null, '/', { viewport: DESKTOP });
   await signUp(coach, server, { role: 'coach', name: 'Casey Coach' });
 
-  await goToTab(coach, 'Programs');
+  await goToTab(coach, 'Library');
   await button(coach, 'New program').click();
   await field(coach, 'Program name').fill('Starter');
   await button(coach, 'Create').click();
   await button(coach, 'Add a workout').click();
   await field(coach, 'Workout name').fill('Leg day');
-  await field(coach, 'Add an exercise').fill('squat');
+  await field(coach, 'Add an exercise').fill('squat 2x5 60kg');
   await coach.keyboard.press('Enter');
-  await field(coach, 'Sets').fill('2');
-  await field(coach, 'Reps').fill('5');
-  await field(coach, 'Load (kg)').fill('60');
-  await button(coach, 'Done').click();
 
   await goToTab(coach, 'Clients');
   await button(coach, 'Invite a client').click();

@@ -37,7 +37,7 @@ test('a coach opens a community, and a client with no coach joins, shares a work
   await expect(page.getByRole('alert')).toContainText('This needs a connection.');
   await goOnline(page);
   await button(page, 'Post').click();
-  await expect(page.getByRole('article')).toContainText(/First squats.*300 kg/);
+  await expect(page.getByRole('article')).toContainText(/First squats.*300\skg/);
   await button(page, 'Back').click();
 
   await desk.reload();

@@ -1,6 +1,7 @@
 import { button, group } from '../../harness/steps.ts';
 import { FOUNDATIONS } from '../../harness/training.ts';
 import type { Scene } from '../../screens/scene.ts';
+import { chooseFromMenu } from '../workouts/steps.ts';
 
 const EDITOR = '/programs/back-from-a-break/edit';
 
@@ -25,18 +26,22 @@ export const scenes: Record<string, Scene> = {
   },
   'coach-library': { as: 'demoCoach', path: '/programs', shows: 'Yours' },
   editor: { as: 'demoCoach', path: EDITOR, shows: 'Goblet squat' },
-  'editor-day': {
+  'editor-exercise': {
     as: 'demoCoach',
     path: EDITOR,
-    act: (page) => button(group(page, 'Week 1'), /Squat and push/).click(),
-    shows: 'Workout name',
+    act: (page) =>
+      button(group(page, 'Week 1'), /^Options for .*squat$/)
+        .first()
+        .click(),
+    shows: 'Warm-up sets',
   },
   'editor-details': {
     as: 'demoCoach',
     path: EDITOR,
-    act: (page) => button(page, 'Details').click(),
+    act: (page) => chooseFromMenu(page, 'Back from a Break', 'Details'),
     shows: 'Description',
   },
+  'exercise-editor': { as: 'demoCoach', path: '/exercises/back-squat/edit', shows: 'Set-up' },
   assign: {
     as: 'demoCoach',
     path: '/assign/back-from-a-break',

@@ -5,13 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MediaImage } from '../../media/media-image.tsx';
-import { UploadState } from '../../media/upload-state.tsx';
+import { UploadProgress } from '../../media/upload-state.tsx';
 import { VideoPlayer } from '../../media/video-player.tsx';
-import { useSay } from '../../strings/use-say.ts';
-import { useSelected } from '../../sync/use-client.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { makeStyles, RADIUS } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -31,13 +28,9 @@ const useStyles = makeStyles((colors) => ({
 /** A message's photo or video, which a tap opens large. */
 export function MessageMedia({ of, name }: { of: ChatMessage; name: string }): ReactNode {
   const { t } = useTranslation();
-  const say = useSay();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const attachment = attachmentOf(of);
-  const delivery = useSelected(
-    ({ uploads }) => uploads.waiting().find(({ key }) => key === attachment?.key)?.delivery,
-  );
   if (!attachment) return null;
   const { kind, key } = attachment;
   const label = t(`chat.from.${kind}`, { name });
@@ -59,16 +52,7 @@ export function MessageMedia({ of, name }: { of: ChatMessage; name: string }): R
           </View>
         )}
       </Touchable>
-      {delivery && (
-        <Row>
-          <UploadState mediaKey={key} />
-        </Row>
-      )}
-      {delivery?.state === 'refused' && (
-        <Caption color="red" role="alert">
-          {say(delivery.problem.message)}
-        </Caption>
-      )}
+      <UploadProgress mediaKey={key} />
       {isOpen && (
         <Dialog title={label} large={image.aspectRatio > 1} onClose={() => setOpen(false)}>
           {kind === 'image' ? (

@@ -1,6 +1,7 @@
 import { notFound } from '@coached/domain/contract/problem';
 import { bareExercise, isOwnExercise } from '@coached/domain/exercises/own';
-import { LIBRARY } from '@coached/domain/sync/scope';
+import { kindOf, LIBRARY } from '@coached/domain/sync/scope';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
@@ -12,7 +13,9 @@ import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
 import { useOptions } from '../../strings/use-say.ts';
 import { useSelected } from '../../sync/use-client.ts';
+import { Button } from '../../ui/button.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
+import { useExerciseScope } from '../use-coach-exercises.ts';
 import { useExercises } from '../use-exercises.ts';
 import { ExerciseHistory } from './exercise-history.tsx';
 import { HowTo } from './how-to.tsx';
@@ -26,7 +29,8 @@ interface Props {
 function Page({ exerciseId, section }: Props): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { scope, roles, isViewer, displayName, clientId } = usePerson();
+  const scope = useExerciseScope();
+  const { roles, isViewer, displayName, clientId } = usePerson();
   const record = useAchievements().records.find(({ id }) => id === exerciseId);
   const known = useExercises(scope).get(exerciseId);
   const isAwaited = useSelected((client) =>
@@ -47,7 +51,17 @@ function Page({ exerciseId, section }: Props): ReactNode {
         known && t(`exercises.equipment.${known.equipment}`),
         ...exercise.muscleGroups.map((muscle) => t(`exercises.muscles.${muscle}`)),
       )}
-      actions={isViewer && known && isOwnExercise(known) && <OwnExerciseMenu exercise={known} />}
+      actions={
+        kindOf(scope) === 'account' ? (
+          <Button
+            label={t('app.edit')}
+            icon={Pencil}
+            onPress={() => go.to('ExerciseEditor', { exerciseId })}
+          />
+        ) : (
+          isViewer && known && isOwnExercise(known) && <OwnExerciseMenu exercise={known} />
+        )
+      }
       toolbar={
         trains && (
           <Segmented

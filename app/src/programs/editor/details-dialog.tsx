@@ -1,4 +1,3 @@
-import type { ProgramEditor } from '@coached/client/programs/editor';
 import { GOALS, LEVELS } from '@coached/domain/accounts/profile';
 import {
   description,
@@ -6,59 +5,30 @@ import {
   PROGRAM_EQUIPMENT,
   title,
 } from '@coached/domain/programs/program';
-import type { Edit } from '@coached/domain/sync/entities';
-import { type ReactNode, useState } from 'react';
+import { withDetails } from '@coached/domain/programs/sheet';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGo } from '../../navigation/use-go.ts';
 import { useOptions } from '../../strings/use-say.ts';
 import { Button } from '../../ui/button.tsx';
 import { ChoiceField } from '../../ui/chips.tsx';
-import { Confirm, Dialog } from '../../ui/dialog.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
 import { SavedText } from '../../ui/saved-text.tsx';
-import { useAttempt } from '../../ui/use-attempt.ts';
+import { useBuilder, useRevise } from './builder.ts';
 
-interface Props {
-  program: Program;
-  editor: ProgramEditor;
-  onClose: () => void;
-}
-
-export function DetailsDialog({ program, editor, onClose }: Props): ReactNode {
+export function DetailsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const go = useGo();
-  const attempt = useAttempt();
-  const [isDeleting, setDeleting] = useState(false);
-  const edit = (fields: Edit<'programs'>): void => attempt(editor.edit(fields));
+  const { program } = useBuilder();
+  const revise = useRevise();
+  const edit = (fields: Partial<Program>): void => revise((sheet) => withDetails(sheet, fields));
   const levels = useOptions(LEVELS, (each) => `accounts.levels.${each}`);
   const goals = useOptions(GOALS, (each) => `accounts.goals.${each}`);
   const equipments = useOptions(PROGRAM_EQUIPMENT, (each) => `programs.equipments.${each}`);
 
-  if (isDeleting) {
-    return (
-      <Confirm
-        title={t('programs.editor.deleteTitle', { title: program.title })}
-        text={t('programs.editor.deleteText')}
-        confirm={t('app.delete')}
-        destructive
-        onConfirm={() => editor.delete().then(() => go.toTab('Programs'))}
-        onClose={onClose}
-      />
-    );
-  }
   return (
     <Dialog
       title={t('programs.editor.details')}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            label={t('programs.editor.delete')}
-            kind="danger"
-            onPress={() => setDeleting(true)}
-          />
-          <Button label={t('app.done')} kind="primary" grow onPress={onClose} />
-        </>
-      }
+      actions={<Button label={t('app.done')} kind="primary" grow onPress={onClose} />}
     >
       <SavedText
         label={t('programs.editor.name')}

@@ -1,14 +1,10 @@
-import { programEditor } from '@coached/client/programs/editor';
+import { reviseProgram } from '@coached/client/programs/editor';
 import { noAccess } from '@coached/domain/contract/problem';
-import {
-  MAX_WEEKS,
-  nextFreeDay,
-  type ProgramWeek,
-  weeksOf,
-} from '@coached/domain/programs/program';
+import { MAX_WEEKS, weeksOf } from '@coached/domain/programs/program';
+import { type Sheet, withDetails } from '@coached/domain/programs/sheet';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeadEnd } from '../../navigation/dead-end.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
@@ -16,90 +12,88 @@ import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { List } from '../../ui/list.tsx';
 import { useIsWide } from '../../ui/theme.ts';
+import { UndoButton, useUndo } from '../../ui/undo.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
-import { type OpenProgram, WithProgram } from '../with-program.tsx';
-import { DayDialog } from './day-dialog.tsx';
-import { DetailsDialog } from './details-dialog.tsx';
+import { WithProgram } from '../with-program.tsx';
+import { type Builder, BuilderContext } from './builder.ts';
 import { EditorWeek } from './editor-week.tsx';
+import { ProgramMenu } from './program-menu.tsx';
+import { Publication } from './publication.tsx';
 
-function Editor({ program, days }: OpenProgram): ReactNode {
+function Editor({ program, days }: Sheet): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
+  const client = useClient();
   const attempt = useAttempt();
-  const editor = programEditor(useClient(), program.id);
-  const [openId, setOpenId] = useState<string>();
-  const openDay = days.find(({ id }) => id === openId);
-  const close = (): void => setOpenId(undefined);
-
-  function addWorkout({ week, days: taken }: ProgramWeek): void {
-    const title = t('programs.editor.workoutNumber', { number: taken.length + 1 });
-    attempt(
-      editor
-        .addDay({ week, day: nextFreeDay(taken), title, notes: '', followAlong: false, items: [] })
-        .then(setOpenId),
-    );
-  }
+  const undo = useUndo();
+  const { remember } = undo;
+  const builder = useMemo(
+    (): Builder => ({
+      program,
+      days,
+      revise: (change) => reviseProgram(client, program.id, change).then(remember),
+    }),
+    [client, program, days, remember],
+  );
+  const addWeek = (): void =>
+    attempt(builder.revise((sheet) => withDetails(sheet, { weeks: sheet.program.weeks + 1 })));
 
   return (
-    <DetailScreen
-      title={program.title}
-      subtitle={facts(
-        t('programs.weeks', { count: program.weeks }),
-        t('programs.editor.savesItself'),
-      )}
-      width="full"
-      fill
-      actions={
-        <>
-          <Button
-            label={t('programs.editor.details')}
-            icon={SlidersHorizontal}
-            iconOnly={!useIsWide()}
-            onPress={() => setOpenId(program.id)}
-          />
-          <Button
-            label={t('programs.assign.action')}
-            kind="primary"
-            onPress={() => go.to('Assign', { programId: program.id })}
-          />
-        </>
-      }
-    >
-      <List
-        spaced
-        items={weeksOf(program, days)}
-        renderItem={(week) => (
-          <EditorWeek
-            {...week}
-            weeks={program.weeks}
-            editor={editor}
-            onOpen={setOpenId}
-            onAdd={() => addWorkout(week)}
-          />
+    <BuilderContext value={builder}>
+      <DetailScreen
+        title={program.title}
+        subtitle={facts(
+          t('programs.weeks', { count: program.weeks }),
+          t(program.archived ? 'programs.archived' : 'programs.editor.savesItself'),
         )}
-        empty={null}
-        footer={
-          program.weeks < MAX_WEEKS && (
+        width="full"
+        fill
+        toolbar={<Publication />}
+        actions={
+          <Row gap={4}>
+            <UndoButton undo={undo} />
             <Button
-              label={t('programs.editor.addWeek')}
-              icon={Plus}
-              onPress={() => attempt(editor.appendWeek([]))}
+              label={t('programs.assign.action')}
+              kind="primary"
+              icon={UserPlus}
+              iconOnly={!useIsWide()}
+              onPress={() => go.to('Assign', { programId: program.id })}
             />
-          )
+            <ProgramMenu />
+          </Row>
         }
-      />
-      {openId === program.id && <DetailsDialog program={program} editor={editor} onClose={close} />}
-      {openDay && <DayDialog key={openDay.id} day={openDay} editor={editor} onClose={close} />}
-    </DetailScreen>
+      >
+        <List
+          spaced
+          items={weeksOf(program, days)}
+          firstScreenItems={2}
+          renderItem={(week) => <EditorWeek {...week} />}
+          empty={null}
+          footer={
+            program.weeks < MAX_WEEKS && (
+              <Button
+                label={t('programs.editor.addWeek')}
+                kind="plain"
+                icon={Plus}
+                onPress={addWeek}
+              />
+            )
+          }
+        />
+      </DetailScreen>
+    </BuilderContext>
   );
 }
 
 export function EditorScreen({ programId }: { programId: string }): ReactNode {
   return (
     <WithProgram programId={programId}>
-      {(open) => (open.isOwn ? <Editor {...open} /> : <DeadEnd problem={noAccess} />)}
+      {({ isOwn, ...sheet }) =>
+        isOwn ? <Editor key={programId} {...sheet} /> : <DeadEnd problem={noAccess} />
+      }
     </WithProgram>
   );
 }

@@ -1,95 +1,181 @@
-import type { ProgramEditor } from '@coached/client/programs/editor';
-import { MAX_WEEKS, type ProgramWeek } from '@coached/domain/programs/program';
-import { LIBRARY } from '@coached/domain/sync/scope';
+import {
+  BLANK_DAY,
+  MAX_WEEKS,
+  nextFreeDay,
+  type ProgramDay,
+  type ProgramWeek,
+} from '@coached/domain/programs/program';
+import { moveDay, removeWeek, withDays } from '@coached/domain/programs/sheet';
+import { WEEKDAYS } from '@coached/domain/time/day';
+import { shareAmongMuscles } from '@coached/domain/workouts/muscles';
 import Copy from 'lucide-react-native/icons/copy';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
+import { View } from 'react-native';
+import { useCoachExercises } from '../../exercises/use-coach-exercises.ts';
+import { facts } from '../../strings/facts.ts';
+import { useClient } from '../../sync/use-client.ts';
+import { Button } from '../../ui/button.tsx';
+import { Drag } from '../../ui/drag';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
+import { Menu } from '../../ui/menu.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
-import { makeStyles, RADIUS, useIsWide } from '../../ui/theme.ts';
+import { makeStyles, RADIUS, TARGET, useIsWide } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
-import { ItemLines } from '../item-lines.tsx';
+import { ArrangeDialog } from './arrange-dialog.tsx';
+import { useBuilder, useRevise } from './builder.ts';
+import { CopyWeekDialog } from './copy-dialogs.tsx';
+import { DayCard } from './day-card.tsx';
 
 const useStyles = makeStyles((colors) => ({
   days: { alignItems: 'stretch' },
-  day: { width: '100%', borderRadius: RADIUS.card },
-  tile: { width: 240 },
-  card: { flexGrow: 1 },
-  add: {
-    minHeight: 56,
-    flexDirection: 'row',
-    gap: 8,
+  day: { flexGrow: 1, flexBasis: 190 },
+  rest: {
+    flexGrow: 1,
+    width: TARGET,
+    minHeight: 96,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 4,
+    borderRadius: RADIUS.card,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
 }));
 
-interface Props extends ProgramWeek {
-  weeks: number;
-  editor: ProgramEditor;
-  onOpen: (dayId: string) => void;
-  onAdd: () => void;
+function WeeklySets({ days }: { days: ProgramDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const muscles = shareAmongMuscles(
+    days.flatMap(({ items }) => items),
+    useCoachExercises(),
+  );
+  const value = facts(
+    ...muscles.map(({ muscle, sets }) =>
+      t('programs.editor.setsOf', { muscle: t(`exercises.muscles.${muscle}`), sets }),
+    ),
+  );
+  return (
+    muscles.length > 0 && (
+      <Caption>{t('app.labelled', { label: t('programs.editor.weeklySets'), value })}</Caption>
+    )
+  );
 }
 
-export function EditorWeek({ week, weeks, days, editor, onOpen, onAdd }: Props): ReactNode {
+function WeekHeading({ week, days }: Omit<ProgramWeek, 'id'>): ReactNode {
+  const { t } = useTranslation();
+  const revise = useRevise();
+  const [isCopying, setCopying] = useState(false);
+  const name = t('programs.week', { week });
+  return (
+    <Row gap={0}>
+      <Text variant="strong" level={2} grow>
+        {name}
+      </Text>
+      {useBuilder().program.weeks < MAX_WEEKS && days.length > 0 && (
+        <Button
+          label={t('programs.copy.week')}
+          kind="quiet"
+          icon={Copy}
+          onPress={() => setCopying(true)}
+        />
+      )}
+      <Menu
+        label={t('app.optionsFor', { name })}
+        title={name}
+        items={[
+          days.length > 0 && {
+            label: t('programs.arrange.title'),
+            icon: GripVertical,
+            dialog: (close) => <ArrangeDialog days={days} onClose={close} />,
+          },
+          {
+            label: t('programs.editor.removeWeek'),
+            icon: Trash,
+            destructive: true,
+            onPress: () => revise((sheet) => removeWeek(sheet, week)),
+          },
+        ]}
+      />
+      {isCopying && <CopyWeekDialog week={week} onClose={() => setCopying(false)} />}
+    </Row>
+  );
+}
+
+/** At a desk, all seven days side by side. On a phone, the workouts one under another. */
+export function EditorWeek({ week, days }: ProgramWeek): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const attempt = useAttempt();
-  const undoable = useUndoable();
-  const size = [styles.day, useIsWide() && styles.tile];
-  const name = t('programs.week', { week });
-  const remove = (): void =>
-    undoable(editor.removeLastWeek(), t('app.removed', { name }), () => editor.appendWeek(days));
-  return (
-    <Stack role="group" aria-label={name} gap={4}>
-      <Row gap={0}>
-        <Text variant="strong" level={2} grow>
-          {name}
-        </Text>
-        {weeks < MAX_WEEKS && (
-          <Button
-            label={t('programs.editor.copyWeek', { week: weeks + 1 })}
-            kind="quiet"
-            icon={Copy}
-            onPress={() => attempt(editor.appendWeek(days))}
-          />
-        )}
-        {week === weeks && week > 1 && (
-          <IconButton label={t('app.remove', { name })} icon={Trash} onPress={remove} />
-        )}
-      </Row>
-      <Row wrap style={styles.days}>
-        {days.map(({ id, day, title, items }) => (
-          <Touchable key={id} role="button" style={size} onPress={() => onOpen(id)}>
-            <Card gap={8} style={styles.card}>
-              <Stack gap={0}>
-                <Caption>{t('programs.day', { day })}</Caption>
-                <Text variant="label">{title}</Text>
-              </Stack>
-              {items.length === 0 ? (
-                <Caption>{t('programs.editor.noExercises')}</Caption>
-              ) : (
-                <ItemLines items={items} scope={LIBRARY} />
-              )}
-            </Card>
+  const revise = useRevise();
+  const { newId } = useClient();
+  const [addedId, setAddedId] = useState<string>();
+
+  function add(day: number): void {
+    const added = {
+      ...BLANK_DAY,
+      id: newId(),
+      week,
+      day,
+      title: t('programs.editor.workoutNumber', { number: days.length + 1 }),
+    };
+    setAddedId(added.id);
+    revise((sheet) => withDays(sheet, [{ ...added, programId: sheet.program.id }]));
+  }
+
+  function slot(number: number): ReactNode {
+    const onDrop = (dayId: string): void =>
+      revise((sheet) => moveDay(sheet, dayId, { week, day: number }));
+    const held = days.filter(({ day }) => day === number);
+    if (held.length > 0) {
+      return held.map((day) => (
+        <View key={day.id} style={styles.day}>
+          <Drag kind="day" carries={day.id} onDrop={onDrop}>
+            <DayCard day={day} isNew={day.id === addedId} />
+          </Drag>
+        </View>
+      ));
+    }
+    return (
+      <View key={number}>
+        <Drag kind="day" onDrop={onDrop}>
+          <Touchable
+            role="button"
+            aria-label={t('programs.editor.addOn', { day: number })}
+            style={styles.rest}
+            onPress={() => add(number)}
+          >
+            <Caption>{t('programs.editor.rest')}</Caption>
+            <Icon glyph={Plus} color="accent" size={16} />
           </Touchable>
-        ))}
-        <Touchable role="button" style={[size, styles.add]} onPress={onAdd}>
-          <Icon glyph={Plus} color="accent" />
-          <Text variant="label" color="accent">
-            {t('programs.editor.addWorkout')}
-          </Text>
-        </Touchable>
-      </Row>
+        </Drag>
+      </View>
+    );
+  }
+
+  return (
+    <Stack role="group" aria-label={t('programs.week', { week })} gap={8}>
+      <WeekHeading week={week} days={days} />
+      {useIsWide() && days.length > 0 ? (
+        <Row wrap style={styles.days}>
+          {WEEKDAYS.flatMap(slot)}
+        </Row>
+      ) : (
+        <>
+          {days.map((day) => (
+            <DayCard key={day.id} day={day} isNew={day.id === addedId} />
+          ))}
+          <Button
+            label={t('programs.editor.addWorkout')}
+            icon={Plus}
+            onPress={() => add(nextFreeDay(days))}
+          />
+        </>
+      )}
+      <WeeklySets days={days} />
     </Stack>
   );
 }

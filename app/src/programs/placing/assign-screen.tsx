@@ -1,7 +1,8 @@
 import type { DashboardClient } from '@coached/domain/dashboard/routes';
 import { assignProgram } from '@coached/domain/programs/routes';
+import { addDays, isDay } from '@coached/domain/time/day';
 import { later } from '@coached/domain/time/instant';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ClientChooser } from '../../dashboard/client-chooser.tsx';
@@ -12,27 +13,45 @@ import { useCall } from '../../sync/use-call.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Loading } from '../../ui/empty.tsx';
 import { Failure } from '../../ui/failure.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Select } from '../../ui/select.tsx';
+import { Text } from '../../ui/text.tsx';
 import { toast } from '../../ui/toast';
+import { useWeekOptions } from '../editor/slot-fields.tsx';
 import { ProgramList } from '../program-list.tsx';
 import { PlacingFooter } from './placing-footer.tsx';
 import { useTimetable } from './use-timetable.tsx';
 import { type Placeable, WithTrainingDays } from './with-training-days.tsx';
+
+interface Params {
+  /** Left out, the screen first asks which. */
+  programId?: string;
+  /** A client who is already chosen. */
+  to?: string;
+  /** The last day of the plan that this one is to follow. */
+  after?: string;
+}
 
 function AssignForm({
   program,
   days,
   clients,
   to,
-}: Placeable & { clients: DashboardClient[]; to: string | undefined }): ReactNode {
+  after,
+}: Placeable & Omit<Params, 'programId'> & { clients: DashboardClient[] }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const [enrollmentId] = useState(useClient().newId);
   const [clientIds, setClientIds] = useState(to ? [to] : []);
   const count = clientIds.length;
+  const [firstWeek, setFirstWeek] = useState(1);
+  const weeks = useWeekOptions(days.at(-1)?.week ?? 1);
+  const remaining = useMemo(() => days.filter(({ week }) => week >= firstWeek), [days, firstWeek]);
   // It may already be tomorrow where a client lives.
   const form = useTimetable(
-    days,
+    remaining,
     clients.map(({ today }) => today).reduce(later, usePerson().today),
+    { firstWeek, from: after && isDay(after) ? addDays(after, 1) : undefined },
   );
   const call = useCall(assignProgram, () => {
     toast.success(t('programs.assign.done', { count }));
@@ -59,7 +78,22 @@ function AssignForm({
       footer={<PlacingFooter label={label} call={call} disabled={count === 0} onPress={assign} />}
     >
       <ClientChooser
-        header={form.card}
+        header={
+          <>
+            {weeks.length > 1 && (
+              <Row>
+                <Text color="muted">{t('programs.assign.fromWeek')}</Text>
+                <Select
+                  label={t('programs.assign.fromWeek')}
+                  options={weeks}
+                  value={firstWeek}
+                  onChange={setFirstWeek}
+                />
+              </Row>
+            )}
+            {form.card}
+          </>
+        }
         clients={clients}
         chosen={clientIds}
         onChange={setClientIds}
@@ -68,15 +102,14 @@ function AssignForm({
   );
 }
 
-/** With no program it first asks which. `to` is a client who is already chosen. */
-export function AssignScreen({ programId, to }: { programId?: string; to?: string }): ReactNode {
+export function AssignScreen({ programId, ...params }: Params): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const { data, error, refetch } = useClients();
   if (programId && data) {
     return (
       <WithTrainingDays programId={programId}>
-        {(placeable) => <AssignForm {...placeable} clients={data.clients} to={to} />}
+        {(placeable) => <AssignForm {...placeable} clients={data.clients} {...params} />}
       </WithTrainingDays>
     );
   }
@@ -86,7 +119,7 @@ export function AssignScreen({ programId, to }: { programId?: string; to?: strin
       {programId ? (
         waiting
       ) : (
-        <ProgramList onPick={(picked) => go.to('Assign', { programId: picked, to })} />
+        <ProgramList onPick={(picked) => go.to('Assign', { ...params, programId: picked })} />
       )}
     </DetailScreen>
   );

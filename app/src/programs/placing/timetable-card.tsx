@@ -13,9 +13,10 @@ interface Props {
   earliest: Day;
   /** Says what the choices come to. */
   outcome: string | undefined;
+  children?: ReactNode;
 }
 
-export function TimetableCard({ control, earliest, outcome }: Props): ReactNode {
+export function TimetableCard({ control, earliest, outcome, children }: Props): ReactNode {
   const { t } = useTranslation();
   const weekdays = useBound({ control, name: 'weekdays' });
   return (
@@ -38,6 +39,7 @@ export function TimetableCard({ control, earliest, outcome }: Props): ReactNode 
         />
       </Row>
       <WeekdaysField {...weekdays} label={t('programs.trainingDays')} hint={outcome} />
+      {children}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { isVideoLink } from '@coached/domain/media/video';
 import { compact, uniq } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { usePerson } from '../../accounts/person.tsx';
@@ -23,7 +24,9 @@ export function KeepVideos(): ReactNode {
   ];
   const ids = uniq(wanted.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)));
   // One string, so that the effect runs only when the list differs.
-  const keys = compact(ids.map((id) => exercises.get(id)?.videoKey)).join('\n');
+  const keys = compact(ids.map((id) => exercises.get(id)?.videoKey))
+    .filter((key) => !isVideoLink(key))
+    .join('\n');
 
   useEffect(() => {
     if (!isOffline) attempt(media.keepOffline(compact(keys.split('\n'))));

@@ -14,6 +14,7 @@ import { Caption, Text } from '../../ui/text.tsx';
 import { StartButton } from '../../workouts/start-button.tsx';
 import { ItemLines } from '../item-lines.tsx';
 import { MarkPill } from './mark-pill.tsx';
+import { WatchButton } from './watch-button.tsx';
 import { WorkoutMenu } from './workout-menu.tsx';
 
 export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNode {
@@ -29,6 +30,7 @@ export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNod
             useDates().time(time),
             enrollment.title,
             t('programs.weekOf', { week, weeks: enrollment.weeks }),
+            workout.tailored && t('programs.tailor.tag'),
           )}
         </Caption>
         <Row>
@@ -42,6 +44,7 @@ export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNod
       </Stack>
       <ItemLines items={items} scope={scope} />
       <Caption>{facts(t('programs.takes', { minutes: estimatedMinutes(items) }), notes)}</Caption>
+      <WatchButton workout={workout} />
       {logId === undefined ? (
         isViewer && <StartButton workout={workout} />
       ) : (

@@ -1,6 +1,7 @@
 import type { CalendarWorkout } from '@coached/domain/programs/overview';
 import { moveForm } from '@coached/domain/programs/replan';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { Row } from '../../ui/layout.tsx';
 import { Menu } from '../../ui/menu.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
+import { TailorDialog } from './tailor-dialog.tsx';
 
 function MoveDialog({
   workout: { id: workoutId, date, time },
@@ -56,7 +58,7 @@ function MoveDialog({
 export function WorkoutMenu({ workout }: { workout: CalendarWorkout }): ReactNode {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const { scope, today } = usePerson();
+  const { scope, today, isViewer } = usePerson();
   const act = useAct(scope);
   const { id: workoutId, title, skipped } = workout;
   if (workout.done || workout.date < today) return null;
@@ -65,6 +67,12 @@ export function WorkoutMenu({ workout }: { workout: CalendarWorkout }): ReactNod
       label={t('app.optionsFor', { name: title })}
       title={title}
       items={[
+        !isViewer &&
+          !skipped && {
+            label: t('programs.tailor.action'),
+            icon: Pencil,
+            dialog: (close) => <TailorDialog workout={workout} onClose={close} />,
+          },
         !skipped && {
           label: t('programs.move'),
           icon: CalendarDays,

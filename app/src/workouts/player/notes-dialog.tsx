@@ -40,7 +40,7 @@ export function NotesDialog({
       <PinnedNoteField exerciseId={running.exercise.id} />
       <Row>
         <QuantityField
-          label={t('programs.editor.fields.restSeconds')}
+          label={t('programs.editor.rest')}
           quantity={PRESCRIBED_QUANTITIES.restSeconds}
           value={running.prescription.restSeconds}
           onChange={(restSeconds = 0) =>

@@ -1,0 +1,57 @@
+import type { Message } from '@coached/domain/strings/message';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { FieldError } from './field.tsx';
+import { Input, type InputProps } from './input.tsx';
+import { useAttempt } from './use-attempt.ts';
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 32,
+    marginHorizontal: -4,
+    paddingHorizontal: 3,
+    paddingVertical: 0,
+    borderRadius: 6,
+    borderColor: 'transparent',
+    backgroundColor: 'transparent',
+  },
+});
+
+interface Props extends Omit<InputProps, 'value'> {
+  value: string;
+  faultOf: (typed: string) => Message | undefined;
+  onSave: (typed: string) => Promise<unknown>;
+}
+
+/** Stored text that is edited where it stands. It saves on Enter and on leaving, unless it is at fault. */
+export function InlineInput({ value, faultOf, onSave, style, ...props }: Props): ReactNode {
+  const attempt = useAttempt();
+  const [typed, setTyped] = useState<string>();
+  const [fault, setFault] = useState<Message>();
+  function save(): void {
+    if (typed === undefined) return;
+    const found = faultOf(typed);
+    setFault(found);
+    if (!found)
+      attempt(
+        onSave(typed).then(() => setTyped((newest) => (newest === typed ? undefined : newest))),
+      );
+  }
+  const saveOnClosing = useEffectEvent(save);
+  useEffect(() => () => saveOnClosing(), []);
+  return (
+    <>
+      <Input
+        {...props}
+        value={typed ?? value}
+        invalid={fault !== undefined}
+        style={[styles.input, style]}
+        blurOnSubmit={false}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        onBlur={save}
+      />
+      <FieldError error={fault} />
+    </>
+  );
+}

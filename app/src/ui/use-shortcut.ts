@@ -1,0 +1,2 @@
+/** A phone has no keyboard shortcuts. */
+export function useShortcut(_keys: string, _run: () => void): void {}
