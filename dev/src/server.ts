@@ -1,8 +1,11 @@
-import { toInstant } from '@coached/domain/time/instant';
+import { dayIn } from '@coached/domain/time/day';
+import { type Clock, toInstant } from '@coached/domain/time/instant';
 import { createServer } from '@coached/server/server';
 import { mountDemoSignIn } from './accounts/sign-in.ts';
 import { DATABASE_URL } from './databases.ts';
 import { loadDemo } from './demo/demo.ts';
+import { mountProviderPanel } from './devices/providers/panel.ts';
+import { startProviders } from './devices/providers/start.ts';
 import { startMailbox } from './mail/mailbox.ts';
 import { mountMailPanel } from './mail/panel.ts';
 import { createFakePushSender } from './notifications/fake-sender.ts';
@@ -13,17 +16,27 @@ import { localSettings } from './settings.ts';
 const mailbox = await startMailbox();
 const pushSender = createFakePushSender();
 const { PUBLIC_URL = '' } = process.env;
-const settings = localSettings({ ...process.env, DATABASE_URL, PUBLIC_URL, SMTP_URL: mailbox.url });
+const clock: Clock = () => toInstant(Date.now());
+const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+const providers = await startProviders(PUBLIC_URL, clock, timeZone);
+const settings = localSettings({
+  ...process.env,
+  ...providers.environment,
+  DATABASE_URL,
+  PUBLIC_URL,
+  SMTP_URL: mailbox.url,
+});
 
 const server = await createServer({
   settings: { ...settings, webRoot: null },
-  clock: () => toInstant(Date.now()),
+  clock,
   pushSender,
 });
-await loadDemo(server.services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
+await loadDemo(server.services, timeZone);
 mountDevPage(server.http, [
   // One panel for each stand-in.
   mountDemoSignIn(server),
+  mountProviderPanel(server.http, providers, () => dayIn(timeZone, clock())),
   mountMailPanel(server.http, mailbox),
   mountPushPanel(server.http, pushSender),
 ]);

@@ -3,6 +3,7 @@ import { chat } from './chat/feature.ts';
 import { coaching } from './coaching/feature.ts';
 import { communities } from './communities/feature.ts';
 import { dashboard } from './dashboard/feature.ts';
+import { devices } from './devices/feature.ts';
 import { exercises } from './exercises/feature.ts';
 import type { Feature } from './feature.ts';
 import { habits } from './habits/feature.ts';
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   coaching,
   communities,
   dashboard,
+  devices,
   exercises,
   habits,
   http,

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
+import { type DeviceSettings, readDeviceSettings } from './devices/settings.ts';
 
 export interface Settings {
   databaseUrl: string;
@@ -23,6 +24,7 @@ export interface Settings {
   /** `key` is the path of the .p8 file. */
   apns: { bundleId: string; token: { key: string; keyId: string; teamId: string } } | null;
   fcmKeyFile: string | null;
+  devices: DeviceSettings;
 }
 
 const MIN_SECRET_LENGTH = 32;
@@ -86,5 +88,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         }
       : null,
     fcmKeyFile: env.FCM_KEY_FILE || null,
+    devices: readDeviceSettings(environment),
   };
 }

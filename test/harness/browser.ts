@@ -24,7 +24,7 @@ const EXPECTED_NOISE = /Failed to load resource|WebSocket connection to|when fet
 export const test = base.extend<{ open: Open }, { server: TestServer }>({
   server: [
     async ({ browserName: _browserName }, provide) => {
-      await using server = await startServer();
+      await using server = await startServer({ withProviders: { timezone: middayZone() } });
       await provide(server);
     },
     { scope: 'worker' },

@@ -2,6 +2,7 @@ import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createThrowawayDatabase } from '@coached/dev/databases';
+import { startProviders } from '@coached/dev/devices/providers/start';
 import { startMailbox } from '@coached/dev/mail/mailbox';
 import { createFakePushSender } from '@coached/dev/notifications/fake-sender';
 import { localSettings } from '@coached/dev/settings';
@@ -38,17 +39,23 @@ interface Options {
   /** A server whose database this one shares, as a second process would. */
   beside?: { databaseUrl: string };
   environment?: Record<string, string>;
+  /** Starts stand-ins for Garmin and the rest, whose users live in this zone. */
+  withProviders?: { timezone: string };
 }
 
 /** The real server on a throwaway database, sending its mail to a stand-in. */
-export async function startServer({ now, beside, environment }: Options = {}) {
+export async function startServer({ now, beside, environment, withProviders }: Options = {}) {
   const stack = new AsyncDisposableStack();
   const databaseUrl = beside?.databaseUrl ?? stack.use(await createThrowawayDatabase()).url;
   const mailbox = stack.use(await startMailbox());
   const port = await reservePort();
   const url = `http://localhost:${port}`;
   const clock = movableClock(now);
+  const providers = withProviders
+    ? stack.use(await startProviders(url, clock, withProviders.timezone))
+    : undefined;
   const settings = localSettings({
+    ...providers?.environment,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     SMTP_URL: mailbox.url,
@@ -72,6 +79,7 @@ export async function startServer({ now, beside, environment }: Options = {}) {
     clock,
     mailbox,
     pushSender,
+    providers,
     [Symbol.asyncDispose]: () => stack.disposeAsync(),
   };
 }

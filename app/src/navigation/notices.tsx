@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { LapsedNotice } from '../accounts/lapsed-notice.tsx';
+import { ReconnectNotice } from '../devices/reconnect-notice.tsx';
 import { ReminderNotice } from '../reminders/reminder-notice.tsx';
 import { RunningNotice } from '../workouts/running-notice.tsx';
 import { UpdateNotice } from './update-notice.tsx';
@@ -10,6 +11,7 @@ export function Notices(): ReactNode {
     <>
       <LapsedNotice />
       <UpdateNotice />
+      <ReconnectNotice />
       <ReminderNotice />
       <RunningNotice />
     </>

@@ -2,6 +2,7 @@ import { chatScreens, chatTab, messagesTab } from '../chat/screens.ts';
 import { coachingScreens } from '../coaching/screens.ts';
 import { communitiesTab, communityScreens } from '../communities/screens.ts';
 import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
+import { deviceScreens } from '../devices/screens.ts';
 import { habitScreens } from '../habits/screens.ts';
 import { notificationScreens } from '../notifications/screens.ts';
 import { mealPlansTab, mealsTab, nutritionScreens } from '../nutrition/screens.ts';
@@ -33,6 +34,7 @@ export const screens = {
   ...coachingScreens,
   ...communityScreens,
   ...dashboardScreens,
+  ...deviceScreens,
   ...habitScreens,
   ...notificationScreens,
   ...nutritionScreens,

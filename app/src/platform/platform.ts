@@ -72,6 +72,8 @@ export interface Platform {
   openTabs?(userId: string): Tabs;
   passkeys?: Passkeys;
   pictures: Pictures;
+  /** Gives the link that the page led back to. A browser gives none: it leaves the app, and comes back by itself. */
+  openConsentPage(url: string, backLink: string): Promise<string | void>;
   notifications?: Notifications;
   /** This is Safari on an iPhone, where only an app on the Home Screen has notifications. */
   needsHomeScreen?: boolean;

@@ -3,6 +3,7 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { passkeys } from './passkeys.ts';
 import { openFiles } from './phone/files.ts';
 import { network } from './phone/network.ts';
@@ -22,5 +23,9 @@ export const platform: Platform = {
   openFiles,
   passkeys,
   pictures,
+  async openConsentPage(url, backLink) {
+    const result = await openAuthSessionAsync(url, backLink);
+    return result.type === 'success' ? result.url : undefined;
+  },
   notifications,
 };

@@ -23,6 +23,7 @@ export const platform: Platform = {
   openTabs,
   passkeys,
   pictures,
+  openConsentPage: async (url) => location.assign(url),
   notifications,
   needsHomeScreen,
   updates: watchForUpdates(),

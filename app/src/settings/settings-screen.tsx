@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../accounts/person.tsx';
@@ -49,6 +50,14 @@ export function SettingsScreen(): ReactNode {
           detail={t('notifications.settings.hint')}
           onPress={() => go.to('NotificationSettings')}
         />
+        {isClient && (
+          <ListRow
+            leading={<IconTile glyph={Watch} size={40} />}
+            title={t('devices.title')}
+            detail={t('devices.hint')}
+            onPress={() => go.to('Devices')}
+          />
+        )}
         <ListRow
           leading={<IconTile glyph={ShieldCheck} size={40} />}
           title={t('accounts.security.title')}

@@ -3,6 +3,7 @@ import type { Day } from '@coached/domain/time/day';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
+import { DayActivity } from '../activity/day-activity.tsx';
 import { DayHabits } from '../habits/day-habits.tsx';
 import { StreakPill } from '../habits/streak.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
@@ -35,6 +36,7 @@ export function TodayScreen(): ReactNode {
         onSelect={(next) => setChosen({ day: next, on: today })}
       />
       <DayTraining day={day} />
+      <DayActivity day={day} />
       <DayHabits day={day} />
       <DayMeals day={day} />
     </TabScreen>

@@ -1,3 +1,4 @@
+import { distinctWorkouts } from '@coached/domain/devices/duplicates';
 import { orderBy } from 'es-toolkit';
 import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -19,7 +20,10 @@ export function HistoryList({ currentId }: { currentId?: string }): ReactNode {
   const go = useGo();
   const { scope, clientId } = usePerson();
   const { rows, isComplete, loadMore } = useHistory(scope, 'workoutLogs');
-  const logs = useMemo(() => orderBy(rows, ['date', 'startedAt'], ['desc']), [rows]);
+  const logs = useMemo(
+    () => orderBy(distinctWorkouts(rows), ['date', 'startedAt'], ['desc']),
+    [rows],
+  );
   return (
     <List
       items={logs}

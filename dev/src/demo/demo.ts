@@ -2,6 +2,7 @@ import type { Services } from '@coached/server/services';
 import { gatherPeople } from '../accounts/demo.ts';
 import { exchangeMessages } from '../chat/demo.ts';
 import { gatherCommunities } from '../communities/demo.ts';
+import { wearDevices } from '../devices/demo.ts';
 import { keepHabits } from '../habits/demo.ts';
 import { keepFoodDiaries } from '../nutrition/demo.ts';
 import { assignPrograms } from '../programs/demo.ts';
@@ -16,6 +17,7 @@ const STEPS: DemoStep[] = [
   assignPrograms,
   logWorkouts,
   keepFoodDiaries,
+  wearDevices,
   exchangeMessages,
   gatherCommunities,
 ];

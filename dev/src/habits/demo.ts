@@ -57,7 +57,11 @@ function livedDay({ name, diligence, today }: Member, habits: Habit[], day: Day)
 
 async function catchUp({ services, coachId }: Demo, member: Member): Promise<void> {
   const scope = clientScope(member.id);
-  const lived = (await readRows(services.db, scope, 'dailyActivities')).map(({ date }) => date);
+  const worn = await readRows(services.db, scope, 'dailyActivities', {
+    field: 'source',
+    anyOf: ['garmin'],
+  });
+  const lived = worn.map(({ date }) => date);
   const first = addDays(
     lived.reduce(later, later(member.joinedOn, addDays(member.today, -HISTORY_DAYS))),
     lived.length > 0 ? 1 : 0,

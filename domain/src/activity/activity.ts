@@ -1,4 +1,6 @@
+import { meanBy, orderBy, uniqBy } from 'es-toolkit';
 import { day, type Infer, integer, record, requiredText, rowId } from '../contract/fields.ts';
+import type { Reading } from '../progress/series.ts';
 import { defineEntity } from '../sync/entity.ts';
 import type { Day } from '../time/day.ts';
 
@@ -33,11 +35,35 @@ export function dailyActivity(
 }
 
 /** A watch and a phone count the same steps, so a day has the highest figure and never the sum. */
+export function activitySeries(rows: readonly DailyActivity[], metric: Metric): Reading[] {
+  const readings = rows.flatMap(({ date, source, [metric]: value }) =>
+    value === null ? [] : { date, source, value },
+  );
+  return uniqBy(
+    orderBy(readings, ['date', 'value', 'source'], ['asc', 'desc', 'asc']),
+    ({ date }) => date,
+  );
+}
+
 export function activityOn(
   rows: readonly DailyActivity[],
   date: Day,
   metric: Metric,
 ): number | undefined {
-  const values = rows.flatMap((row) => (row.date === date ? (row[metric] ?? []) : []));
-  return values.length > 0 ? Math.max(...values) : undefined;
+  return activitySeries(
+    rows.filter((row) => row.date === date),
+    metric,
+  )[0]?.value;
+}
+
+/** Over the days that have a figure. Today's steps are still growing, so they count only alone. */
+export function dailyAverage(
+  series: readonly Reading[],
+  metric: Metric,
+  today: Day,
+): number | undefined {
+  const whole = series.filter(({ date }) => metric !== 'steps' || date < today);
+  return series.length > 0
+    ? meanBy(whole.length > 0 ? whole : series, ({ value }) => value)
+    : undefined;
 }

@@ -3,20 +3,11 @@ import { MACRO_FIELDS, type Macros } from '../nutrition/macros.ts';
 import { BODY_FIELDS, type BodyValues } from '../progress/measurement.ts';
 import type { Day } from '../time/day.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
+import { isWithin, type Span } from './span.ts';
 
 export const DATA_KINDS = ['workouts', 'steps', 'sleep', 'nutrition', 'weight', 'bodyFat'] as const;
 
 export type DataKind = (typeof DATA_KINDS)[number];
-
-/** Both days are included. */
-export interface Span {
-  from: Day;
-  through: Day;
-}
-
-export function isWithin({ from, through }: Span, date: Day): boolean {
-  return date >= from && date <= through;
-}
 
 interface Revised {
   /**
@@ -28,14 +19,18 @@ interface Revised {
 
 type OfDay<Values> = { date: Day } & Values & Revised;
 
-/** What one provider, health store or file says. A source has one row a day of all but workouts. */
-export interface Batch {
-  /** A file has the name of the connection that brings the same data: `fitbit`, `appleHealth`. */
-  source: string;
+/** A source has one row a day of all but workouts. Of two values for one day, the later here stands. */
+export interface Readings {
   workoutLogs?: readonly (WorkoutLog & Revised)[];
   measurements?: readonly OfDay<BodyValues>[];
   dailyActivities?: readonly OfDay<Partial<Pick<DailyActivity, Metric>>>[];
   nutritionEntries?: readonly OfDay<Macros>[];
+}
+
+/** What one provider, health store or file says. */
+export interface Batch extends Readings {
+  /** A file has the name of the connection that brings the same data: `fitbit`, `appleHealth`. */
+  source: string;
   /** The batch holds all that the source has of these, so whatever it lacks was deleted there. */
   covers?: readonly (Span & { kind: DataKind })[];
 }
@@ -62,4 +57,23 @@ export const DAY_FIELDS: Record<DayEntity, readonly string[]> = {
 
 export function dayRowId(source: string, date: Day): string {
   return `${source}:${date}`;
+}
+
+export function joinReadings(parts: readonly Readings[]): Readings {
+  return {
+    workoutLogs: parts.flatMap((part) => part.workoutLogs ?? []),
+    measurements: parts.flatMap((part) => part.measurements ?? []),
+    dailyActivities: parts.flatMap((part) => part.dailyActivities ?? []),
+    nutritionEntries: parts.flatMap((part) => part.nutritionEntries ?? []),
+  };
+}
+
+export function readingsWithin(span: Span, readings: Readings): Readings {
+  const inSpan = ({ date }: { date: Day }): boolean => isWithin(span, date);
+  return {
+    workoutLogs: readings.workoutLogs?.filter(inSpan),
+    measurements: readings.measurements?.filter(inSpan),
+    dailyActivities: readings.dailyActivities?.filter(inSpan),
+    nutritionEntries: readings.nutritionEntries?.filter(inSpan),
+  };
 }

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 import { earlier, type Instant, later, MINUTE_MS, msBetween } from '../time/instant.ts';
 import { setCount, type WorkoutLog } from '../workouts/log.ts';
 
-export const SAME_START_MS = 2 * MINUTE_MS;
+const SAME_START_MS = 2 * MINUTE_MS;
 
 interface Starts {
   add(start: Instant): void;

@@ -2,8 +2,9 @@ import { groupBy, isEqual, sortBy } from 'es-toolkit';
 import { applyChange, latestStamp, type RowState } from '../sync/change.ts';
 import { toInstant } from '../time/instant.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
-import { type Batch, DAY_FIELDS, isWithin, type RowKey, type Skipped } from './batch.ts';
+import { type Batch, DAY_FIELDS, type RowKey, type Skipped } from './batch.ts';
 import { createStarts } from './duplicates.ts';
+import { isWithin } from './span.ts';
 import { dayStatements, type Statement, workoutStatements } from './statements.ts';
 
 /**

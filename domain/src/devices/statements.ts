@@ -1,9 +1,10 @@
 import { isNil, omitBy, pick } from 'es-toolkit';
 import { MACRO_FIELDS } from '../nutrition/macros.ts';
 import type { AnyRow } from '../sync/entity.ts';
-import { type Day, daysBetween, daysFrom } from '../time/day.ts';
+import type { Day } from '../time/day.ts';
 import type { Instant } from '../time/instant.ts';
 import { type Batch, DAY_FIELDS, type DayEntity, dayRowId, type RowKey } from './batch.ts';
+import { daysOfSpan } from './span.ts';
 
 /** What a source says of one row. */
 export interface Statement extends RowKey {
@@ -41,7 +42,7 @@ export function dayStatements(batch: Batch): Statement[] {
     if (kind === 'workouts') return [];
     const { entity } = DAY_KINDS[kind];
     const fields = Object.fromEntries(DAY_KINDS[kind].fields.map((field) => [field, null]));
-    return daysFrom(from, daysBetween(from, through) + 1).map((date) => ({
+    return daysOfSpan({ from, through }).map((date) => ({
       entity,
       id: dayRowId(batch.source, date),
       date,

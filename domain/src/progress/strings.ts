@@ -24,7 +24,7 @@ export const progress = {
   reading: '{{label}} {{amount}}',
   weightTrend: 'Weight trend',
   range: 'Time shown',
-  ranges: { month: '1M', quarter: '3M', halfYear: '6M', year: '1Y', all: 'All' },
+  ranges: { week: '1W', month: '1M', quarter: '3M', halfYear: '6M', year: '1Y', all: 'All' },
   up: '+{{size}}',
   down: '−{{size}}',
   noChange: 'No change',

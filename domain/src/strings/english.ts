@@ -6,6 +6,7 @@ import { coaching } from '../coaching/strings.ts';
 import { communities } from '../communities/strings.ts';
 import { form, problems } from '../contract/strings.ts';
 import { dashboard } from '../dashboard/strings.ts';
+import { devices } from '../devices/strings.ts';
 import { exercises } from '../exercises/strings.ts';
 import { habits } from '../habits/strings.ts';
 import { media } from '../media/strings.ts';
@@ -30,6 +31,7 @@ export const english = {
   coaching,
   communities,
   dashboard,
+  devices,
   exercises,
   form,
   habits,

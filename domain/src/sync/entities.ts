@@ -4,6 +4,7 @@ import { exerciseRecords, personalBests } from '../achievements/record.ts';
 import { dailyActivities } from '../activity/activity.ts';
 import { savedReplies, scheduledMessages } from '../chat/coach-tools.ts';
 import { messages } from '../chat/message.ts';
+import { connections } from '../devices/connection.ts';
 import { exercises } from '../exercises/exercise.ts';
 import { habitChecks } from '../habits/check.ts';
 import { habits } from '../habits/habit.ts';
@@ -65,6 +66,7 @@ const entities = {
   habitChecks,
   habitRecords,
   dailyActivities,
+  connections,
   reminderSettings,
   notificationSettings,
   messages,

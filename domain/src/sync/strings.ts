@@ -43,6 +43,7 @@ export const sync = {
   },
   entity: {
     badges: 'badge',
+    connections: 'connection',
     dailyActivities: 'steps and sleep',
     enrollments: 'plan',
     exerciseNotes: 'exercise note',

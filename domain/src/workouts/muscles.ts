@@ -1,4 +1,5 @@
 import { orderBy } from 'es-toolkit';
+import { distinctWorkouts } from '../devices/duplicates.ts';
 import type { Exercise } from '../exercises/exercise.ts';
 import type { WorkoutLog } from './log.ts';
 import { counts } from './set.ts';
@@ -36,7 +37,7 @@ export function setsPerMuscle(
   logs: readonly WorkoutLog[],
   exercises: ReadonlyMap<string, Exercise>,
 ): MuscleSets[] {
-  const work = logs
+  const work = distinctWorkouts(logs)
     .flatMap((log) => log.exercises)
     .map((logged) => ({
       exerciseId: logged.exerciseId,

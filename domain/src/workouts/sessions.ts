@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { bestScore } from '../achievements/score.ts';
+import { distinctWorkouts } from '../devices/duplicates.ts';
 import type { ExerciseKind } from '../exercises/exercise.ts';
 import type { Dimension } from '../units/units.ts';
 import { distinctExercises, type LoggedExercise, volumeKg, type WorkoutLog } from './log.ts';
@@ -12,10 +13,11 @@ export interface Session extends Pick<WorkoutLog, 'id' | 'date' | 'title'> {
 
 /** Oldest first. */
 export function sessionsOf(logs: readonly WorkoutLog[], exerciseId: string): Session[] {
-  return sortBy(logs, ['date', 'startedAt']).flatMap(({ id, date, title, exercises }) =>
-    distinctExercises(exercises.filter((each) => each.exerciseId === exerciseId)).map(
-      (exercise) => ({ id, date, title, exercise }),
-    ),
+  return sortBy(distinctWorkouts(logs), ['date', 'startedAt']).flatMap(
+    ({ id, date, title, exercises }) =>
+      distinctExercises(exercises.filter((each) => each.exerciseId === exerciseId)).map(
+        (exercise) => ({ id, date, title, exercise }),
+      ),
   );
 }
 

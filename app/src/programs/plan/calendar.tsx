@@ -1,3 +1,4 @@
+import { distinctWorkouts } from '@coached/domain/devices/duplicates';
 import { dayMark } from '@coached/domain/programs/adherence';
 import {
   addMonths,
@@ -43,7 +44,9 @@ export function Calendar(): ReactNode {
   useShelf(scope, 'workoutLogs', startOfWeek(month, firstWeekday));
   const { workouts } = usePlan();
   const plannedLogIds = new Set(workouts.map(({ logId }) => logId));
-  const extras = useRows(scope, 'workoutLogs').filter(({ id }) => !plannedLogIds.has(id));
+  const extras = distinctWorkouts(useRows(scope, 'workoutLogs')).filter(
+    ({ id }) => !plannedLogIds.has(id),
+  );
   const marked = [...workouts, ...extras.map(({ date }) => ({ date, done: true }))];
   const rows = [
     ...workouts

@@ -1,4 +1,5 @@
 import type { Day } from '@coached/domain/time/day';
+import { DAY_MS } from '@coached/domain/time/instant';
 import { extent, nice, ticks } from 'd3-array';
 import { curveMonotoneX, line } from 'd3-shape';
 
@@ -15,6 +16,9 @@ export interface Geometry {
   line(points: readonly ChartPoint[]): string;
   /** Lines of no length, which round caps draw as dots. One path is far cheaper than many circles. */
   dots(points: readonly ChartPoint[]): string;
+  /** Lines up from zero, to be drawn `barWidth` thick. */
+  bars(points: readonly ChartPoint[]): string;
+  barWidth: number;
 }
 
 const INSET = 10;
@@ -41,6 +45,8 @@ export function geometryOf(points: readonly ChartPoint[], width: number, height:
     y,
     ticks: ticks(...values, TICK_COUNT),
     line: (each) => curve(each) ?? '',
+    bars: (each) => each.map(({ date, value }) => `M${x(date)} ${y(0)}V${y(value)}`).join(''),
+    barWidth: Math.min(2 * INSET, (0.6 * width * DAY_MS) / (last - first)),
     dots: (each) =>
       each.map(({ date, value }) => `M${x(date).toFixed(1)} ${y(value).toFixed(1)}h0.01`).join(''),
   };

@@ -26,6 +26,8 @@ interface Props<Point> {
   points: readonly Point[];
   /** Takes the line, and leaves the points as dots around it. */
   trend?: readonly ChartPoint[];
+  /** Draws a bar from zero for each point, as suits a day's total. */
+  bars?: boolean;
   /** What to say of the point under the finger, after its date. */
   describe: (point: Point) => string;
   formatTick?: (value: number) => string;
@@ -36,6 +38,7 @@ export function LineChart<Point extends ChartPoint>({
   label,
   points,
   trend,
+  bars,
   describe,
   formatTick,
 }: Props<Point>): ReactNode {
@@ -44,10 +47,10 @@ export function LineChart<Point extends ChartPoint>({
   const dates = useDates();
   const [width, setWidth] = useState(0);
   const { format } = useMemo(() => new Intl.NumberFormat(language), [language]);
-  const geometry = useMemo(
-    () => geometryOf([...points, ...(trend ?? [])], width, HEIGHT),
-    [points, trend, width],
-  );
+  const geometry = useMemo(() => {
+    const feet = bars ? points.map(({ date }) => ({ date, value: 0 })) : [];
+    return geometryOf([...points, ...(trend ?? feet)], width, HEIGHT);
+  }, [points, trend, bars, width]);
   const [touched, handlers] = useScrub(
     useMemo(() => points.map(({ date }) => geometry.x(date)), [points, geometry]),
   );
@@ -81,7 +84,7 @@ export function LineChart<Point extends ChartPoint>({
       >
         {width > 0 && (
           <Svg width={width + AXIS_WIDTH} height={HEIGHT} style={styles.drawing}>
-            <Plot {...{ geometry, width, points, trend }} formatTick={formatTick ?? format} />
+            <Plot {...{ geometry, width, points, trend, bars }} formatTick={formatTick ?? format} />
             {touched !== undefined && (
               <Line x1={x} x2={x} y1={0} y2={HEIGHT} stroke={colors.outline} />
             )}

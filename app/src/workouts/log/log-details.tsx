@@ -10,6 +10,7 @@ import { usePerson } from '../../accounts/person.tsx';
 import { LogAchievements } from '../../achievements/log-achievements.tsx';
 import { Discussion } from '../../chat/discussion.tsx';
 import { TopicButton } from '../../chat/topic-dialog.tsx';
+import { Recordings } from '../../devices/recordings.tsx';
 import { useExercises } from '../../exercises/use-exercises.ts';
 import { useGo } from '../../navigation/use-go.ts';
 import { useBlockTags } from '../../programs/use-block-tags.ts';
@@ -34,6 +35,7 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
   const amounts = useAmounts();
   const { scope, clientId } = usePerson();
   const tags = useBlockTags(log.exercises);
+  const { distanceMeters, kcal } = log.origin ?? {};
   const volume = volumeKg(log);
   const muscles = setsPerMuscle([log], useExercises(scope));
   return (
@@ -45,10 +47,22 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
             value: amounts.minutes(secondsBetween(log.startedAt, log.endedAt)),
           },
           volume > 0 && { label: t('workouts.volume'), value: amounts.full(volume, 'weight', 0) },
-          { label: t('workouts.sets'), value: amounts.bare(setCount(log), 'sets') },
+          log.exercises.length > 0 && {
+            label: t('workouts.sets'),
+            value: amounts.bare(setCount(log), 'sets'),
+          },
+          distanceMeters !== undefined && {
+            label: t('devices.distance'),
+            value: amounts.full(distanceMeters, 'distance'),
+          },
+          kcal !== undefined && {
+            label: t('devices.energy'),
+            value: amounts.full(kcal, 'energy', 0),
+          },
         ])}
       />
       <LogAchievements log={log} />
+      <Recordings log={log} />
       <Feedback key={log.id} log={log} />
       {log.exercises.map((exercise) => (
         <Card key={exercise.id} flush role="group" aria-label={exercise.name}>

@@ -49,8 +49,12 @@ export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
         label={t('app.optionsFor', { name: log.title })}
         title={log.title}
         items={[
-          { label: t('workouts.repeat'), icon: Repeat, onPress: () => start(outline) },
-          {
+          outline.items.length > 0 && {
+            label: t('workouts.repeat'),
+            icon: Repeat,
+            onPress: () => start(outline),
+          },
+          outline.items.length > 0 && {
             label: t('workouts.routines.save'),
             icon: Bookmark,
             dialog: (close) => <SaveRoutineDialog {...outline} onClose={close} />,

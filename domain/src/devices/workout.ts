@@ -1,0 +1,62 @@
+import { pick, sortBy } from 'es-toolkit';
+import type { CalendarWorkout } from '../programs/overview.ts';
+import { type Day, daysBetween } from '../time/day.ts';
+import type { WorkoutLog } from '../workouts/log.ts';
+
+export type Sport =
+  | 'run'
+  | 'walk'
+  | 'hike'
+  | 'ride'
+  | 'swim'
+  | 'row'
+  | 'elliptical'
+  | 'strength'
+  | 'intervals'
+  | 'yoga'
+  | 'pilates'
+  | 'other';
+
+export interface Recording extends Pick<WorkoutLog, 'date' | 'startedAt' | 'endedAt' | 'title'> {
+  /** The source's own id for it. */
+  key: string | number;
+  device?: string | null;
+  kcal?: number | null;
+  distanceMeters?: number | null;
+}
+
+function shortened(text: string, length: number): string {
+  return Array.from(text.trim()).slice(0, length).join('');
+}
+
+/** A device knows when and how long, and never the sets. */
+export function deviceWorkout(source: string, recording: Recording): WorkoutLog {
+  const { key, title, device, kcal, distanceMeters } = recording;
+  return {
+    ...pick(recording, ['date', 'startedAt', 'endedAt']),
+    id: `${source}:${String(key).replaceAll(/[^\w-]/g, '_')}`,
+    title: shortened(title, 100),
+    source: 'device',
+    origin: {
+      source,
+      device: shortened(device ?? '', 60) || undefined,
+      kcal: kcal || undefined,
+      distanceMeters: distanceMeters || undefined,
+    },
+    scheduledWorkoutId: null,
+    note: '',
+    effort: null,
+    exercises: [],
+  };
+}
+
+const COUNTABLE_DAYS = 7;
+
+/** The planned workouts that one imported on this day may stand for, the nearest first. */
+export function countableAs(workouts: readonly CalendarWorkout[], day: Day): CalendarWorkout[] {
+  const gap = ({ date }: CalendarWorkout): number => Math.abs(daysBetween(day, date));
+  return sortBy(
+    workouts.filter((workout) => !workout.done && gap(workout) <= COUNTABLE_DAYS),
+    [gap],
+  );
+}
