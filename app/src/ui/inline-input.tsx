@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { FieldError } from './field.tsx';
 import { Input, type InputProps } from './input.tsx';
 import { useAttempt } from './use-attempt.ts';
+import { useSettled } from './use-settled.ts';
+
+const PAUSE_MS = 1500;
 
 const styles = StyleSheet.create({
   input: {
@@ -23,7 +26,7 @@ interface Props extends Omit<InputProps, 'value'> {
   onSave: (typed: string) => Promise<unknown>;
 }
 
-/** Stored text that is edited where it stands. It saves on Enter and on leaving, unless it is at fault. */
+/** Stored text that is edited where it stands. It saves on a pause, Enter or leaving, unless at fault. */
 export function InlineInput({ value, faultOf, onSave, style, ...props }: Props): ReactNode {
   const attempt = useAttempt();
   const [typed, setTyped] = useState<string>();
@@ -37,6 +40,11 @@ export function InlineInput({ value, faultOf, onSave, style, ...props }: Props):
         onSave(typed).then(() => setTyped((newest) => (newest === typed ? undefined : newest))),
       );
   }
+  const saveOnPause = useEffectEvent((text: string) => faultOf(text) ?? attempt(onSave(text)));
+  const paused = useSettled(typed, PAUSE_MS);
+  useEffect(() => {
+    if (paused !== undefined) saveOnPause(paused);
+  }, [paused]);
   const saveOnClosing = useEffectEvent(save);
   useEffect(() => () => saveOnClosing(), []);
   return (

@@ -28,7 +28,8 @@ function wordsIn(text: string): string[] {
 }
 
 function stemOf(word: string): string {
-  const singular = pluralize.singular(word);
+  // The singular of "s" is nothing.
+  const singular = pluralize.singular(word) || word;
   return AMERICAN.get(singular) ?? singular;
 }
 

@@ -13,12 +13,14 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { i18n } from 'i18next';
 
 const LOCK_NOT_AVAILABLE = '55P03';
+const CALLER_LEFT = 'ERR_STREAM_PREMATURE_CLOSE';
 
 type Failure = Refusal | FastifyError;
 
 function problemOf(error: Failure): Problem {
   if (error instanceof Refusal) return error.problem;
   if (error.code === LOCK_NOT_AVAILABLE) return tooManyRequests;
+  if (error.code === CALLER_LEFT) return unreadable;
   const { statusCode: status = serverError.status } = error;
   if (status >= serverError.status) return serverError;
   return [tooLarge, notFound].find((known) => known.status === status) ?? { ...unreadable, status };
