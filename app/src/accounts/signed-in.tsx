@@ -1,11 +1,15 @@
 import { openClient } from '@coached/client/client';
 import { cancelReminders } from '@coached/client/reminders/local';
 import type { Storage } from '@coached/client/storage/storage';
+import { accountDeleted } from '@coached/domain/accounts/deletion-routes';
 import { type Account, signOut } from '@coached/domain/accounts/routes';
 import { isRefusal, signedOut } from '@coached/domain/contract/problem';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Platform } from '../platform/platform.ts';
 import { ClientContext } from '../sync/use-client.ts';
+import { toast } from '../ui/toast';
+import { useAttempt } from '../ui/use-attempt.ts';
 import { Home } from './home.tsx';
 import { type Session, SessionContext } from './session.ts';
 
@@ -36,7 +40,27 @@ export async function openApp(
     tabs: platform.openTabs?.(account.userId),
   });
 
+  async function wipe(): Promise<void> {
+    await client.stop();
+    const alarms = platform.notifications?.alarms;
+    await Promise.all([storage.erase(), files.erase(), alarms && cancelReminders(alarms)]);
+  }
+
   function App({ account: { email }, followsLink, onChange, onLeave }: SignedInProps): ReactNode {
+    const { t } = useTranslation();
+    const attempt = useAttempt();
+    const isDeleted = useSyncExternalStore(
+      client.subscribe,
+      () => client.status().contact === 'accountDeleted',
+    );
+    const onDeleted = useEffectEvent(() => {
+      toast(t('accounts.deletion.done'));
+      attempt(wipe().finally(onLeave));
+    });
+    useEffect(() => {
+      if (isDeleted) onDeleted();
+    }, [isDeleted]);
+
     const session: Session = {
       email,
       noteEmail: (next) => onChange({ ...account, email: next }),
@@ -46,15 +70,9 @@ export async function openApp(
       },
       async signOut() {
         await client.api.call(signOut, {}).catch((error: unknown) => {
-          if (!isRefusal(error, signedOut)) throw error;
+          if (!isRefusal(error, signedOut) && !isRefusal(error, accountDeleted)) throw error;
         });
-        await client.stop();
-        const alarms = platform.notifications?.alarms;
-        await Promise.all([
-          storage.erase(),
-          files.erase(),
-          alarms && cancelReminders(alarms),
-        ]).finally(onLeave);
+        await wipe().finally(onLeave);
       },
     };
     return (

@@ -1,3 +1,4 @@
+import { DeletionScreen } from '../accounts/deletion-screen.tsx';
 import { SecurityScreen } from '../accounts/security/security-screen.tsx';
 import { defineScreen } from '../navigation/define.ts';
 import { RemindersScreen } from '../reminders/reminders-screen.tsx';
@@ -15,6 +16,12 @@ export const settingsScreens = {
     title: 'reminders.title',
     under: ['Settings'],
     component: RemindersScreen,
+  }),
+  Deletion: defineScreen({
+    path: 'settings/delete',
+    title: 'accounts.deletion.title',
+    under: ['Settings'],
+    component: DeletionScreen,
   }),
   Security: defineScreen({
     path: 'settings/sign-in',

@@ -17,6 +17,7 @@ import { HomeScreenOffer } from '../notifications/home-screen-offer.tsx';
 import { Card } from '../ui/card.tsx';
 import { IconTile } from '../ui/icon.tsx';
 import { ListRow } from '../ui/list-row.tsx';
+import { DataCard } from './data-card.tsx';
 import { PreferencesCard } from './preferences-card.tsx';
 
 export function SettingsScreen(): ReactNode {
@@ -68,6 +69,7 @@ export function SettingsScreen(): ReactNode {
       {isClient && <CoachCard />}
       <ProfileCard />
       <PreferencesCard />
+      <DataCard />
       <SignOutButton />
     </DetailScreen>
   );

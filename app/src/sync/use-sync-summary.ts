@@ -31,6 +31,7 @@ export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
   const state = useSelected((client): SyncSummary['state'] => {
     const { contact } = client.status();
+    if (contact === 'accountDeleted') return 'signedOut';
     if (contact !== 'online' && contact !== 'offline' && contact !== 'untried') return contact;
     const unsent = [...client.outbox().filter(isUnsent), ...client.uploads.waiting()];
     if (unsent.some(hasFailed)) return 'failed';

@@ -9,6 +9,7 @@ import { ErrorBanner } from './failure.tsx';
 interface Props<Values extends FieldValues> {
   title: string;
   confirm?: string;
+  destructive?: boolean;
   form: UseFormReturn<Values>;
   /** The dialog closes when this is done, or stays to say why it failed. */
   onSave: (values: Values) => Promise<unknown>;
@@ -19,6 +20,7 @@ interface Props<Values extends FieldValues> {
 /** A short form in a dialog. */
 export function SaveDialog<Values extends FieldValues>({
   confirm,
+  destructive,
   form,
   onSave,
   children,
@@ -36,7 +38,7 @@ export function SaveDialog<Values extends FieldValues>({
       actions={
         <Button
           label={confirm ?? t('app.save')}
-          kind="primary"
+          kind={destructive ? 'danger' : 'primary'}
           grow
           busy={isPending}
           onPress={() => void submit()}

@@ -1,4 +1,5 @@
-import { Refusal } from '@coached/domain/contract/problem';
+import { accountDeleted } from '@coached/domain/accounts/deletion-routes';
+import { isRefusal, Refusal } from '@coached/domain/contract/problem';
 import type { Scope } from '@coached/domain/sync/scope';
 import { isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
@@ -16,6 +17,7 @@ export type Contact =
   | 'online'
   | 'offline'
   | 'signedOut'
+  | 'accountDeleted'
   | 'updateRequired'
   | 'storageFailed';
 
@@ -36,6 +38,7 @@ export interface Engine {
 function contactAfter(error: unknown): Contact {
   if (error instanceof StorageFailure) return 'storageFailed';
   if (!(error instanceof Refusal || error instanceof NoAnswer)) throw error;
+  if (isRefusal(error, accountDeleted)) return 'accountDeleted';
   const status = statusOf(error);
   if (status === 401) return 'signedOut';
   return status === 426 ? 'updateRequired' : 'offline';

@@ -98,6 +98,23 @@ export const accounts = {
   },
   experience: 'Experience',
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
+  deletion: {
+    title: 'Delete account',
+    hint: 'Erase everything, for good',
+    warning: "This can't be undone. Export your data first if you want to keep it.",
+    whatGoes: 'What happens',
+    records:
+      'Your profile, workouts, meals, habits, measurements, photos, posts and chats are erased at once.',
+    devices:
+      'Connected apps are disconnected. Your other devices wipe their copies when they next connect.',
+    coach:
+      'Your communities close and your videos go. Your clients keep their own history, plan and cues.',
+    prove: "Confirm that it's you",
+    withPasskey: 'Delete with a passkey',
+    withCode: 'Delete with an e-mailed code',
+    forGood: 'Delete for good',
+    done: 'This account has been deleted.',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out before syncing?',

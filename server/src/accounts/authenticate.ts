@@ -1,3 +1,4 @@
+import { accountDeleted } from '@coached/domain/accounts/deletion-routes';
 import type { Account, Transport } from '@coached/domain/accounts/routes';
 import { Refusal, signedOut } from '@coached/domain/contract/problem';
 import { ACCOUNT_HEADER } from '@coached/domain/contract/route';
@@ -6,6 +7,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
 import type { PublicCall } from '../http/handler.ts';
 import type { Services } from '../services.ts';
+import { wasDeleted } from './deletion/deleted.ts';
 import { deviceName } from './device-name.ts';
 import { findSession, renewSession, type Session, SESSION_MS, startSession } from './sessions.ts';
 import { emailOf } from './users.ts';
@@ -39,7 +41,9 @@ export async function sessionOf(
 export async function requireSession(call: PublicCall): Promise<Session> {
   const { request, services } = call;
   const session = await sessionOf(request, services);
-  if (!session || session.userId !== request.headers[ACCOUNT_HEADER]) throw new Refusal(signedOut);
+  const claimed = String(request.headers[ACCOUNT_HEADER]);
+  if (session?.userId !== claimed)
+    throw new Refusal((await wasDeleted(services.db, claimed)) ? accountDeleted : signedOut);
   const cookie = !request.headers.authorization && request.cookies[SESSION_COOKIE];
   if ((await renewSession(services, session)) && cookie) setSessionCookie(call, cookie);
   return session;

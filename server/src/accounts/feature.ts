@@ -2,6 +2,8 @@ import type { Feature } from '../feature.ts';
 import type { Job } from '../jobs/job.ts';
 import { mailEmailChanged } from './change-email.ts';
 import { mailCode } from './codes.ts';
+import { eraseFiles } from './deletion/erase.ts';
+import { deletionHandlers } from './deletion/handlers.ts';
 import { handlers } from './handlers.ts';
 import { mountAssociationFiles } from './relying-party.ts';
 import { securityHandlers } from './security-handlers.ts';
@@ -17,14 +19,15 @@ const forgetExpiredSignIns: Job<never> = {
 };
 
 export const accounts: Feature = {
-  handlers: [...handlers, ...securityHandlers],
-  jobs: [mailCode, mailEmailChanged, forgetExpiredSignIns],
+  handlers: [...handlers, ...securityHandlers, ...deletionHandlers],
+  jobs: [mailCode, mailEmailChanged, forgetExpiredSignIns, eraseFiles],
   mount: mountAssociationFiles,
   tables: {
     users: { holder: { user: ['id'] } },
     sessions: { holder: { user: ['userId'] } },
     passkeys: { holder: { user: ['userId'] } },
     passkeyChallenges: { holder: { user: ['userId'] } },
+    deletedAccounts: { holder: 'nobody' },
     signInCodes: { holder: { email: 'email' } },
   },
 };

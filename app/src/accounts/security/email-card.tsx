@@ -1,7 +1,6 @@
-import { codeForm, signInForm } from '@coached/domain/accounts/forms';
+import { signInForm } from '@coached/domain/accounts/forms';
 import { requestCode } from '@coached/domain/accounts/routes';
 import { changeEmail } from '@coached/domain/accounts/security-routes';
-import { CODE_MINUTES } from '@coached/domain/accounts/sign-in-code';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +10,9 @@ import { FormText, useSchemaForm } from '../../ui/form.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useSession } from '../session.ts';
 import { EMAIL_INPUT } from '../sign-in/email-input.ts';
+import { CodeDialog } from './code-dialog.tsx';
 
 function AddressDialog({
   onSent,
@@ -44,34 +43,10 @@ function AddressDialog({
   );
 }
 
-function CodeDialog({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { api } = useClient();
-  const { noteEmail } = useSession();
-  const form = useSchemaForm(codeForm, { code: '' });
-  return (
-    <SaveDialog
-      title={t('accounts.code.title')}
-      confirm={t('app.continue')}
-      form={form}
-      onSave={async ({ code }) => noteEmail((await api.call(changeEmail, { email, code })).email)}
-      onClose={onClose}
-    >
-      <Text>{t('accounts.code.sentTo', { email, minutes: CODE_MINUTES })}</Text>
-      <FormText
-        control={form.control}
-        name="code"
-        label={t('accounts.code.label')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
-    </SaveDialog>
-  );
-}
-
 export function EmailCard(): ReactNode {
   const { t } = useTranslation();
+  const { api } = useClient();
+  const session = useSession();
   const [isAsking, setAsking] = useState(false);
   const [sentTo, setSentTo] = useState<string>();
   return (
@@ -79,13 +54,22 @@ export function EmailCard(): ReactNode {
       <ListRow
         leading={<IconTile glyph={Mail} size={40} />}
         title={t('accounts.changeEmail.action')}
-        detail={useSession().email}
+        detail={session.email}
         onPress={() => setAsking(true)}
       />
       {isAsking ? (
         <AddressDialog onSent={setSentTo} onClose={() => setAsking(false)} />
       ) : (
-        sentTo !== undefined && <CodeDialog email={sentTo} onClose={() => setSentTo(undefined)} />
+        sentTo !== undefined && (
+          <CodeDialog
+            email={sentTo}
+            confirm={t('app.continue')}
+            onCode={async (code) =>
+              session.noteEmail((await api.call(changeEmail, { email: sentTo, code })).email)
+            }
+            onClose={() => setSentTo(undefined)}
+          />
+        )
       )}
     </Card>
   );
