@@ -1,5 +1,6 @@
 import { accounts } from './accounts/feature.ts';
 import { chat } from './chat/feature.ts';
+import { checkIns } from './checkins/feature.ts';
 import { coaching } from './coaching/feature.ts';
 import { communities } from './communities/feature.ts';
 import { dashboard } from './dashboard/feature.ts';
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   // In alphabetical order.
   accounts,
   chat,
+  checkIns,
   coaching,
   communities,
   dashboard,

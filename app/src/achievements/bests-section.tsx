@@ -1,5 +1,6 @@
 import type { ExerciseRecord } from '@coached/domain/achievements/record';
 import { sortBy } from 'es-toolkit';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { usePerson } from '../accounts/person.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { useDates } from '../time/use-dates.ts';
+import { IconButton } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
 import { Empty } from '../ui/empty.tsx';
 import { Row } from '../ui/layout.tsx';
@@ -19,12 +21,25 @@ import { useBestWords } from './use-best-words.ts';
 const styles = StyleSheet.create({ best: { flexGrow: 1, flexBasis: 90 } });
 
 function RecordCard({ record }: { record: ExerciseRecord }): ReactNode {
+  const { t } = useTranslation();
   const go = useGo();
   const dates = useDates();
   const words = useBestWords();
   const { today, clientId } = usePerson();
   return (
-    <Card title={record.name} role="group" aria-label={record.name} gap={8}>
+    <Card
+      title={record.name}
+      role="group"
+      aria-label={record.name}
+      gap={8}
+      aside={
+        <IconButton
+          label={t('achievements.chartsOf', { name: record.name })}
+          icon={ChartLine}
+          onPress={() => go.to('Exercise', { exerciseId: record.id, clientId })}
+        />
+      }
+    >
       <Row wrap top>
         {record.bests.map(({ kind, value, date, workoutLogId: logId }) => (
           <Touchable

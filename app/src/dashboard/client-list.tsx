@@ -1,38 +1,58 @@
+import type { Invite } from '@coached/domain/coaching/routes';
+import type { DashboardClient } from '@coached/domain/dashboard/routes';
 import type { ReactNode } from 'react';
-import { StaleBanner } from '../sync/stale-banner.tsx';
-import { Loading } from '../ui/empty.tsx';
-import { Failure } from '../ui/failure.tsx';
+import { PendingRow } from '../coaching/pending/pending-row.tsx';
+import { useGo } from '../navigation/use-go.ts';
 import { List } from '../ui/list.tsx';
-import { CompactRow, TableHeadings, TableRow } from './client-rows.tsx';
-import { useClientSearch } from './use-client-search.tsx';
-import { useClients } from './use-clients.ts';
+import { useIsWide } from '../ui/theme.ts';
+import { Needs } from './needs/needs.tsx';
+import { ArrangementBar } from './roster/arrangement-bar.tsx';
+import { CompactRow, type OpenClient } from './roster/compact-row.tsx';
+import { TableHeadings, TableRow } from './roster/table.tsx';
+import { useArrangement } from './use-arrangement.ts';
+import type { ClientSearch } from './use-client-search.tsx';
 
-export function ClientList({
-  asTable,
-  currentId,
-}: {
+const HEADINGS = { id: 'headings' };
+
+interface Props {
+  search: ClientSearch;
   asTable?: boolean;
-  currentId?: string;
-}): ReactNode {
-  const { data, error, refetch } = useClients();
-  const { field, matches, empty } = useClientSearch(data?.clients ?? []);
-  if (!data) return error ? <Failure error={error} onRetry={refetch} /> : <Loading />;
+  /** Beside an open client, the list leaves out who needs the coach. */
+  open?: OpenClient;
+}
+
+export function ClientList({ search: { matches, empty }, asTable, open }: Props): ReactNode {
+  const go = useGo();
+  const { apply, tag } = useArrangement();
+  const across = useIsWide() ? 2 : 1;
+  const clients = apply(matches.clients);
+
+  function row(item: DashboardClient | Invite | typeof HEADINGS): ReactNode {
+    if ('code' in item)
+      return (
+        <PendingRow invite={item} onPress={() => go.to('PendingClient', { inviteId: item.id })} />
+      );
+    if (!('days' in item)) return <TableHeadings />;
+    return asTable ? <TableRow client={item} /> : <CompactRow client={item} open={open} />;
+  }
+
   return (
-    <>
-      {error && <StaleBanner onRetry={refetch} />}
-      {field}
-      {asTable && matches.length > 0 && <TableHeadings />}
-      <List
-        items={matches}
-        empty={empty}
-        renderItem={(client) =>
-          asTable ? (
-            <TableRow client={client} />
-          ) : (
-            <CompactRow client={client} current={client.id === currentId} />
-          )
-        }
-      />
-    </>
+    <List
+      items={[
+        ...(asTable && clients.length > 0 ? [HEADINGS] : []),
+        ...clients,
+        ...(tag ? [] : matches.pending),
+      ]}
+      renderItem={row}
+      empty={empty}
+      header={
+        matches.clients.length > 0 && (
+          <>
+            {!open && <Needs clients={clients} across={asTable ? 3 : across} />}
+            <ArrangementBar asTable={asTable} />
+          </>
+        )
+      }
+    />
   );
 }

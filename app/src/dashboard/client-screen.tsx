@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
 import { PersonThread } from '../chat/thread/thread-view.tsx';
+import { AnswersSection } from '../checkins/answers/answers-section.tsx';
 import { EndCoaching } from '../coaching/end-coaching.tsx';
 import { ForPerson } from '../coaching/for-person.tsx';
 import { HabitsSection } from '../habits/habits-section.tsx';
@@ -12,55 +13,91 @@ import { ReviewSection } from '../nutrition/diary/review-section.tsx';
 import { PlanSection } from '../programs/plan/plan-section.tsx';
 import { PROGRESS_SECTIONS } from '../progress/progress-screen.tsx';
 import { facts } from '../strings/facts.ts';
+import { Answered } from '../sync/answered.tsx';
 import { Button } from '../ui/button.tsx';
+import { Row } from '../ui/layout.tsx';
 import { Split } from '../ui/split.tsx';
+import { useIsWide } from '../ui/theme.ts';
 import { HistoryList } from '../workouts/history-list.tsx';
 import { ClientList } from './client-list.tsx';
+import { AssignedSection } from './detail/assigned-section.tsx';
+import { NotesSection } from './detail/notes-section.tsx';
+import { TagsButton } from './detail/tags-button.tsx';
+import { useStepper } from './detail/use-stepper.tsx';
+import type { OpenClient } from './roster/compact-row.tsx';
+import { useArrangement } from './use-arrangement.ts';
+import { useClientSearch } from './use-client-search.tsx';
+import { useClients } from './use-clients.ts';
+import { useTags } from './use-tags.ts';
+import { WeekSection } from './week/week-section.tsx';
 
 const SECTIONS: Sections = [
-  { name: 'logs', title: 'dashboard.logs', component: HistoryList },
+  { name: 'week', title: 'dashboard.week.title', component: WeekSection },
+  { name: 'chat', title: 'chat.title', component: PersonThread },
   { name: 'plan', title: 'dashboard.plan', component: PlanSection },
+  { name: 'logs', title: 'dashboard.logs', component: HistoryList },
   { name: 'habits', title: 'habits.title', component: HabitsSection },
+  { name: 'check-ins', title: 'checkIns.title', component: AnswersSection },
   { name: 'meals', title: 'nutrition.meals', component: ReviewSection },
   ...PROGRESS_SECTIONS,
-  { name: 'chat', title: 'chat.title', component: PersonThread },
+  { name: 'assigned', title: 'dashboard.assigned.title', component: AssignedSection },
+  { name: 'notes', title: 'dashboard.notes.title', component: NotesSection },
 ];
 
-function ClientDetail({ section }: { section: string | undefined }): ReactNode {
+function ClientDetail({
+  section,
+  stepper,
+}: {
+  section: string | undefined;
+  stepper: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const { id, displayName, goal, level } = usePerson();
+  const tags = useTags().of(id);
+  const isWide = useIsWide();
   return (
     <DetailScreen
       title={displayName}
-      subtitle={facts(level && t(`accounts.levels.${level}`), goal && t(`accounts.goals.${goal}`))}
+      subtitle={facts(
+        level && t(`accounts.levels.${level}`),
+        goal && t(`accounts.goals.${goal}`),
+        ...(isWide ? tags : []),
+      )}
       actions={
-        <>
+        <Row gap={2}>
+          {isWide && stepper}
+          <TagsButton />
           <EndCoaching />
           <Button
             label={t('programs.assign.action')}
             kind="primary"
             onPress={() => go.to('Assign', { to: id })}
           />
-        </>
+        </Row>
       }
       {...useSections(SECTIONS, section)}
     />
   );
 }
 
-export function ClientScreen({
-  clientId,
-  section,
-}: {
-  clientId: string;
-  section?: string;
-}): ReactNode {
+export function ClientScreen(open: OpenClient): ReactNode {
   const { t } = useTranslation();
+  const answer = useClients();
+  const search = useClientSearch(answer.data);
+  const stepper = useStepper(useArrangement().apply(search.matches.clients), open);
   return (
-    <Split listTitle={t('dashboard.title')} list={<ClientList currentId={clientId} />}>
-      <ForPerson clientId={clientId}>
-        <ClientDetail section={section} />
+    <Split
+      listTitle={t('dashboard.title')}
+      list={
+        <>
+          {search.field}
+          <Answered answer={answer}>{() => <ClientList search={search} open={open} />}</Answered>
+        </>
+      }
+    >
+      <ForPerson clientId={open.clientId}>
+        <ClientDetail section={open.section} stepper={stepper} />
       </ForPerson>
     </Split>
   );

@@ -1,5 +1,5 @@
 import { nameMatches } from '@coached/domain/accounts/profile';
-import type { DashboardClient } from '@coached/domain/dashboard/routes';
+import type { Roster } from '@coached/domain/dashboard/routes';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -8,26 +8,37 @@ import { useGo } from '../navigation/use-go.ts';
 import { Button } from '../ui/button.tsx';
 import { Empty } from '../ui/empty.tsx';
 import { SearchField } from '../ui/search-field.tsx';
+import { useTags } from './use-tags.ts';
 
 const SEARCH_FROM_CLIENTS = 6;
 
-interface ClientSearch {
+export interface ClientSearch {
   field: ReactNode;
-  matches: DashboardClient[];
+  /** By name or by tag. */
+  matches: Roster;
   /** What to show when there is no match, or no client at all. */
   empty: ReactElement;
 }
 
-export function useClientSearch(clients: readonly DashboardClient[]): ClientSearch {
+export function useClientSearch({
+  clients = [],
+  pending = [],
+}: Partial<Roster> = {}): ClientSearch {
   const { t } = useTranslation();
   const go = useGo();
+  const tags = useTags();
   const [query, setQuery] = useState('');
-  const count = clients.length;
+  const count = clients.length + pending.length;
+  const fits = (...words: (string | null)[]): boolean =>
+    nameMatches({ displayName: words.join('\n') }, query);
   return {
-    field: count >= SEARCH_FROM_CLIENTS && (
+    field: (count >= SEARCH_FROM_CLIENTS || query !== '') && (
       <SearchField label={t('dashboard.search', { count })} value={query} onChangeText={setQuery} />
     ),
-    matches: clients.filter((client) => nameMatches(client, query)),
+    matches: {
+      clients: clients.filter(({ id, displayName }) => fits(displayName, ...tags.of(id))),
+      pending: pending.filter(({ name, email }) => fits(name, email)),
+    },
     empty:
       count > 0 ? (
         <Empty icon={SearchX} tone="neutral" title={t('dashboard.noMatch')} />

@@ -1,4 +1,5 @@
 import { chatScreens, chatTab, messagesTab } from '../chat/screens.ts';
+import { checkInScreens } from '../checkins/screens.ts';
 import { coachingScreens } from '../coaching/screens.ts';
 import { communitiesTab, communityScreens } from '../communities/screens.ts';
 import { clientsTab, dashboardScreens } from '../dashboard/screens.ts';
@@ -31,6 +32,7 @@ export const tabs = {
 /** The screens that open over the tabs. */
 export const screens = {
   ...chatScreens,
+  ...checkInScreens,
   ...coachingScreens,
   ...communityScreens,
   ...dashboardScreens,

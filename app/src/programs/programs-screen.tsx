@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormList } from '../checkins/builder/form-list.tsx';
 import { ExerciseBrowser } from '../exercises/exercise-browser.tsx';
+import { HabitTemplateList } from '../habits/templates/template-list.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { type Sections, useSections } from '../navigation/use-sections.tsx';
@@ -14,6 +16,8 @@ import { ProgramList } from './program-list.tsx';
 const SECTIONS: Sections = [
   { name: 'programs', title: 'programs.title', component: ProgramList },
   { name: 'exercises', title: 'exercises.title', component: ExerciseBrowser },
+  { name: 'habits', title: 'habits.title', component: HabitTemplateList },
+  { name: 'check-ins', title: 'checkIns.title', component: FormList },
 ];
 
 export function ProgramsScreen({ section = 'programs' }: { section?: string }): ReactNode {

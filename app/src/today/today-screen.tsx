@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
 import { DayActivity } from '../activity/day-activity.tsx';
+import { DayCheckIns } from '../checkins/filling/day-check-ins.tsx';
 import { DayHabits } from '../habits/day-habits.tsx';
 import { StreakPill } from '../habits/streak.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactNode {
       />
       <DayTraining day={day} />
       <DayActivity day={day} />
+      <DayCheckIns day={day} />
       <DayHabits day={day} />
       <DayMeals day={day} />
     </TabScreen>

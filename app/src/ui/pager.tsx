@@ -9,15 +9,22 @@ interface Props {
   title: string;
   earlier: string;
   later: string;
+  isEarliest?: boolean;
   isLatest?: boolean;
   onStep: (step: -1 | 1) => void;
 }
 
 /** Names a week or a month, between the buttons that step through them. */
-export function Pager({ title, earlier, later, isLatest, onStep }: Props): ReactNode {
+export function Pager({ title, earlier, later, isEarliest, isLatest, onStep }: Props): ReactNode {
   return (
     <Row>
-      <IconButton label={earlier} kind="bare" icon={ChevronLeft} onPress={() => onStep(-1)} />
+      <IconButton
+        label={earlier}
+        kind="bare"
+        icon={ChevronLeft}
+        disabled={isEarliest}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="label" level={2} grow centered aria-live="polite">
         {title}
       </Text>

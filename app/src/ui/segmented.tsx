@@ -1,14 +1,19 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { Option } from './chips.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { makeStyles, RADIUS, TARGET } from './theme.ts';
+import { makeStyles, RADIUS, TARGET, useIsWide } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+
+/** How much of the track stays in sight before the selected section. */
+const LEAD_IN = 130;
 
 const useStyles = makeStyles((colors) => ({
   track: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS.control, backgroundColor: colors.fill },
   content: { flexGrow: 1 },
+  // A mouse cannot scroll sideways.
+  bounded: { flex: 1 },
   segment: {
     flexGrow: 1,
     minHeight: TARGET,
@@ -31,7 +36,7 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Switches between the sections of one screen. It scrolls sideways when they do not fit. */
+/** Switches between the sections of one screen. When they do not fit, a phone scrolls them and a desk wraps them. */
 export function Segmented<Value>({
   label,
   options,
@@ -39,14 +44,24 @@ export function Segmented<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
+  const content = isWide ? styles.bounded : styles.content;
+  const track = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[options.find((option) => option.value === value)?.label ?? ''] ?? 0;
+  useEffect(
+    () => track.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN), animated: false }),
+    [offset],
+  );
   return (
     <ScrollView
+      ref={track}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.track}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={content}
     >
-      <Row gap={0} role="tablist" aria-label={label} style={styles.content}>
+      <Row gap={0} role="tablist" aria-label={label} wrap={isWide} style={content}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -55,6 +70,9 @@ export function Segmented<Value>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets((known) => ({ ...known, [option.label]: layout.x }))
+              }
               style={[styles.segment, isSelected && styles.selected]}
             >
               <Text variant="tag" color={isSelected ? 'text' : 'muted'}>

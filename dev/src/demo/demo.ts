@@ -1,7 +1,9 @@
 import type { Services } from '@coached/server/services';
 import { gatherPeople } from '../accounts/demo.ts';
 import { exchangeMessages } from '../chat/demo.ts';
+import { answerCheckIns } from '../checkins/demo.ts';
 import { gatherCommunities } from '../communities/demo.ts';
+import { furnishDesk } from '../dashboard/demo.ts';
 import { wearDevices } from '../devices/demo.ts';
 import { keepHabits } from '../habits/demo.ts';
 import { keepFoodDiaries } from '../nutrition/demo.ts';
@@ -20,6 +22,8 @@ const STEPS: DemoStep[] = [
   wearDevices,
   exchangeMessages,
   gatherCommunities,
+  answerCheckIns,
+  furnishDesk,
 ];
 
 /** A coach and a dozen clients, whose history up to today is made through the real rules. */

@@ -11,6 +11,7 @@ export const achievements = {
   newBests_one: 'New personal best',
   newBests_other: '{{count}} new personal bests',
   was: 'was {{value}}',
+  chartsOf: 'Charts of {{name}}',
   noBests: 'No personal bests yet',
   noBestsHint:
     'The first workout sets the bar for each exercise. Beat it, and it counts as a best.',

@@ -3,7 +3,7 @@ import { choice, day, type Infer, record, requiredText, rowId } from '../contrac
 
 /** What a message is about. It holds its own copy of the words, so that its card needs nothing else. */
 export const topic = record({
-  kind: choice(['workout', 'photo']),
+  kind: choice(['workout', 'photo', 'checkIn']),
   id: rowId,
   title: requiredText(100),
   date: day,

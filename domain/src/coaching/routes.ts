@@ -7,6 +7,7 @@ import {
   list,
   nothing,
   record,
+  text,
   uuid,
 } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
@@ -20,7 +21,7 @@ export const hasCoach = defineProblem(409, 'has-coach', 'coaching.link.exists');
 
 export const LISTED_INVITES = 50;
 
-const invite = record({
+export const invite = record({
   id: uuid,
   code: inviteCode,
   name: displayName.nullable(),
@@ -31,6 +32,11 @@ const invite = record({
 
 export type Invite = Infer<typeof invite>;
 
+/** Both may be left empty. */
+export const inviteForm = record({
+  name: text(60).trim(),
+  email: email.notRequired().nonNullable().defined().trim(),
+});
 export const joinForm = record({ code: inviteCode });
 
 export const createInvite = defineRoute({

@@ -16,6 +16,12 @@ import { accountScope } from '../sync/scope.ts';
 export const habitTitle = requiredText(80);
 export const weekdays = list(integer(1, 7), 7);
 
+/** A day on which a device reports this much is ticked by itself. */
+export const habitGoal = record({
+  metric: choice(METRICS),
+  atLeast: integer(1, MAX_STEPS),
+}).nullable();
+
 const schedule = record({ from: day, weekdays });
 
 const schema = record({
@@ -25,8 +31,7 @@ const schema = record({
   /** Every schedule that it has had, oldest first. While it is archived it has no weekdays. */
   schedules: list(schedule, 1000).min(1),
   reminderTime: timeOfDay.nullable(),
-  /** A day on which a device reports this much is ticked by itself. */
-  goal: record({ metric: choice(METRICS), atLeast: integer(1, MAX_STEPS) }).nullable(),
+  goal: habitGoal,
 });
 
 export type Habit = Infer<typeof schema>;

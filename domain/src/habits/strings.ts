@@ -7,6 +7,9 @@ export const habits = {
   edit: 'Edit habit',
   none: 'No habits yet',
   noneHint: 'Small things, done often: a walk, a glass of water, an early night.',
+  templates: {
+    noneHint: 'Write a habit once, with its days and reminder, and assign it to any client.',
+  },
   noneDue: 'No habits are due on this day.',
   name: 'Name',
   example: 'Drink 2 litres of water',

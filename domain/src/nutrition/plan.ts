@@ -134,7 +134,10 @@ export function planOn<Plan extends Pick<MealPlan, 'startDate' | 'endDate'>>(
   return plans.find(({ startDate, endDate }) => startDate <= date && date <= (endDate ?? date));
 }
 
-export function targetsOn({ targets, restTargets, trainingDays }: Brief, weekday: number): Macros {
+export function targetsOn(
+  { targets, restTargets, trainingDays }: Pick<Brief, 'targets' | 'restTargets' | 'trainingDays'>,
+  weekday: number,
+): Macros {
   return restTargets && !trainingDays.includes(weekday) ? restTargets : targets;
 }
 

@@ -1,6 +1,6 @@
+import { MAX_ASSIGNED_AT_ONCE } from '../coaching/assignment.ts';
 import { day, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
 import { defineRoute } from '../contract/route.ts';
-import { MAX_ASSIGNED_AT_ONCE } from '../programs/routes.ts';
 import { clientScope } from '../sync/scope.ts';
 import { foods } from './food.ts';
 import { needsFields } from './needs.ts';

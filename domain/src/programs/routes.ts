@@ -1,3 +1,4 @@
+import { claimsToCoach, recipientFields } from '../coaching/assignment.ts';
 import { flag, type Infer, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
@@ -9,8 +10,6 @@ export const emptyProgram = defineProblem(422, 'empty-program', 'programs.empty'
 export const startsInPast = defineProblem(422, 'starts-in-past', 'programs.startsInPast');
 /** Its message names who or what is in the way. Send again with `pauseCurrent` to go ahead. */
 export const planInTheWay = defineProblem(409, 'plan-in-the-way', 'programs.inTheWay.own');
-
-export const MAX_ASSIGNED_AT_ONCE = 200;
 
 const placement = { timetable: record(timetable), pauseCurrent: flag };
 
@@ -36,12 +35,12 @@ export const assignProgram = defineRoute({
   input: record({
     ...enrolling,
     firstWeek: weeks.optional(),
-    clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1),
+    ...recipientFields,
   }),
   output: nothing,
   access: {
     role: 'coach',
-    claims: ({ clientIds }) => clientIds.map((id) => ({ scope: clientScope(id), as: ['coach'] })),
+    claims: claimsToCoach,
   },
 });
 

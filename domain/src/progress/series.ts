@@ -51,3 +51,17 @@ export function weightNear(entries: readonly Measurement[], day: Day): number | 
   const near = entries.filter(({ date }) => gapDays(date, day) <= NEAR_DAYS);
   return sortBy(seriesOf(near, 'weightKg'), [({ date }) => gapDays(date, day)])[0]?.value;
 }
+
+/** A series from a day on. Only weight swings enough from day to day to need a trend. */
+export function seriesSince(
+  series: readonly Reading[],
+  field: BodyField,
+  from: string,
+): { readings: Reading[]; trend: Reading[] | undefined } {
+  const within = (all: readonly Reading[]): Reading[] => all.filter(({ date }) => date >= from);
+  const readings = within(series);
+  return {
+    readings,
+    trend: field === 'weightKg' && readings.length > 2 ? within(trendOf(series)) : undefined,
+  };
+}

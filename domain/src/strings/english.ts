@@ -2,6 +2,7 @@ import { accounts } from '../accounts/strings.ts';
 import { achievements } from '../achievements/strings.ts';
 import { activity } from '../activity/strings.ts';
 import { chat } from '../chat/strings.ts';
+import { checkIns } from '../checkins/strings.ts';
 import { coaching } from '../coaching/strings.ts';
 import { communities } from '../communities/strings.ts';
 import { form, problems } from '../contract/strings.ts';
@@ -28,6 +29,7 @@ export const english = {
   activity,
   app,
   chat,
+  checkIns,
   coaching,
   communities,
   dashboard,

@@ -4,11 +4,16 @@ import { exerciseRecords, personalBests } from '../achievements/record.ts';
 import { dailyActivities } from '../activity/activity.ts';
 import { savedReplies, scheduledMessages } from '../chat/coach-tools.ts';
 import { messages } from '../chat/message.ts';
+import { checkInAnswers } from '../checkins/answer.ts';
+import { checkIns } from '../checkins/check-in.ts';
+import { checkInForms, checkInQuestions } from '../checkins/form.ts';
+import { clientNotes, clientTags, dismissals } from '../dashboard/private.ts';
 import { connections } from '../devices/connection.ts';
 import { exercises } from '../exercises/exercise.ts';
 import { habitChecks } from '../habits/check.ts';
 import { habits } from '../habits/habit.ts';
 import { habitRecords } from '../habits/streak.ts';
+import { habitTemplates } from '../habits/template.ts';
 import { notificationSettings } from '../notifications/settings.ts';
 import {
   foodEntries,
@@ -65,6 +70,14 @@ const entities = {
   habits,
   habitChecks,
   habitRecords,
+  habitTemplates,
+  checkInForms,
+  checkInQuestions,
+  checkIns,
+  checkInAnswers,
+  clientTags,
+  clientNotes,
+  dismissals,
   dailyActivities,
   connections,
   reminderSettings,

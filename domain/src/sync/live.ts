@@ -23,6 +23,8 @@ export type LiveEvent =
   | { type: 'typing'; channel: Scope }
   /** A coach link of the user's has begun or ended, and its thread with it. */
   | { type: 'link' }
+  /** One of the coach's pending clients has come, changed or gone. */
+  | { type: 'invite' }
   /** Someone has answered the user in a community. */
   | { type: 'reply' };
 
@@ -32,4 +34,8 @@ export function isThreadEvent(event: LiveEvent): event is ThreadEvent {
 
 export function changesRows(event: LiveEvent): boolean {
   return event.type === 'moved' || isThreadEvent(event);
+}
+
+export function changesRoster(event: LiveEvent): boolean {
+  return changesRows(event) || event.type === 'invite';
 }

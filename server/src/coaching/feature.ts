@@ -1,3 +1,4 @@
+import { assignTemplate } from '@coached/domain/coaching/assignment';
 import * as routes from '@coached/domain/coaching/routes';
 import { pick } from 'es-toolkit';
 import { profileOf } from '../accounts/users.ts';
@@ -5,8 +6,11 @@ import type { Feature } from '../feature.ts';
 import { handle, handlePublic } from '../http/handler.ts';
 import type { Limit } from '../http/limiter.ts';
 import { writeAs } from '../sync/writer.ts';
+import { readCoachTemplate } from './assigning.ts';
+import { holdAssignment } from './held.ts';
 import { invitesOf, issueInvite, openInvite } from './invites.ts';
 import { endLink, linkByInvite } from './links.ts';
+import { pendingHandlers } from './pending-handlers.ts';
 
 const INVITES_PER_COACH: Limit = { name: 'invites', tries: 1000, perSeconds: 24 * 3600 };
 const GUESSES_PER_NETWORK: Limit = { name: 'invite-guesses', tries: 300, perSeconds: 3600 };
@@ -14,6 +18,7 @@ const GUESSES_PER_NETWORK: Limit = { name: 'invite-guesses', tries: 300, perSeco
 export const coaching: Feature = {
   tables: {
     invites: { holder: { user: ['coachId'] } },
+    heldAssignments: { holder: { user: ['coachId'] } },
     coachLinks: { holder: { user: ['coachId', 'clientId'] } },
   },
   async grantsMedia(db, userId, key) {
@@ -21,9 +26,26 @@ export const coaching: Feature = {
     return coachId !== null && (await profileOf(db, coachId)).pictureKey === key;
   },
   handlers: [
-    handle(routes.createInvite, async (_, { services, actor }) => {
+    ...pendingHandlers,
+
+    handle(assignTemplate, async (input, { services, actor }) => {
+      const { kind, templateId: sourceId, startDate, clientIds, inviteIds = [] } = input;
+      await writeAs(services, actor, async (writer) => {
+        const { title, give } = await readCoachTemplate(writer.db, actor.userId, kind, sourceId);
+        for (const clientId of clientIds) await give(writer, clientId, startDate);
+        await holdAssignment(writer.db, actor.userId, inviteIds, {
+          kind,
+          sourceId,
+          title,
+          startDate,
+        });
+      });
+      return {};
+    }),
+
+    handle(routes.createInvite, async (invitee, { services, actor }) => {
       await services.limiter.spend(INVITES_PER_COACH, actor.userId);
-      return issueInvite(services.db, actor.userId, services.clock());
+      return issueInvite(services.db, actor.userId, services.clock(), invitee);
     }),
 
     handle(routes.listInvites, async (_, { services, actor }) => ({

@@ -1,11 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { normalizeCode } from '@coached/domain/accounts/sign-in-code';
 import { INVITE_ALPHABET, INVITE_DAYS, INVITE_LENGTH } from '@coached/domain/coaching/invite';
+import { alreadyJoined, type PendingClient } from '@coached/domain/coaching/pending';
 import { badInvite, type Invite, LISTED_INVITES } from '@coached/domain/coaching/routes';
-import { Refusal } from '@coached/domain/contract/problem';
+import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { addMs, DAY_MS, type Instant } from '@coached/domain/time/instant';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Database } from '../database/schema.ts';
+import { sendSignal } from '../sync/announce.ts';
 
 function randomCode(): string {
   const character = (): string => INVITE_ALPHABET.charAt(randomInt(INVITE_ALPHABET.length));
@@ -23,6 +26,10 @@ function expiryFrom(now: Instant): Instant {
   return addMs(now, INVITE_DAYS * DAY_MS);
 }
 
+export function announceInvite(db: Database, coachId: string): Promise<void> {
+  return sendSignal(db, { userId: coachId, event: { type: 'invite' } });
+}
+
 /** Given a name or an address, this makes a pending client. It sends no mail. */
 export async function issueInvite(
   db: Database,
@@ -38,7 +45,9 @@ export async function issueInvite(
     .onConflict((conflict) => conflict.doNothing())
     .returning(SHOWN)
     .executeTakeFirst();
-  return invite ? { ...invite, used: false } : issueInvite(db, coachId, now, invitee);
+  if (!invite) return issueInvite(db, coachId, now, invitee);
+  if (name) await announceInvite(db, coachId);
+  return { ...invite, used: false };
 }
 
 export async function invitesOf(db: Database, coachId: string, now: Instant): Promise<Invite[]> {
@@ -53,15 +62,73 @@ export async function invitesOf(db: Database, coachId: string, now: Instant): Pr
   return invites.map(({ usedAt, ...invite }) => ({ ...invite, used: usedAt !== null }));
 }
 
+/** They stay when their invite expires, since it can be renewed. */
+export async function pendingClientsOf(db: Database, coachId: string): Promise<Invite[]> {
+  const invites = await db
+    .selectFrom('invites')
+    .select(SHOWN)
+    .where('coachId', '=', coachId)
+    .where('name', 'is not', null)
+    .where('usedAt', 'is', null)
+    .orderBy(sql`lower(name)`)
+    .execute();
+  return invites.map((invite) => ({ ...invite, used: false }));
+}
+
+/** Inside a transaction, nobody can use the invite until it ends. */
+export async function coachsInvite(
+  db: Database,
+  coachId: string,
+  id: string,
+): Promise<Omit<PendingClient, 'assignments'>> {
+  const row = await db
+    .selectFrom('invites')
+    .select([...SHOWN, 'usedAt', 'usedBy'])
+    .where('id', '=', id)
+    .where('coachId', '=', coachId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!row) throw new Refusal(noAccess);
+  const { usedAt, usedBy, ...invite } = row;
+  return { invite: { ...invite, used: usedAt !== null }, clientId: usedBy };
+}
+
+export async function unusedInvite(db: Database, coachId: string, id: string): Promise<Invite> {
+  const { invite } = await coachsInvite(db, coachId, id);
+  if (invite.used) throw new Refusal(alreadyJoined);
+  return invite;
+}
+
+export async function extendInvite(
+  db: Database,
+  coachId: string,
+  id: string,
+  now: Instant,
+): Promise<void> {
+  await unusedInvite(db, coachId, id);
+  await db
+    .updateTable('invites')
+    .set({ expiresAt: expiryFrom(now) })
+    .where('id', '=', id)
+    .execute();
+  await announceInvite(db, coachId);
+}
+
+export async function deleteInvite(db: Database, coachId: string, id: string): Promise<void> {
+  await unusedInvite(db, coachId, id);
+  await db.deleteFrom('invites').where('id', '=', id).execute();
+  await announceInvite(db, coachId);
+}
+
 /** Inside a transaction, this also keeps anyone else from using the invite until it ends. */
 export async function openInvite(
   db: Database,
   typed: string,
   now: Instant,
-): Promise<{ code: string; coachId: string }> {
+): Promise<{ id: string; code: string; coachId: string }> {
   const invite = await db
     .selectFrom('invites')
-    .select(['code', 'coachId'])
+    .select(['id', 'code', 'coachId'])
     .where('code', '=', normalizeCode(typed))
     .where('usedAt', 'is', null)
     .where('expiresAt', '>', now)

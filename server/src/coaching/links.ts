@@ -5,10 +5,12 @@ import { editRow } from '@coached/domain/sync/change';
 import { clientScope, threadScope } from '@coached/domain/sync/scope';
 import { v7 as newId } from 'uuid';
 import { profileOf } from '../accounts/users.ts';
+import { stopCheckIns } from '../checkins/assigning.ts';
 import type { Database } from '../database/schema.ts';
 import { sendSignal } from '../sync/announce.ts';
 import { commitChanges } from '../sync/commit.ts';
 import type { Writer } from '../sync/writer.ts';
+import { startHeld } from './assigning.ts';
 import { openInvite } from './invites.ts';
 
 /** The profile names the current coach, and access follows it. `coach_links` is the history. */
@@ -26,7 +28,8 @@ async function announceLink(db: Database, userIds: string[]): Promise<void> {
 
 export async function linkByInvite(writer: Writer, clientId: string, typed: string): Promise<void> {
   const { db, now } = writer;
-  const { code, coachId } = await openInvite(db, typed, now);
+  const invite = await openInvite(db, typed, now);
+  const { code, coachId } = invite;
   if (coachId === clientId) throw new Refusal(ownInvite);
   if ((await profileOf(db, clientId)).coachId) throw new Refusal(hasCoach);
   await db
@@ -44,6 +47,7 @@ export async function linkByInvite(writer: Writer, clientId: string, typed: stri
     .values({ id: threadScope(threadId), linkId: threadId })
     .execute();
   await setCoach(writer, clientId, { coachId, threadId });
+  await startHeld(writer, invite, clientId);
   await announceLink(db, [coachId, clientId]);
 }
 
@@ -57,6 +61,7 @@ export async function endLink(writer: Writer, clientId: string): Promise<void> {
     .executeTakeFirst();
   if (!link) return;
   await setCoach(writer, clientId, { coachId: null, threadId: null });
+  await stopCheckIns(writer, clientId);
   await announceLink(writer.db, [link.coachId, clientId]);
   // The coach is no longer a reader, so would not otherwise hear to drop their copy.
   const event = { type: 'moved', scope: clientScope(clientId) } as const;

@@ -1,4 +1,5 @@
 import { enroll, resume } from '@coached/domain/programs/enroll';
+import type { Program } from '@coached/domain/programs/program';
 import { createRow } from '@coached/domain/sync/change';
 import { clientScope } from '@coached/domain/sync/scope';
 import { uniq } from 'es-toolkit';
@@ -17,7 +18,7 @@ export async function enrollClients(
     firstWeek,
     ...placing
   }: Placing & { programId: string; enrollmentId: string; firstWeek?: number },
-): Promise<void> {
+): Promise<Program> {
   const { actorId, timetable } = placing;
   const { program, days, exercises } = await readProgram(writer.db, actorId, programId);
   const assignedBy = placing.clientIds.includes(actorId) ? null : actorId;
@@ -33,6 +34,7 @@ export async function enrollClients(
   }
   await clearCalendars(writer, { ...placing, clientIds });
   for (const clientId of clientIds) await commitChanges(writer, clientScope(clientId), changes);
+  return program;
 }
 
 export async function resumePlan(

@@ -5,6 +5,7 @@ import {
   resumeEnrollment,
   startProgram,
 } from '@coached/domain/programs/routes';
+import { holdAssignment } from '../coaching/held.ts';
 import type { Feature } from '../feature.ts';
 import { handle } from '../http/handler.ts';
 import { writeAs } from '../sync/writer.ts';
@@ -19,9 +20,18 @@ export const programs: Feature = {
       return {};
     }),
 
-    handle(assignProgram, async (input, { services, actor }) => {
-      const assigning = { ...input, actorId: actor.userId };
-      await writeAs(services, actor, (writer) => enrollClients(writer, assigning));
+    handle(assignProgram, async ({ inviteIds = [], ...input }, { services, actor }) => {
+      const { programId: sourceId, timetable, firstWeek } = input;
+      await writeAs(services, actor, async (writer) => {
+        const { title } = await enrollClients(writer, { ...input, actorId: actor.userId });
+        await holdAssignment(writer.db, actor.userId, inviteIds, {
+          kind: 'program',
+          sourceId,
+          title,
+          firstWeek,
+          ...timetable,
+        });
+      });
       return {};
     }),
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Route } from '@coached/domain/contract/route';
+import { createRow, deleteRow, editRow } from '@coached/domain/sync/change';
+import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
 import type { Intent } from '@coached/domain/sync/write';
 import { callFor, writeRoutes } from '@coached/domain/sync/write-routes';
@@ -44,4 +46,20 @@ export function writeCase(
       return callFor({ writeId: randomUUID(), stamp: cast.server.clock(), scope, intent }).input;
     },
   };
+}
+
+/** The cases of a row in the coach's account, which nobody else may write. */
+export function coachsOwnCases<Name extends EntityName>(
+  entity: Name,
+  row: Row<Name>,
+  edit?: Partial<Row<Name>>,
+) {
+  const changes = [
+    createRow(entity, row),
+    ...(edit ? [editRow(entity, row.id, edit)] : []),
+    deleteRow(entity, row.id),
+  ];
+  return changes.map((change) =>
+    writeCase(`${change.kind} ${entity}`, ['coach'], ({ coach }) => [coach.account, change]),
+  );
 }

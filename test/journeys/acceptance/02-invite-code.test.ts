@@ -18,7 +18,7 @@ test('a client who enters an invite code appears on the dashboard, and the invit
   await expect(text(client, /^Casey Coach will be your coach, and will see/)).toBeVisible();
   await button(client, 'Link coach').click();
 
-  await expect(text(dashboard, 'Robin Client')).toBeVisible();
+  await expect(button(dashboard, /Robin Client/)).toBeVisible();
   await button(dashboard, 'Invite a client').click();
   await expect(text(dashboard, 'Used')).toBeVisible();
 });

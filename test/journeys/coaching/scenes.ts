@@ -1,12 +1,17 @@
-import { button } from '../../harness/steps.ts';
+import { button, field } from '../../harness/steps.ts';
 import type { Scene } from '../../screens/scene.ts';
 
 export const scenes: Record<string, Scene> = {
-  invite: {
+  invite: { as: 'demoCoach', path: '/invite', shows: 'Recent invites' },
+  pending: {
     as: 'newCoach',
     path: '/invite',
-    act: (page) => button(page, 'Create an invite').click(),
-    shows: 'Recent invites',
+    async act(page) {
+      await field(page, 'Name (optional)').fill('Robin Client');
+      await field(page, 'E-mail (optional)').fill('robin@example.test');
+      await button(page, 'Create an invite').click();
+    },
+    shows: 'Starts when they join',
   },
   'join-failing': { as: 'newClient', path: '/join/AAAAAAAA', shows: /This code doesn't work/ },
 };

@@ -1,4 +1,4 @@
-import { goOffline, text } from '../../harness/steps.ts';
+import { button, goOffline, text } from '../../harness/steps.ts';
 import type { Scene } from '../../screens/scene.ts';
 
 export const scenes: Record<string, Scene> = {
@@ -17,7 +17,18 @@ export const scenes: Record<string, Scene> = {
   client: {
     as: 'demoCoach',
     path: ({ demo }) => `/clients/${demo.members[0].id}`,
-    shows: 'Squat and row',
+    act: (page) => button(page, 'Previous week').click(),
+    shows: 'Planned',
+  },
+  'client-assigned': {
+    as: 'demoCoach',
+    path: ({ demo }) => `/clients/${demo.members[0].id}/assigned`,
+    shows: 'Weekly check-in',
+  },
+  'client-notes': {
+    as: 'demoCoach',
+    path: ({ demo }) => `/clients/${demo.members[0].id}/notes`,
+    shows: /^Note of/,
   },
   'client-plan': {
     as: 'demoCoach',

@@ -2,6 +2,12 @@ import { button } from '../../harness/steps.ts';
 import type { Scene } from '../../screens/scene.ts';
 
 export const scenes: Record<string, Scene> = {
+  template: {
+    as: 'demoCoach',
+    path: '/programs?section=habits',
+    act: (page) => button(page, /^Stretch/).click(),
+    shows: 'Reminder time',
+  },
   list: { as: 'demoClient', path: '/habits', shows: 'Pack a lunch' },
   calendar: {
     as: 'demoClient',

@@ -4,6 +4,7 @@ import { foldChecks, streakOf } from '@coached/domain/habits/streak';
 import { addDays, daysFrom, WEEKDAYS } from '@coached/domain/time/day';
 import { readRow, readRows } from '@coached/server/sync/read';
 import { sampleHabit, saveHabit } from '../../harness/habits.ts';
+import { sampleHabitTemplate } from '../../harness/templates.ts';
 import type { SimulatedFeature, Turn } from '../move.ts';
 
 const TICKED = '0190a000-0000-7000-8000-000000000001';
@@ -37,6 +38,11 @@ export const feature: SimulatedFeature = {
     reschedule,
   ],
   coachMoves: [
+    ({ command, coach: { account }, random }) => {
+      command.create(account, 'habitTemplates', sampleHabitTemplate({ id: TICKED }));
+      if (random.chance(0.3)) command.delete(account, 'habitTemplates', TICKED);
+      else command.edit(account, 'habitTemplates', TICKED, { weekdays: [random.integer(1, 7)] });
+    },
     ({ command, athlete, coach }) =>
       command.create(
         athlete.scope,

@@ -1,5 +1,6 @@
 import type { Topic } from '@coached/domain/chat/topic';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { type Go, useGo } from '../../navigation/use-go.ts';
@@ -16,6 +17,10 @@ const KINDS: Record<
   workout: {
     icon: Dumbbell,
     open: (go, logId, clientId) => go.to('WorkoutLog', { logId, clientId }),
+  },
+  checkIn: {
+    icon: ClipboardCheck,
+    open: (go, answerId, clientId) => go.to('CheckInAnswer', { answerId, clientId }),
   },
   photo: { icon: Camera, open: (go, photoId, clientId) => go.to('Photo', { photoId, clientId }) },
 };

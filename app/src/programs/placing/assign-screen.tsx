@@ -1,4 +1,4 @@
-import type { DashboardClient } from '@coached/domain/dashboard/routes';
+import type { Roster } from '@coached/domain/dashboard/routes';
 import { assignProgram } from '@coached/domain/programs/routes';
 import { addDays, isDay } from '@coached/domain/time/day';
 import { later } from '@coached/domain/time/instant';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ClientChooser } from '../../dashboard/client-chooser.tsx';
 import { useClients } from '../../dashboard/use-clients.ts';
+import { useRecipients } from '../../dashboard/use-recipients.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useCall } from '../../sync/use-call.ts';
@@ -35,22 +36,21 @@ interface Params {
 function AssignForm({
   program,
   days,
-  clients,
+  roster,
   to,
   after,
-}: Placeable & Omit<Params, 'programId'> & { clients: DashboardClient[] }): ReactNode {
+}: Placeable & Omit<Params, 'programId'> & { roster: Roster }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const [enrollmentId] = useState(useClient().newId);
-  const [clientIds, setClientIds] = useState(to ? [to] : []);
-  const count = clientIds.length;
+  const { count, recipients, chooser } = useRecipients(roster, to);
   const [firstWeek, setFirstWeek] = useState(1);
   const weeks = useWeekOptions(days.at(-1)?.week ?? 1);
   const remaining = useMemo(() => days.filter(({ week }) => week >= firstWeek), [days, firstWeek]);
   // It may already be tomorrow where a client lives.
   const form = useTimetable(
     remaining,
-    clients.map(({ today }) => today).reduce(later, usePerson().today),
+    roster.clients.map(({ today }) => today).reduce(later, usePerson().today),
     { firstWeek, from: after && isDay(after) ? addDays(after, 1) : undefined },
   );
   const call = useCall(assignProgram, () => {
@@ -63,7 +63,7 @@ function AssignForm({
       call.mutate({
         programId: program.id,
         enrollmentId,
-        clientIds,
+        ...recipients,
         timetable,
         pauseCurrent: false,
       }),
@@ -94,9 +94,7 @@ function AssignForm({
             {form.card}
           </>
         }
-        clients={clients}
-        chosen={clientIds}
-        onChange={setClientIds}
+        {...chooser}
       />
     </DetailScreen>
   );
@@ -109,7 +107,7 @@ export function AssignScreen({ programId, ...params }: Params): ReactNode {
   if (programId && data) {
     return (
       <WithTrainingDays programId={programId}>
-        {(placeable) => <AssignForm {...placeable} clients={data.clients} {...params} />}
+        {(placeable) => <AssignForm {...placeable} roster={data} {...params} />}
       </WithTrainingDays>
     );
   }

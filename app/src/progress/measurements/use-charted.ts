@@ -2,8 +2,8 @@ import { BODY_FIELDS, type BodyField } from '@coached/domain/progress/measuremen
 import {
   type Reading,
   seriesOf,
+  seriesSince,
   TREND_MEMORY_DAYS,
-  trendOf,
 } from '@coached/domain/progress/series';
 import { addDays } from '@coached/domain/time/day';
 import { useMemo } from 'react';
@@ -14,7 +14,6 @@ import { useRows, useShelf } from '../../sync/use-rows.ts';
 export interface Charted {
   field: BodyField;
   readings: Reading[];
-  /** Only weight swings enough from day to day to need one. */
   trend: Reading[] | undefined;
   /** It may be from before that time. */
   latest: Reading;
@@ -26,15 +25,13 @@ export function useCharted(days: number | undefined): Charted[] {
   const from = days ? addDays(today, -days) : '';
   useShelf(scope, 'measurements', days ? addDays(today, -days - TREND_MEMORY_DAYS) : '');
   const entries = useRows(scope, 'measurements');
-  return useMemo(() => {
-    const within = (series: Reading[]): Reading[] => series.filter(({ date }) => date >= from);
-    return BODY_FIELDS.flatMap((field) => {
-      const series = seriesOf(entries, field);
-      const latest = series.at(-1);
-      const readings = within(series);
-      const trend =
-        field === 'weightKg' && readings.length > 2 ? within(trendOf(series)) : undefined;
-      return latest ? { field, readings, trend, latest } : [];
-    });
-  }, [entries, from]);
+  return useMemo(
+    () =>
+      BODY_FIELDS.flatMap((field) => {
+        const series = seriesOf(entries, field);
+        const latest = series.at(-1);
+        return latest ? { field, latest, ...seriesSince(series, field, from) } : [];
+      }),
+    [entries, from],
+  );
 }

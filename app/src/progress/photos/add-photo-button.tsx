@@ -14,7 +14,11 @@ import { Dialog } from '../../ui/dialog.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { DetailsDialog } from './details-dialog.tsx';
 
-export function AddPhotoButton(): ReactNode {
+export function AddPhotoButton({
+  kind = 'primary',
+}: {
+  kind?: 'primary' | 'secondary';
+}): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
   const { scope, today } = usePerson();
@@ -25,7 +29,7 @@ export function AddPhotoButton(): ReactNode {
   const close = (): void => setStep(undefined);
   return (
     <>
-      <Button label={title} kind="primary" icon={Camera} grow onPress={() => setStep('picking')} />
+      <Button label={title} kind={kind} icon={Camera} grow onPress={() => setStep('picking')} />
       {step === 'picking' && (
         <Dialog title={title} onClose={close}>
           <PictureSources onPicked={setStep} />

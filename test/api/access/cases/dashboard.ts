@@ -1,4 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { getDashboard } from '@coached/domain/dashboard/routes';
-import { type AccessCase, COACHES } from '../case.ts';
+import { toDay } from '@coached/domain/time/day';
+import { type AccessCase, COACHES, coachsOwnCases } from '../case.ts';
 
-export const cases: AccessCase[] = [{ route: getDashboard, allowed: COACHES, input: () => ({}) }];
+const id = randomUUID();
+
+export const cases: AccessCase[] = [
+  { route: getDashboard, allowed: COACHES, input: () => ({}) },
+  ...coachsOwnCases('clientTags', { id, tags: ['Online'] }),
+  ...coachsOwnCases(
+    'clientNotes',
+    { id, clientId: id, date: toDay('2027-03-01'), text: 'Knee' },
+    { text: 'Hip' },
+  ),
+  ...coachsOwnCases('dismissals', { id, mark: '' }),
+];

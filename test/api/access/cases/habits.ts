@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { habitCheck } from '@coached/domain/habits/check';
 import { createRow, editRow } from '@coached/domain/sync/change';
 import { sampleHabit } from '../../../harness/habits.ts';
-import { type AccessCase, writeCase } from '../case.ts';
+import { sampleHabitTemplate } from '../../../harness/templates.ts';
+import { type AccessCase, coachsOwnCases, writeCase } from '../case.ts';
 
 const habitId = randomUUID();
 
 export const cases: AccessCase[] = [
+  ...coachsOwnCases('habitTemplates', sampleHabitTemplate(), { title: 'Walk' }),
   writeCase('create habits', ['owner', 'coach'], ({ owner }) => [
     owner.scope,
     createRow('habits', sampleHabit(owner.today())),

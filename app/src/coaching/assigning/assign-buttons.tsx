@@ -1,0 +1,42 @@
+import { type Assignment, ASSIGNMENT_KINDS } from '@coached/domain/coaching/assignment';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGo } from '../../navigation/use-go.ts';
+import { Button } from '../../ui/button.tsx';
+import { IconTile } from '../../ui/icon.tsx';
+import { Row } from '../../ui/layout.tsx';
+
+const ICONS = { program: CalendarDays, habit: ListChecks, checkIn: ClipboardCheck };
+
+export function AssignmentIcon({ kind }: Pick<Assignment, 'kind'>): ReactNode {
+  return <IconTile glyph={ICONS[kind]} tone="accent" />;
+}
+
+interface Props {
+  /** A client's id, or a pending client's. */
+  to: string;
+  kinds?: readonly Assignment['kind'][];
+}
+
+export function AssignButtons({ to, kinds = ASSIGNMENT_KINDS }: Props): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <Row wrap>
+      {kinds.map((kind) => (
+        <Button
+          key={kind}
+          label={t(`coaching.assign.titles.${kind}`)}
+          icon={ICONS[kind]}
+          grow
+          onPress={() =>
+            kind === 'program' ? go.to('Assign', { to }) : go.to('AssignTemplate', { kind, to })
+          }
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,106 @@
+import { faultIn } from '@coached/domain/contract/validate';
+import { type ClientNote, clientNoteText } from '@coached/domain/dashboard/private';
+import { accountScope } from '@coached/domain/sync/scope';
+import { orderBy } from 'es-toolkit';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson, useViewer } from '../../accounts/person.tsx';
+import { useClient } from '../../sync/use-client.ts';
+import { useCommand } from '../../sync/use-command.ts';
+import { useDraftText } from '../../sync/use-draft-text.ts';
+import { useRows, useShelf } from '../../sync/use-rows.ts';
+import { useDates } from '../../time/use-dates.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { TextField } from '../../ui/input.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { List } from '../../ui/list.tsx';
+import { SavedText } from '../../ui/saved-text.tsx';
+import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
+
+function NoteCard({ note }: { note: ClientNote }): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const run = useCommand();
+  const undoable = useUndoable();
+  const account = accountScope(client.userId);
+  const name = t('dashboard.notes.of', { date: useDates().day(note.date, 'withYear') });
+  const remove = (): void =>
+    undoable(
+      client.command((command) => command.delete(account, 'clientNotes', note.id)),
+      t('app.removed', { name }),
+      () => client.command((command) => command.create(account, 'clientNotes', note)),
+    );
+  return (
+    <Card>
+      <Row top>
+        <SavedText
+          label={name}
+          multiline
+          grow
+          schema={clientNoteText}
+          value={note.text}
+          onSave={(text) =>
+            run((command) => command.edit(account, 'clientNotes', note.id, { text }))
+          }
+        />
+        <IconButton label={t('app.remove', { name })} icon={Trash} onPress={remove} />
+      </Row>
+    </Card>
+  );
+}
+
+function NewNote(): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const attempt = useAttempt();
+  const { id: clientId, today: date } = usePerson();
+  const [text, setText] = useDraftText(`note ${clientId}`);
+  const fault = faultIn(clientNoteText, text);
+
+  async function add(): Promise<void> {
+    const note = { id: client.newId(), clientId, date, text: text.trim() };
+    await client.command((command) =>
+      command.create(accountScope(client.userId), 'clientNotes', note),
+    );
+    setText('');
+  }
+
+  return (
+    <Card>
+      <TextField
+        label={t('dashboard.notes.new')}
+        hint={t('dashboard.notes.private')}
+        multiline
+        value={text}
+        error={text.trim() === '' ? undefined : fault}
+        onChangeText={setText}
+      />
+      <Button
+        label={t('dashboard.notes.add')}
+        kind="primary"
+        icon={Lock}
+        disabled={fault !== undefined}
+        onPress={() => attempt(add())}
+      />
+    </Card>
+  );
+}
+
+export function NotesSection(): ReactNode {
+  const account = accountScope(useViewer().id);
+  const { id } = usePerson();
+  useShelf(account, 'clientNotes', id, id);
+  const notes = useRows(account, 'clientNotes').filter(({ clientId }) => clientId === id);
+  return (
+    <List
+      spaced
+      header={<NewNote />}
+      items={orderBy(notes, ['date', 'id'], ['desc'])}
+      renderItem={(note) => <NoteCard note={note} />}
+      empty={null}
+    />
+  );
+}

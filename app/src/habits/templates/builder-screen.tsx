@@ -1,0 +1,53 @@
+import type { HabitTemplate } from '@coached/domain/habits/template';
+import { accountScope } from '@coached/domain/sync/scope';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuilderActions } from '../../coaching/assigning/builder-actions.tsx';
+import { WithOwn } from '../../coaching/assigning/with-own.tsx';
+import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { useClient } from '../../sync/use-client.ts';
+import { Card } from '../../ui/card.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { useUndo } from '../../ui/undo.tsx';
+import { HabitFields } from '../habit-fields.tsx';
+import { useTemplateForm } from './use-template-form.ts';
+
+function Builder({ template }: { template: HabitTemplate }): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const account = accountScope(client.userId);
+  const undo = useUndo();
+  const control = useTemplateForm(template, undo);
+  return (
+    <DetailScreen
+      title={template.title}
+      width="form"
+      actions={
+        <BuilderActions
+          kind="habit"
+          template={template}
+          undo={undo}
+          remove={() =>
+            client.command((command) => command.delete(account, 'habitTemplates', template.id))
+          }
+          restore={() =>
+            client.command((command) => command.create(account, 'habitTemplates', template))
+          }
+        />
+      }
+    >
+      <Caption>{t('coaching.assign.builderHint')}</Caption>
+      <Card gap={16}>
+        <HabitFields control={control} />
+      </Card>
+    </DetailScreen>
+  );
+}
+
+export function HabitBuilderScreen({ templateId }: { templateId: string }): ReactNode {
+  return (
+    <WithOwn entity="habitTemplates" id={templateId}>
+      {(template) => <Builder key={template.id} template={template} />}
+    </WithOwn>
+  );
+}

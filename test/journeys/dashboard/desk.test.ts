@@ -1,0 +1,110 @@
+import { link } from '@coached/dev/accounts/demo';
+import { inviteCodeIn } from '@coached/domain/coaching/invite';
+import { readRows } from '@coached/server/sync/read';
+import { expect, test } from '../../harness/browser.ts';
+import { DESKTOP } from '../../harness/chromium.ts';
+import { coachAndClient, newEmail, newPerson } from '../../harness/people.ts';
+import { button, choose, field, goToTab, group, heading, text } from '../../harness/steps.ts';
+import { assignDay, saveLog, squatLog } from '../../harness/training.ts';
+
+test('a program, a habit and an intake that are assigned to an invite are on Today at joining', async ({
+  open,
+  server,
+}) => {
+  const coach = await open(await newPerson(server, 'coach'));
+  await goToTab(coach, 'Library', 'Habits');
+  await button(coach, 'New habit').click();
+  for (const title of ['Drink water', 'Drink wine']) {
+    await field(coach, 'Name').fill(title);
+    await expect(heading(coach, title)).toBeVisible();
+  }
+  await button(coach, 'Undo').click();
+  await expect(field(coach, 'Name')).toHaveValue('Drink water');
+  await coach.getByRole('switch').click();
+  await button(coach, 'Back').click();
+  await expect(button(coach, /^Drink water/)).toContainText('8:00');
+
+  const address = newEmail();
+  await goToTab(coach, 'Clients');
+  await button(coach, 'Invite a client').click();
+  await field(coach, 'Name (optional)').fill('Robin');
+  await field(coach, 'E-mail (optional)').fill(address);
+  await button(coach, 'Create an invite').click();
+  for (const [kind, name] of [
+    ['program', /Foundations of Strength/],
+    ['habit', /^Drink water/],
+    ['check-in', /^Intake/],
+  ] as const) {
+    await button(coach, `Assign a ${kind}`).click();
+    if (kind === 'program') await field(coach, 'Search programs').fill('Foundations of Strength');
+    await button(coach, name).first().click();
+    await button(coach, 'Assign to 1 client').click();
+  }
+  await expect(button(coach, /^Remove/)).toHaveCount(3);
+  await button(coach, 'Send by e-mail').click();
+  const code = inviteCodeIn((await server.mailbox.take(address)).text);
+
+  const client = await open(await newPerson(server, 'client'), `/join/${code}`);
+  await button(client, 'Link coach').click();
+  await expect(text(coach, 'This invite has been used.')).toBeVisible();
+  await button(client, 'Back').click();
+  for (const title of ['Squat and bench', 'Drink water', 'Intake'])
+    await expect(text(client, title)).toBeVisible();
+});
+
+test('a coach works through their clients: needs, order, the week, tags and notes', async ({
+  open,
+  server,
+}) => {
+  const { coach, client } = await coachAndClient(server);
+  const other = await newPerson(server, 'client', { displayName: 'Alex Other' });
+  await link(server.services, coach.userId, other.userId);
+  await assignDay(coach, client, {});
+  const [{ id: scheduledWorkoutId }] = await readRows(
+    server.services.db,
+    client.scope,
+    'scheduledWorkouts',
+  );
+  await saveLog(
+    client,
+    squatLog(
+      server.clock(),
+      [
+        [60, 5],
+        [60, 3],
+      ],
+      { date: client.today(), scheduledWorkoutId, note: 'Knee sore', effort: 5 },
+    ),
+  );
+
+  const page = await open(coach, '/', { viewport: DESKTOP });
+  const need = group(page, 'Alex Other: No plan');
+  await button(need, 'Dismiss').click();
+  await expect(need).toBeHidden();
+  const rows = button(page, /Alex Other|Robin Client/);
+  await expect(rows).toContainText(['Alex Other', 'Robin Client']);
+  await button(page, 'Sort by Adherence').click();
+  await expect(rows).toContainText(['Robin Client', 'Alex Other']);
+
+  await rows.first().click();
+  await expect(group(page, 'Squats')).toContainText(/Knee sore.*5 reps60\skg × 5.*60\skg × 3/);
+  await expect(page.getByRole('img', { name: 'Short of the plan' })).toHaveCount(2);
+  await button(page, 'Tags').click();
+  await field(page, 'New tag').fill('Rehab');
+  await button(page, 'Done').click();
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await field(page, 'New note').fill('Ask about the knee');
+  await button(page, 'Add note').click();
+  const note = page.getByRole('textbox', { name: /^Note of/ });
+  await expect(note).toHaveValue('Ask about the knee');
+
+  await page.keyboard.press('j');
+  await expect(heading(page, 'Alex Other')).toBeVisible();
+  await expect(note).toBeHidden();
+  await page.keyboard.press('k');
+  await expect(note).toBeVisible();
+
+  await goToTab(page, 'Clients');
+  await choose(page, 'Rehab');
+  await expect(rows).toHaveText([/Robin Client/]);
+});
