@@ -6,6 +6,16 @@ const appId = process.env.APP_ID ?? 'app.coached';
 
 const microphonePermission = 'Coached records sound only with the videos that you take.';
 
+const HEALTH_READS = [
+  'STEPS',
+  'EXERCISE',
+  'SLEEP',
+  'WEIGHT',
+  'BODY_FAT',
+  'NUTRITION',
+  'HEALTH_DATA_IN_BACKGROUND',
+];
+
 const config: ExpoConfig = {
   name: 'Coached',
   slug: 'coached',
@@ -14,14 +24,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     associatedDomains: [`webcredentials:${hostname}`, `applinks:${hostname}`],
   },
   android: {
     package: appId,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    // Without it, Android may show a reminder up to an hour late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without it, Android may show a reminder up to an hour late.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      ...HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
+    ],
     intentFilters: [
       {
         action: 'VIEW',
@@ -33,11 +47,24 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    '@bacons/apple-targets',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Coached reads your workouts, steps, sleep, meals, weight and body fat, to show them to you and your coach.',
+        NSHealthUpdateUsageDescription: 'Coached saves the workouts that you do on your watch.',
+        background: true,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-audio',
       { microphonePermission, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    'expo-background-task',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     'expo-localization',
     [
       'expo-image-picker',
@@ -51,6 +78,7 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-sqlite',
     'expo-video',
+    'react-native-health-connect',
   ],
 };
 

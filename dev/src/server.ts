@@ -4,8 +4,10 @@ import { createServer } from '@coached/server/server';
 import { mountDemoSignIn } from './accounts/sign-in.ts';
 import { DATABASE_URL } from './databases.ts';
 import { loadDemo } from './demo/demo.ts';
+import { mountHealthPanel } from './devices/health/panel.ts';
 import { mountProviderPanel } from './devices/providers/panel.ts';
 import { startProviders } from './devices/providers/start.ts';
+import { mountWatchPanel } from './devices/watch/panel.ts';
 import { startMailbox } from './mail/mailbox.ts';
 import { mountMailPanel } from './mail/panel.ts';
 import { createFakePushSender } from './notifications/fake-sender.ts';
@@ -36,6 +38,8 @@ await loadDemo(server.services, timeZone);
 mountDevPage(server.http, [
   // One panel for each stand-in.
   mountDemoSignIn(server),
+  mountWatchPanel(server.http, clock),
+  mountHealthPanel(server.http, clock, timeZone),
   mountProviderPanel(server.http, providers, () => dayIn(timeZone, clock())),
   mountMailPanel(server.http, mailbox),
   mountPushPanel(server.http, pushSender),

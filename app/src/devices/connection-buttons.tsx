@@ -1,5 +1,5 @@
 import { isRefusal } from '@coached/domain/contract/problem';
-import type { DeviceConnection } from '@coached/domain/devices/connection';
+import { type DeviceConnection, isLive } from '@coached/domain/devices/connection';
 import { providerBusy } from '@coached/domain/devices/routes';
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,8 +14,9 @@ import { ConsentDialog } from './consent-dialog.tsx';
 
 interface Props {
   connection: DeviceConnection;
-  onConnect: () => Promise<unknown>;
-  onSync: () => Promise<unknown>;
+  /** Both are left out for a health store on another device. */
+  onConnect?: () => Promise<unknown>;
+  onSync?: () => Promise<unknown>;
   onDisconnect: () => Promise<unknown>;
 }
 
@@ -36,7 +37,7 @@ export function ConnectionButtons({
       {/* The card already tells of a provider that is not answering. */}
       {!isRefusal(sync.error, providerBusy) && <ErrorBanner error={sync.error} />}
       <Row wrap>
-        {state === 'disconnected' || state === 'error' ? (
+        {!isLive(state) && onConnect && (
           <Button
             label={t(`devices.${verb}`)}
             name={t(`devices.${verb}To`, { name })}
@@ -44,7 +45,8 @@ export function ConnectionButtons({
             grow
             onPress={() => setAsking('connect')}
           />
-        ) : (
+        )}
+        {isLive(state) && onSync && (
           <Button
             label={t('devices.syncNow')}
             name={t('devices.syncName', { name })}
@@ -63,7 +65,9 @@ export function ConnectionButtons({
           />
         )}
       </Row>
-      {asking === 'connect' && <ConsentDialog id={id} onAgree={onConnect} onClose={close} />}
+      {asking === 'connect' && onConnect && (
+        <ConsentDialog id={id} onAgree={onConnect} onClose={close} />
+      )}
       {asking === 'disconnect' && (
         <Confirm
           title={t('devices.disconnectFrom', { name })}

@@ -1,4 +1,4 @@
-import { BRINGS, type DeviceConnection } from '@coached/domain/devices/connection';
+import { BRINGS, type DeviceConnection, isLive } from '@coached/domain/devices/connection';
 import { dayIn, daysBetween } from '@coached/domain/time/day';
 import { timeIn } from '@coached/domain/time/zone';
 import { difference } from 'es-toolkit';
@@ -73,12 +73,11 @@ export function ConnectionCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, state } = connection;
-  const isLive = state === 'connecting' || state === 'connected';
-  const kinds = isLive ? connection.kinds : BRINGS[id];
+  const kinds = isLive(state) ? connection.kinds : BRINGS[id];
   return (
     <Card role="group" aria-label={sourceName(id)}>
       <Row gap={12} top>
-        <IconTile glyph={SOURCE_GLYPHS[id]} tone={isLive ? 'accent' : 'neutral'} />
+        <IconTile glyph={SOURCE_GLYPHS[id]} tone={isLive(state) ? 'accent' : 'neutral'} />
         <Stack gap={2} grow>
           <Row>
             <Text variant="strong" level={2} grow>
@@ -91,7 +90,7 @@ export function ConnectionCard({
           <Caption>{facts(...kinds.map((kind) => t(`devices.kinds.${kind}`)))}</Caption>
         </Stack>
       </Row>
-      {isLive && <Progress {...connection} />}
+      {isLive(state) && <Progress {...connection} />}
       {state === 'error' && <Caption color="red">{t('devices.ended')}</Caption>}
       {children}
     </Card>

@@ -11,6 +11,7 @@ import { useClient } from '../sync/use-client.ts';
 import { Banner } from '../ui/banner.tsx';
 import { ErrorBanner } from '../ui/failure.tsx';
 import { toast } from '../ui/toast';
+import { PhoneCards } from './phone-cards.tsx';
 import { ProviderCard } from './provider-card.tsx';
 
 /** A consent page leads back here, with a ticket or a setback. */
@@ -28,6 +29,7 @@ export function DevicesScreen({
     <DetailScreen title={t('devices.title')} subtitle={t('devices.hint')} width="form">
       {known && <Banner tone="red" text={t(`devices.setbacks.${known}`)} />}
       {ticket !== undefined && <Finishing ticket={ticket} />}
+      <PhoneCards />
       {PROVIDERS.map((provider) => (
         <ProviderCard
           key={provider}

@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navig
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
+import { Wearables } from '../devices/wearables.tsx';
 import { useOpenOnTap } from '../notifications/open.ts';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
@@ -41,6 +42,7 @@ export function Shell({
   return (
     <View style={styles.shell}>
       <LocalReminders />
+      <Wearables />
       {isFramed && <Sidebar current={top?.under ?? [tab]} />}
       <View role="main" style={styles.main}>
         {children}

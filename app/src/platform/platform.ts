@@ -1,3 +1,5 @@
+import type { HealthStore } from '@coached/client/devices/health-store';
+import type { WatchLink } from '@coached/client/devices/watch';
 import type { Files } from '@coached/client/media/files';
 import type { Alarms } from '@coached/client/reminders/local';
 import type { Storage } from '@coached/client/storage/storage';
@@ -75,6 +77,8 @@ export interface Platform {
   /** Gives the link that the page led back to. A browser gives none: it leaves the app, and comes back by itself. */
   openConsentPage(url: string, backLink: string): Promise<string | void>;
   notifications?: Notifications;
+  health?: HealthStore;
+  watch?: WatchLink;
   /** This is Safari on an iPhone, where only an app on the Home Screen has notifications. */
   needsHomeScreen?: boolean;
   updates?: Updates;

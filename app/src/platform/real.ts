@@ -1,17 +1,21 @@
-// Hermes has no plural rules of its own.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { readUnseen } from '../devices/read-unseen.ts';
 import { passkeys } from './passkeys.ts';
+import { defineBackgroundTask } from './phone/background.ts';
 import { openFiles } from './phone/files.ts';
 import { network } from './phone/network.ts';
 import { notifications } from './phone/notifications.ts';
 import { pictures } from './phone/pictures.ts';
 import { savedAccount } from './phone/saved-account.ts';
 import { openStorage } from './phone/storage.ts';
+import { wearables } from './phone/wearables';
 import type { Platform } from './platform.ts';
+
+// Hermes has no plural rules of its own.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 export const platform: Platform = {
   clock: () => toInstant(Date.now()),
@@ -28,4 +32,7 @@ export const platform: Platform = {
     return result.type === 'success' ? result.url : undefined;
   },
   notifications,
+  ...wearables,
 };
+
+defineBackgroundTask(() => readUnseen(platform));

@@ -26,6 +26,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // So few fit across a phone, and share out whatever room is left.
+  few: { paddingHorizontal: 2 },
   selected: { backgroundColor: colors.card },
 }));
 
@@ -73,7 +75,11 @@ export function Segmented<Value>({
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((known) => ({ ...known, [option.label]: layout.x }))
               }
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                options.length <= 5 && styles.few,
+                isSelected && styles.selected,
+              ]}
             >
               <Text variant="tag" color={isSelected ? 'text' : 'muted'}>
                 {option.label}

@@ -10,22 +10,26 @@ import { findExercise, standingsOf } from './standings.ts';
 
 export const runningWorkout = defineDraft<RunningWorkout>('running-workout');
 
+/** The workout as it would begin now, with its proposals. */
+export function prepareWorkout(client: Client, outline: Outline, today: Day): RunningWorkout {
+  const standingAt = standingsOf(client);
+  return beginWorkout(outline, {
+    id: client.newId(),
+    now: client.now(),
+    today,
+    standingAt(exerciseId) {
+      const exercise = findExercise(client, exerciseId);
+      return exercise && standingAt(exercise);
+    },
+  });
+}
+
 /** Does nothing while another workout is running. */
 export async function startWorkout(client: Client, outline: Outline, today: Day): Promise<void> {
   await loadForReplay(client, clientScope(client.userId));
   await client.command(async (command) => {
     if (await command.readDraft(runningWorkout)) return;
-    const standingAt = standingsOf(client);
-    const workout = beginWorkout(outline, {
-      id: client.newId(),
-      now: client.now(),
-      today,
-      standingAt(exerciseId) {
-        const exercise = findExercise(client, exerciseId);
-        return exercise && standingAt(exercise);
-      },
-    });
-    command.setDraft(runningWorkout, workout);
+    command.setDraft(runningWorkout, prepareWorkout(client, outline, today));
   });
 }
 

@@ -22,7 +22,7 @@ export type HealthStoreName = (typeof HEALTH_STORES)[number];
 export type Connectable = Provider | HealthStoreName;
 
 export const connectable = choice([...PROVIDERS, ...HEALTH_STORES]);
-const dataKinds = list(choice(DATA_KINDS), DATA_KINDS.length);
+export const dataKinds = list(choice(DATA_KINDS), DATA_KINDS.length);
 
 export const BRINGS: Record<Connectable, readonly DataKind[]> = {
   garmin: without(DATA_KINDS, 'nutrition'),
@@ -63,4 +63,8 @@ export function unconnected(id: Connectable): DeviceConnection {
     delayed: false,
     skipped: [],
   };
+}
+
+export function isLive(state: DeviceConnection['state']): boolean {
+  return state === 'connecting' || state === 'connected';
 }

@@ -5,6 +5,8 @@ import { connectable, PROVIDERS } from './connection.ts';
 
 export const notOffered = defineProblem(409, 'not-offered', 'devices.notOffered');
 export const notConnected = defineProblem(409, 'not-connected', 'devices.notConnected');
+export const nothingShared = defineProblem(403, 'nothing-shared', 'devices.setbacks.denied');
+export const storeUnavailable = defineProblem(503, 'store-unavailable', 'devices.unavailable');
 export const consentLapsed = defineProblem(422, 'consent-lapsed', 'devices.setbacks.lapsed');
 export const providerBusy = defineProblem(503, 'provider-busy', 'devices.busy');
 

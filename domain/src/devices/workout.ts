@@ -3,19 +3,22 @@ import type { CalendarWorkout } from '../programs/overview.ts';
 import { type Day, daysBetween } from '../time/day.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
 
-export type Sport =
-  | 'run'
-  | 'walk'
-  | 'hike'
-  | 'ride'
-  | 'swim'
-  | 'row'
-  | 'elliptical'
-  | 'strength'
-  | 'intervals'
-  | 'yoga'
-  | 'pilates'
-  | 'other';
+export const SPORTS = [
+  'run',
+  'walk',
+  'hike',
+  'ride',
+  'swim',
+  'row',
+  'elliptical',
+  'strength',
+  'intervals',
+  'yoga',
+  'pilates',
+  'other',
+] as const;
+
+export type Sport = (typeof SPORTS)[number];
 
 export interface Recording extends Pick<WorkoutLog, 'date' | 'startedAt' | 'endedAt' | 'title'> {
   /** The source's own id for it. */

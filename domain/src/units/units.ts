@@ -22,6 +22,10 @@ const SIZES = {
 
 export type Unit = keyof typeof SIZES;
 
+export function isUnit(name: string): name is Unit {
+  return Object.keys(SIZES).includes(name);
+}
+
 const UNITS = {
   weight: { metric: 'kg', imperial: 'lb' },
   length: { metric: 'cm', imperial: 'in' },

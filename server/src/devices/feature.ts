@@ -1,5 +1,6 @@
 import { Refusal } from '@coached/domain/contract/problem';
 import { PROVIDERS, unconnected } from '@coached/domain/devices/connection';
+import { sendReport } from '@coached/domain/devices/health/report';
 import * as routes from '@coached/domain/devices/routes';
 import { accountScope } from '@coached/domain/sync/scope';
 import { MINUTE_MS } from '@coached/domain/time/instant';
@@ -15,6 +16,7 @@ import { backfill, pollProviders, queueSync, subscribeToProvider, syncProvider }
 import { offeredProviders } from './providers/adapters.ts';
 import { ProviderFault } from './providers/transport.ts';
 import { syncLink } from './reading.ts';
+import { storeReport } from './reports.ts';
 import { queueRevocations, revokeGrant } from './revocation.ts';
 
 const CALLS_PER_ACCOUNT: Limit = { name: 'providers', tries: 60, perSeconds: 3600 };
@@ -49,6 +51,11 @@ export const devices: Feature = {
         await queueSync(services.db, link, MINUTE_MS);
         throw new Refusal(routes.providerBusy);
       });
+      return {};
+    }),
+
+    handle(sendReport, async (report, { services, actor }) => {
+      await storeReport(services, actor.userId, report);
       return {};
     }),
 

@@ -16,25 +16,30 @@ export function loggedSets({ sets }: RunningExercise): LoggedSet[] {
     .map(({ id, kind, rpe, values }) => ({ id, kind, rpe, ...values }));
 }
 
+export function asLogged(running: RunningExercise): LoggedExercise {
+  return {
+    ...pick(running.prescription, ['id', 'exerciseId', 'group', 'perSide', 'restSeconds']),
+    ...pick(running.exercise, ['name', 'measure', 'load']),
+    target: running.target,
+    note: running.note.trim() || undefined,
+    sets: loggedSets(running),
+  };
+}
+
 /** The ticked sets, and any note: "knee hurt, left it out" is worth keeping with no set. */
 export function loggedExercises({ exercises }: RunningWorkout): LoggedExercise[] {
-  return exercises
-    .map((running) => ({
-      ...pick(running.prescription, ['id', 'exerciseId', 'group', 'perSide', 'restSeconds']),
-      ...pick(running.exercise, ['name', 'measure', 'load']),
-      target: running.target,
-      note: running.note.trim() || undefined,
-      sets: loggedSets(running),
-    }))
-    .filter(({ sets, note }) => sets.length > 0 || note);
+  return exercises.map(asLogged).filter(({ sets, note }) => sets.length > 0 || note);
+}
+
+/** Where a workout ends once something more has happened in it. */
+export function endAfter(end: Instant, next: Instant): Instant {
+  return msBetween(end, next) > WALKED_AWAY_MS ? end : later(end, next);
 }
 
 /** A workout left open for hours ends at its last set, even if more are ticked on returning. */
 export function toLog(workout: RunningWorkout, now: Instant): WorkoutLog {
   const ticks = workout.exercises.flatMap(({ sets }) => sets.flatMap(({ doneAt }) => doneAt ?? []));
-  const endedAt = [...ticks.sort((a, b) => msBetween(b, a)), now].reduce((end, next) =>
-    msBetween(end, next) > WALKED_AWAY_MS ? end : later(end, next),
-  );
+  const endedAt = [...ticks.sort((a, b) => msBetween(b, a)), now].reduce(endAfter);
   return {
     ...pick(workout, ['id', 'date', 'startedAt', 'title', 'scheduledWorkoutId']),
     endedAt: later(endedAt, workout.startedAt),

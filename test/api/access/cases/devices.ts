@@ -1,3 +1,4 @@
+import { sendReport } from '@coached/domain/devices/health/report';
 import * as routes from '@coached/domain/devices/routes';
 import { type AccessCase, CLIENTS } from '../case.ts';
 
@@ -23,6 +24,11 @@ export const cases: AccessCase[] = [
     allowed: CLIENTS,
     input: () => ({ provider }),
     refusedAs: 'not-connected',
+  },
+  {
+    route: sendReport,
+    allowed: CLIENTS,
+    input: () => ({ source: 'appleHealth', connects: true, kinds: ['steps'] }),
   },
   { route: routes.endConnection, allowed: CLIENTS, input: () => ({ id: provider }) },
 ];

@@ -1,0 +1,45 @@
+import type { WatchPlan } from '@coached/domain/devices/watch/messages';
+import type { Message } from '@coached/domain/strings/message';
+import { debounce, isEqual } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { Client } from '../client.ts';
+import { takePost } from './watch-events.ts';
+import { watchPlan } from './watch-plan.ts';
+
+const SETTLE_MS = 300;
+
+/** WatchConnectivity. Messages are JSON, and may come late, twice or never. */
+export interface WatchLink {
+  isInstalled(): Promise<boolean>;
+  /** Takes the place of any plan that has not arrived. */
+  send(plan: string): void;
+  onPost(listener: (post: string) => void): () => void;
+}
+
+/** Keeps the watch's plan up to date and stores what it logs, until the function it gives is called. */
+export function serveWatch(
+  client: Client,
+  link: WatchLink,
+  say: (message: Message) => string,
+): () => void {
+  const inTurn = pLimit(1);
+  let sent: WatchPlan | undefined;
+  const update = debounce(() => {
+    const plan = watchPlan(client, say);
+    if (!isEqual(plan, sent)) link.send(JSON.stringify(plan));
+    sent = plan;
+  }, SETTLE_MS);
+
+  const stops = [
+    client.subscribe(update),
+    // After a failure the watch still has its events, and posts them again.
+    link.onPost((post) => void inTurn(() => takePost(client, post)).catch(() => {})),
+    update.cancel,
+  ];
+  update();
+  return () => {
+    for (const stop of stops) stop();
+    // Nobody's plan stays on the watch once they have signed out.
+    if (sent) link.send(JSON.stringify({ ...sent, days: [] }));
+  };
+}
