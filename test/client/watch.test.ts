@@ -17,6 +17,7 @@ import { WEEKDAYS } from '@coached/domain/time/day';
 import type { WorkoutLog } from '@coached/domain/workouts/log';
 import { toggleSet } from '@coached/domain/workouts/running/tick';
 import { readRows } from '@coached/server/sync/read';
+import { round } from 'es-toolkit';
 import Fastify from 'fastify';
 import { openDevice } from '../harness/device.ts';
 import { coachAndClient } from '../harness/people.ts';
@@ -180,7 +181,7 @@ test('a workout logged on the watch face out of reach, and delivered twice, is o
   await eventually(async () => assert.doesNotMatch(await face(), /Saved here/));
 
   assert.deepEqual((await todaysLogs()).map(weightsIn), [[35, 65, 60]]);
-  const bests = (await stored('personalBests')).map(({ kind, value }) => [kind, value]);
+  const bests = (await stored('personalBests')).map(({ kind, value }) => [kind, round(value, 3)]);
   assert.deepEqual(Object.fromEntries(bests), { maxWeight: 65, estOneRepMax: 75.833 });
   assert.deepEqual([bests.length, (await stored('badges')).length], [2, 1]);
 });

@@ -1,3 +1,6 @@
+// Hermes has no plural rules of its own.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -12,10 +15,6 @@ import { savedAccount } from './phone/saved-account.ts';
 import { openStorage } from './phone/storage.ts';
 import { wearables } from './phone/wearables';
 import type { Platform } from './platform.ts';
-
-// Hermes has no plural rules of its own.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 export const platform: Platform = {
   clock: () => toInstant(Date.now()),

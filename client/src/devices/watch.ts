@@ -1,12 +1,12 @@
 import type { WatchPlan } from '@coached/domain/devices/watch/messages';
 import type { Message } from '@coached/domain/strings/message';
-import { debounce, isEqual } from 'es-toolkit';
+import { throttle, isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Client } from '../client.ts';
 import { takePost } from './watch-events.ts';
 import { watchPlan } from './watch-plan.ts';
 
-const SETTLE_MS = 300;
+const AT_MOST_EVERY_MS = 500;
 
 /** WatchConnectivity. Messages are JSON, and may come late, twice or never. */
 export interface WatchLink {
@@ -24,11 +24,15 @@ export function serveWatch(
 ): () => void {
   const inTurn = pLimit(1);
   let sent: WatchPlan | undefined;
-  const update = debounce(() => {
-    const plan = watchPlan(client, say);
-    if (!isEqual(plan, sent)) link.send(JSON.stringify(plan));
-    sent = plan;
-  }, SETTLE_MS);
+  const update = throttle(
+    () => {
+      const plan = watchPlan(client, say);
+      if (!isEqual(plan, sent)) link.send(JSON.stringify(plan));
+      sent = plan;
+    },
+    AT_MOST_EVERY_MS,
+    { edges: ['trailing'] },
+  );
 
   const stops = [
     client.subscribe(update),
