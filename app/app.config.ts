@@ -15,12 +15,16 @@ const HEALTH_READS = [
   'NUTRITION',
   'HEALTH_DATA_IN_BACKGROUND',
 ];
+// The development project reads this file too, so paths must hold from either folder.
+const mark = '../app/assets/mark.png';
+const backgroundColor = '#0B7A55';
 
 const config: ExpoConfig = {
   name: 'Coached',
   slug: 'coached',
   scheme: 'coached',
   version: '0.1.0',
+  icon: '../app/assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
@@ -30,6 +34,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: mark, backgroundColor },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     permissions: [
       // Without it, Android may show a reminder up to an hour late.
@@ -76,6 +81,7 @@ const config: ExpoConfig = {
     ],
     'expo-notifications',
     'expo-secure-store',
+    ['expo-splash-screen', { image: mark, backgroundColor }],
     'expo-sqlite',
     'expo-video',
     'react-native-health-connect',

@@ -4,6 +4,9 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { execa } from 'execa';
 import { generateSW } from 'workbox-build';
 
+/** It is of no use offline, and most servers never ask for it. */
+const SENTRY = '**/sentry-*.js';
+
 const dist = join(import.meta.dirname, 'dist');
 
 await execa({
@@ -17,7 +20,7 @@ await execa({
 const { count, warnings } = await generateSW({
   globDirectory: dist,
   globPatterns: ['**/*.{html,js,css,woff2,png,svg,webmanifest}'],
-  globIgnores: [],
+  globIgnores: [SENTRY],
   swDest: join(dist, 'sw.js'),
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
@@ -30,7 +33,7 @@ const { count, warnings } = await generateSW({
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
-for await (const file of glob('**/*.{html,js,css}', { cwd: dist })) {
+for await (const file of glob('**/*.{html,js,css}', { cwd: dist, exclude: [SENTRY] })) {
   const path = join(dist, file);
   const bytes = await readFile(path);
   await writeFile(`${path}.gz`, gzipSync(bytes, { level: 9 }));

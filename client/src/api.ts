@@ -1,5 +1,12 @@
 import { type Problem, PROBLEM_CONTENT_TYPE, Refusal } from '@coached/domain/contract/problem';
-import { ACCOUNT_HEADER, hasBody, pathFields, type Route } from '@coached/domain/contract/route';
+import {
+  ACCOUNT_HEADER,
+  API_VERSION,
+  hasBody,
+  pathFields,
+  type Route,
+  VERSION_HEADER,
+} from '@coached/domain/contract/route';
 
 const TIMEOUT_MS = 30_000;
 
@@ -70,6 +77,7 @@ export function createApi(connection: Connection): Api {
           method: route.method,
           headers: {
             ...accountHeaders(connection),
+            [VERSION_HEADER]: String(API_VERSION),
             ...(body && { 'content-type': 'application/json' }),
           },
           body,

@@ -1,6 +1,7 @@
 create table users (
   id uuid primary key,
   email text not null unique,
+  suspended boolean not null default false,
   created_at timestamptz not null
 );
 

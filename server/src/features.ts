@@ -10,6 +10,7 @@ import type { Feature } from './feature.ts';
 import { habits } from './habits/feature.ts';
 import { http } from './http/feature.ts';
 import { media } from './media/feature.ts';
+import { monitoring } from './monitoring/feature.ts';
 import { notifications } from './notifications/feature.ts';
 import { nutrition } from './nutrition/feature.ts';
 import { programs } from './programs/feature.ts';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   habits,
   http,
   media,
+  monitoring,
   notifications,
   nutrition,
   programs,

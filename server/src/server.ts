@@ -32,9 +32,12 @@ export interface Server {
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { settings } = parts;
   const { t } = createTranslator('en');
-  const http = await createHttp(settings, t);
 
   await using starting = new AsyncDisposableStack();
+  const monitor = settings.sentry
+    ? starting.use((await import('./monitoring/sentry.ts')).startSentry(settings.sentry))
+    : undefined;
+  const http = await createHttp(settings, t, monitor);
   const { db, pool } = starting.use(connectDatabase(settings.databaseUrl, http.log));
   await migrate(db);
   const services: Services = {

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { MonitoringSettings } from '@coached/domain/monitoring/routes';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
 import { type DeviceSettings, readDeviceSettings } from './devices/settings.ts';
 
@@ -14,6 +16,12 @@ export interface Settings {
   smtpUrl: string;
   mailFrom: string;
   logLevel: string;
+  /** The addresses whose word is taken for who is calling. */
+  trustedProxies: string[];
+  signUpEmails: string[];
+  coachEmails: string[];
+  sentry: MonitoringSettings | null;
+  metricsToken: string | null;
   /** The exported web app, or null where something else serves it. */
   webRoot: string | null;
   mediaFolder: string;
@@ -36,6 +44,13 @@ const secret = makeValidator((text) => {
   throw new Error(`Use at least ${MIN_SECRET_LENGTH} random characters`);
 });
 
+const passkeyOrigin = makeValidator((text) => {
+  const { origin, protocol, hostname } = new URL(text);
+  const isAddress = hostname.startsWith('[') || isIP(hostname) !== 0;
+  if (/(^|\.)localhost$/.test(hostname) || (protocol === 'https:' && !isAddress)) return origin;
+  throw new Error('Passkeys need https and a host name, such as https://fit.example.com');
+});
+
 const file = makeValidator((path) => {
   if (path === '' || existsSync(path)) return path;
   throw new Error('There is no such file');
@@ -48,7 +63,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     : str({ default: '' });
   const env = cleanEnv(environment, {
     DATABASE_URL: url({ desc: "PostgreSQL's address" }),
-    PUBLIC_URL: url({ desc: 'Where people reach this server' }),
+    PUBLIC_URL: passkeyOrigin({ desc: 'Where people reach this server' }),
     SECRET: secret({ desc: 'Random text that keys hashes and signatures' }),
     SMTP_URL: url({ desc: "The mail server's address" }),
     MAIL_FROM: str({ desc: 'The sender of sign-in codes' }),
@@ -56,6 +71,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     PORT: port({ default: 3000 }),
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
     MEDIA_FOLDER: str({ default: fileURLToPath(new URL('../../data/media', import.meta.url)) }),
+    TRUSTED_PROXIES: commaList({ default: ['loopback'] }),
+    SIGN_UP_EMAILS: commaList({ default: [] }),
+    COACH_EMAILS: commaList({ default: [] }),
+    SENTRY_DSN: url({ default: undefined }),
+    SENTRY_TRACES_RATE: num({ default: 0.1 }),
+    METRICS_TOKEN: str({ default: '' }),
     MEDIA_MB_PER_ACCOUNT: num({ default: 10_240 }),
     APPLE_APP_IDS: commaList({ default: [] }),
     ANDROID_PACKAGE: str({ default: 'app.coached' }),
@@ -68,13 +89,20 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   });
   return {
     databaseUrl: env.DATABASE_URL,
-    publicUrl: new URL(env.PUBLIC_URL).origin,
+    publicUrl: env.PUBLIC_URL,
     host: env.HOST,
     port: env.PORT,
     secret: env.SECRET,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     logLevel: env.LOG_LEVEL,
+    trustedProxies: env.TRUSTED_PROXIES,
+    signUpEmails: env.SIGN_UP_EMAILS,
+    coachEmails: env.COACH_EMAILS,
+    sentry: env.SENTRY_DSN
+      ? { dsn: env.SENTRY_DSN, tracesSampleRate: env.SENTRY_TRACES_RATE }
+      : null,
+    metricsToken: env.METRICS_TOKEN || null,
     webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
     mediaFolder: resolve(env.MEDIA_FOLDER),
     mediaMegabytesPerAccount: env.MEDIA_MB_PER_ACCOUNT,

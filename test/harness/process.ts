@@ -8,9 +8,12 @@ const SERVER_ENTRY = new URL('../../server/src/main.ts', import.meta.url);
 /** A process of its own beside a server, on the same database: the production server, unless told otherwise. */
 export async function spawnServer(
   { services: { settings } }: Pick<Host, 'services'>,
-  entry = SERVER_ENTRY,
+  {
+    entry = SERVER_ENTRY,
+    environment = {},
+  }: { entry?: URL; environment?: Record<string, string> } = {},
 ) {
-  const port = await reservePort();
+  const port = environment.PORT ?? (await reservePort());
   const url = `http://localhost:${port}`;
   const env = {
     DATABASE_URL: settings.databaseUrl,
@@ -20,12 +23,16 @@ export async function spawnServer(
     SMTP_URL: settings.smtpUrl,
     MAIL_FROM: settings.mailFrom,
     MEDIA_FOLDER: settings.mediaFolder,
+    ...environment,
   };
-  const child = execaNode(entry, { env, stdout: 'ignore', stderr: 'inherit', reject: false });
+  const child = execaNode(entry, { env, buffer: false, stderr: 'inherit', reject: false });
+  const logged: Buffer[] = [];
+  child.stdout.on('data', (bytes: Buffer) => logged.push(bytes));
   await pRetry(() => fetch(`${url}/api/health`), { retries: 300, minTimeout: 200, factor: 1 });
   return {
     url,
     pid: child.pid,
+    log: () => Buffer.concat(logged).toString(),
     async [Symbol.asyncDispose]() {
       child.kill('SIGKILL');
       await child;

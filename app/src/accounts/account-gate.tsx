@@ -1,6 +1,7 @@
 import { createApi } from '@coached/client/api';
 import { type Account, getSession } from '@coached/domain/accounts/routes';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Monitored } from '../monitoring/monitored.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { Queries } from '../sync/queries.tsx';
 import { useAttempt } from '../ui/use-attempt.ts';
@@ -53,17 +54,19 @@ export function AccountGate(): ReactNode {
 
   if (!who) return null;
   return (
-    <Queries key={who.account?.userId}>
-      {who.account ? (
-        <OpenAccount
-          account={who.account}
-          followsLink={who.followsLink}
-          onChange={switchTo}
-          onLeave={() => switchTo(null)}
-        />
-      ) : (
-        <SignInScreen onSignedIn={(account, isNew) => attempt(switchTo(account, !isNew))} />
-      )}
-    </Queries>
+    <Monitored userId={who.account?.userId}>
+      <Queries key={who.account?.userId}>
+        {who.account ? (
+          <OpenAccount
+            account={who.account}
+            followsLink={who.followsLink}
+            onChange={switchTo}
+            onLeave={() => switchTo(null)}
+          />
+        ) : (
+          <SignInScreen onSignedIn={(account, isNew) => attempt(switchTo(account, !isNew))} />
+        )}
+      </Queries>
+    </Monitored>
   );
 }

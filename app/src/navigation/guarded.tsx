@@ -3,9 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
+import { CrashGuard } from '../monitoring/crash-guard.tsx';
+import { useOpeningTrace } from '../monitoring/use-monitor.ts';
 import { DeadEnd } from './dead-end.tsx';
 import type { ScreenDefinition } from './define.ts';
-import { useRememberRole } from './use-role.ts';
+import { useGo } from './use-go.ts';
+import { HOME_TABS, useRememberRole, useRole } from './use-role.ts';
 
 interface Props {
   screen: ScreenDefinition;
@@ -13,11 +16,17 @@ interface Props {
 }
 
 /** Shows a screen to those with its role, and notes that they are now acting in that role. */
-export function Guarded({ screen: { component: Component, role }, params }: Props): ReactNode {
+export function Guarded({
+  screen: { component: Component, role, path },
+  params,
+}: Props): ReactNode {
   const { roles } = useViewer();
   const isAllowed = !role || roles.includes(role);
   const isFocused = useIsFocused();
   const rememberRole = useRememberRole();
+  const go = useGo();
+  const home = HOME_TABS[useRole()];
+  useOpeningTrace(`/${path}`);
   useEffect(() => {
     if (role && isAllowed && isFocused) rememberRole(role);
   }, [role, isAllowed, isFocused, rememberRole]);
@@ -26,6 +35,10 @@ export function Guarded({ screen: { component: Component, role }, params }: Prop
   // In a browser a covered tab would otherwise still take the keyboard's focus.
   const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';
   return (
-    <View style={{ flex: 1, display }}>{isAllowed ? content : <DeadEnd problem={noAccess} />}</View>
+    <View style={{ flex: 1, display }}>
+      <CrashGuard onLeave={() => go.toTab(home)}>
+        {isAllowed ? content : <DeadEnd problem={noAccess} />}
+      </CrashGuard>
+    </View>
   );
 }

@@ -16,6 +16,9 @@ import { ROLES } from './profile.ts';
 import { signInCode } from './sign-in-code.ts';
 
 export const wrongCode = defineProblem(422, 'wrong-code', 'accounts.code.wrong');
+export const signUpClosed = defineProblem(403, 'sign-up-closed', 'accounts.signUpClosed');
+export const coachingClosed = defineProblem(403, 'coaching-closed', 'accounts.coachingClosed');
+export const suspended = defineProblem(403, 'suspended', 'accounts.suspended');
 export const noAccount = defineProblem(422, 'no-account', 'accounts.noAccount');
 export const passkeyRejected = defineProblem(422, 'passkey-rejected', 'accounts.passkey.rejected');
 

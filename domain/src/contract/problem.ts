@@ -34,5 +34,6 @@ export const signedOut = defineProblem(401, 'signed-out', 'problems.signedOut');
 export const noAccess = defineProblem(403, 'no-access', 'problems.noAccess');
 export const notFound = defineProblem(404, 'not-found', 'problems.notFound');
 export const tooLarge = defineProblem(413, 'too-large', 'problems.tooLarge');
+export const updateRequired = defineProblem(426, 'update-required', 'sync.advice.updateRequired');
 export const tooManyRequests = defineProblem(429, 'too-many-requests', 'problems.tooManyRequests');
 export const serverError = defineProblem(500, 'server-error', 'problems.serverError');

@@ -57,3 +57,8 @@ export function pathFields(route: Pick<Route, 'path'>): string[] {
 
 /** Names the account that a request is for, so that one account's writes never reach another. */
 export const ACCOUNT_HEADER = 'coached-account';
+
+/** An app says which API it was built for. Raise the oldest when a change would mislead earlier apps. */
+export const VERSION_HEADER = 'coached-api-version';
+export const API_VERSION = 1;
+export const OLDEST_API_VERSION = 1;

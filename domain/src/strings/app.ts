@@ -7,6 +7,8 @@ export const app = {
   notices: 'Notices',
   loading: 'Loading',
   unavailable: 'Not available',
+  crashed: 'Something went wrong on this screen.',
+  crashedHint: 'All that you had saved is safe, a running workout too.',
   home: 'Go home',
   back: 'Back',
   close: 'Close',

@@ -7,6 +7,7 @@ import type { Tables } from '../database/schema.ts';
 import type { Limit } from '../http/limiter.ts';
 import { enqueue, type Job } from '../jobs/job.ts';
 import type { Services } from '../services.ts';
+import { signUpProblem } from './admission.ts';
 import { createUser, findUserId, type NewUser } from './users.ts';
 
 const MAILS_PER_ADDRESS: Limit = { name: 'code-mails', tries: 5, perSeconds: 15 * 60 };
@@ -90,12 +91,13 @@ export async function redeemCode(
   const match = await spendCode(services, email, code);
   const userId = await findUserId(db, email);
   if (userId) return userId;
-  if (signUp) return createUser(services, { email, ...signUp });
+  const problem = signUp && (await signUpProblem(services, email, signUp.role));
+  if (signUp && !problem) return createUser(services, { email, ...signUp });
   // Only the mailbox's owner learns this, and they keep the code to sign up with.
   await db
     .insertInto('signInCodes')
     .values(match)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  throw new Refusal(noAccount);
+  throw new Refusal(problem ?? noAccount);
 }

@@ -1,8 +1,10 @@
 import * as routes from '@coached/domain/accounts/routes';
 import { normalizeEmail } from '@coached/domain/accounts/sign-in-code';
+import { Refusal } from '@coached/domain/contract/problem';
 import { handle, handlePublic } from '../http/handler.ts';
 import type { Limit } from '../http/limiter.ts';
 import { writeAs } from '../sync/writer.ts';
+import { coachProblem } from './admission.ts';
 import { clearSessionCookie, sessionOf, signIn } from './authenticate.ts';
 import { redeemCode, sendCode } from './codes.ts';
 import { deviceName } from './device-name.ts';
@@ -63,6 +65,8 @@ export const handlers = [
   }),
 
   handle(routes.addRole, async ({ role }, { services, actor }) => {
+    const problem = coachProblem(services.settings, await emailOf(services.db, actor.userId), role);
+    if (problem) throw new Refusal(problem);
     await writeAs(services, actor, (writer) => grantRole(writer, actor.userId, role));
     return {};
   }),

@@ -1,4 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
+import { suspended } from '@coached/domain/accounts/routes';
+import { Refusal } from '@coached/domain/contract/problem';
 import { addMs, DAY_MS, type Instant, msBetween } from '@coached/domain/time/instant';
 import { v7 as newId } from 'uuid';
 import { query } from '../database/query.ts';
@@ -26,6 +28,12 @@ export async function startSession(
   userId: string,
   name = '',
 ): Promise<string> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('suspended', '=', false)
+    .executeTakeFirstOrThrow(() => new Refusal(suspended));
   const token = randomBytes(32).toString('base64url');
   const createdAt = clock();
   const expiresAt = addMs(createdAt, SESSION_MS);

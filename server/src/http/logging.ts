@@ -1,4 +1,9 @@
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { isPlainObject } from 'es-toolkit';
+import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify';
+import type { Monitor } from '../monitoring/sentry.ts';
+import type { Settings } from '../settings.ts';
+
+const ERROR_LEVEL = 50;
 
 /**
  * Logs name a route's pattern and an error's origin, and no more: a URL can hold a code, and an
@@ -15,3 +20,26 @@ export const logSerializers = {
     stack: error.stack?.match(/^ {4}at .*/gm)?.join('\n') ?? '',
   }),
 };
+
+export function routeName({ method, routeOptions }: FastifyRequest): string {
+  return `${method} ${routeOptions.url ?? 'unknown'}`;
+}
+
+/** Whatever is logged as an error is also reported. */
+export function loggerOptions(
+  { logLevel }: Settings,
+  monitor: Monitor | undefined,
+): FastifyServerOptions['logger'] {
+  return {
+    level: logLevel,
+    serializers: logSerializers,
+    hooks: {
+      logMethod(args, write, level) {
+        const [details] = args;
+        if (level >= ERROR_LEVEL && isPlainObject(details) && 'err' in details)
+          monitor?.report(details.err, this.bindings().userId);
+        write.apply(this, args);
+      },
+    },
+  };
+}

@@ -1,4 +1,5 @@
-import { hasBody } from '@coached/domain/contract/route';
+import { Refusal, updateRequired } from '@coached/domain/contract/problem';
+import { hasBody, OLDEST_API_VERSION, VERSION_HEADER } from '@coached/domain/contract/route';
 import { validate } from '@coached/domain/contract/validate';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { requireSession } from '../accounts/authenticate.ts';
@@ -15,9 +16,12 @@ function inputOf(request: FastifyRequest, { route }: Handler): object {
 async function answer(handler: Handler, publicCall: PublicCall): Promise<unknown> {
   const { access } = handler.route;
   const { services, request } = publicCall;
+  if (Number(request.headers[VERSION_HEADER]) < OLDEST_API_VERSION)
+    throw new Refusal(updateRequired);
   if (access === 'public') return handler.answer(inputOf(request, handler), publicCall);
 
   const session = await requireSession(publicCall);
+  request.log = request.log.child({ userId: session.userId });
   if (access.role !== 'any') await requireRole(services.db, session.userId, access.role);
   const input = inputOf(request, handler);
   const actor = { userId: session.userId, claims: access.claims?.(input, session.userId) ?? [] };

@@ -10,6 +10,7 @@ export type SignalListener = (signal: Signal | 'gap') => void;
 export interface Signals extends AsyncDisposable {
   /** Returns the function that stops listening. */
   listen(userId: string, listener: SignalListener): () => void;
+  listenerCount(userId: string): number;
 }
 
 /** Receives every server's signals on a connection of its own, which it keeps alive. */
@@ -48,6 +49,7 @@ export async function connectSignals(pool: pg.Pool, log: FastifyBaseLogger): Pro
   await listening.promise;
 
   return {
+    listenerCount: (userId) => users.listenerCount(userId),
     listen(userId, listener) {
       users.on(userId, listener);
       return () => users.off(userId, listener);

@@ -1,4 +1,4 @@
-import { noAccess, Refusal, signedOut } from '@coached/domain/contract/problem';
+import { noAccess, Refusal, signedOut, tooManyRequests } from '@coached/domain/contract/problem';
 import { HEARTBEAT_MS, type LiveEvent, SOCKET_PATH } from '@coached/domain/sync/live';
 import { kindOf, type Scope } from '@coached/domain/sync/scope';
 import type { WebSocket } from '@fastify/websocket';
@@ -9,6 +9,7 @@ import { threadEvent } from '../chat/live.ts';
 import type { Services } from '../services.ts';
 
 const MAX_BUFFERED_BYTES = 256 * 1024;
+const MAX_SOCKETS_PER_USER = 50;
 
 function serve(socket: WebSocket, session: Session, { db, signals }: Services): void {
   function send(event: LiveEvent): void {
@@ -58,6 +59,8 @@ export function mountSocket(http: FastifyInstance, services: Services): void {
         if (!authorization && origin !== services.settings.publicUrl) throw new Refusal(noAccess);
         const session = await sessionOf(request, services);
         if (!session || session.userId !== request.query.account) throw new Refusal(signedOut);
+        if (services.signals.listenerCount(session.userId) >= MAX_SOCKETS_PER_USER)
+          throw new Refusal(tooManyRequests);
         sessions.set(request, session);
       },
     },

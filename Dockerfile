@@ -1,0 +1,14 @@
+FROM node:24-slim AS build
+WORKDIR /coached
+COPY . .
+RUN npm ci && npm run build && npm ci --omit=dev --ignore-scripts --workspace server
+
+FROM node:24-slim
+WORKDIR /coached
+COPY --from=build /coached .
+RUN mkdir /media/coached && chown node /media/coached
+ENV HOST=0.0.0.0 MEDIA_FOLDER=/media/coached
+VOLUME /media/coached
+USER node
+EXPOSE 3000
+CMD ["node", "server/src/main.ts"]
