@@ -1,10 +1,11 @@
 import { SESSION_COOKIE } from '@coached/server/accounts/authenticate';
 import {
-  test as base,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   expect,
   type Page,
+  test as base,
 } from '@playwright/test';
 import { middayZone } from './people.ts';
 import { startServer, type TestServer } from './server.ts';
@@ -21,6 +22,30 @@ export type Open = (
 /** The browser reports every failed request on the console, and tests cause those on purpose. */
 const EXPECTED_NOISE = /Failed to load resource|WebSocket connection to|when fetching the script/;
 
+export interface BrowserDevice {
+  context: BrowserContext;
+  /** What its pages have thrown or logged as errors. */
+  errors: string[];
+}
+
+export async function newBrowserDevice(
+  browser: Browser,
+  { url }: { url: string },
+  person: { token: string } | null,
+  options: BrowserContextOptions = {},
+): Promise<BrowserDevice> {
+  const context = await browser.newContext({ baseURL: url, timezoneId: middayZone(), ...options });
+  const errors: string[] = [];
+  context.on('weberror', (error) => errors.push(error.error().stack || error.error().message));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text()))
+      errors.push(message.text());
+  });
+  if (person)
+    await context.addCookies([{ name: SESSION_COOKIE, value: person.token, url, httpOnly: true }]);
+  return { context, errors };
+}
+
 export const test = base.extend<{ open: Open }, { server: TestServer }>({
   server: [
     async ({ browserName: _browserName }, provide) => {
@@ -31,29 +56,18 @@ export const test = base.extend<{ open: Open }, { server: TestServer }>({
   ],
 
   async open({ browser, server }, provide) {
-    const contexts: BrowserContext[] = [];
-    const errors: string[] = [];
+    const devices: BrowserDevice[] = [];
     await provide(async (person, path = '/', options = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        timezoneId: middayZone(),
-        ...options,
-      });
-      contexts.push(context);
-      context.on('weberror', (error) => errors.push(error.error().stack || error.error().message));
-      context.on('console', (message) => {
-        if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text()))
-          errors.push(message.text());
-      });
-      if (person)
-        await context.addCookies([
-          { name: SESSION_COOKIE, value: person.token, url: server.url, httpOnly: true },
-        ]);
-      const page = await context.newPage();
+      const device = await newBrowserDevice(browser, server, person, options);
+      devices.push(device);
+      const page = await device.context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, 'errors in the page').toEqual([]);
+    await Promise.all(devices.map(({ context }) => context.close()));
+    expect(
+      devices.flatMap(({ errors }) => errors),
+      'errors in the page',
+    ).toEqual([]);
   },
 });

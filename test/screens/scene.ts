@@ -2,7 +2,13 @@ import { loadDemo } from '@coached/dev/demo/demo';
 import type { Demo } from '@coached/dev/demo/step';
 import { startSession } from '@coached/server/accounts/sessions';
 import type { Page } from '@playwright/test';
-import { test as base, expect, type Open } from '../harness/browser.ts';
+import {
+  type BrowserDevice,
+  expect,
+  newBrowserDevice,
+  type Open,
+  test as base,
+} from '../harness/browser.ts';
 import { middayZone, newPerson } from '../harness/people.ts';
 import type { TestServer } from '../harness/server.ts';
 import { text } from '../harness/steps.ts';
@@ -43,21 +49,42 @@ async function cast({ as }: Scene, stage: Stage) {
   };
 }
 
-export const test = base.extend<{ stageScene: (scene: Scene) => Promise<Page> }, { demo: Demo }>({
+export const test = base.extend<
+  { stageScene: (scene: Scene) => Promise<Page> },
+  { demo: Demo; kept: Map<Scene['as'], BrowserDevice> }
+>({
   demo: [
     async ({ server }, provide) => provide(await loadDemo(server.services, middayZone())),
     { scope: 'worker' },
   ],
 
-  stageScene: ({ server, demo, open }, provide) =>
-    provide(async (scene) => {
-      const stage = { server, demo, open };
-      const page = await open(
-        await cast(scene, stage),
-        typeof scene.path === 'string' ? scene.path : scene.path(stage),
-      );
+  kept: [({ browserName: _browserName }, provide) => provide(new Map()), { scope: 'worker' }],
+
+  async stageScene({ browser, server, demo, open, kept }, provide) {
+    const stage = { server, demo, open };
+
+    /** Scenes that only look at the demo share a device, since its first sync is most of their cost. */
+    async function openKept(scene: Scene, path: string) {
+      const device =
+        kept.get(scene.as) ?? (await newBrowserDevice(browser, server, await cast(scene, stage)));
+      kept.set(scene.as, device);
+      const page = await device.context.newPage();
+      await page.goto(path);
+      return page;
+    }
+
+    await provide(async (scene) => {
+      const path = typeof scene.path === 'string' ? scene.path : scene.path(stage);
+      const onlyLooks = !scene.act && (scene.as === 'demoClient' || scene.as === 'demoCoach');
+      const page = await (onlyLooks ? openKept(scene, path) : open(await cast(scene, stage), path));
       await scene.act?.(page, stage);
       await expect(text(page, scene.shows).first()).toBeVisible();
       return page;
-    }),
+    });
+
+    for (const { context, errors } of kept.values()) {
+      await Promise.all(context.pages().map((page) => page.close()));
+      expect(errors.splice(0), 'errors in the page').toEqual([]);
+    }
+  },
 });

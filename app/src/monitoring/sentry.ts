@@ -9,6 +9,7 @@ const INTEGRATIONS = new Set([
   'GlobalHandlers',
   'Dedupe',
   'Release',
+  'SdkInfo',
   'RewriteFrames',
 ]);
 

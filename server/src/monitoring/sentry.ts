@@ -24,7 +24,7 @@ export function startSentry(settings: MonitoringSettings): Monitor {
       Sentry.startInactiveSpan({
         name,
         op: 'http.server',
-        startTime: new Date(Date.now() - elapsedMs),
+        startTime: new Date(performance.timeOrigin + performance.now() - elapsedMs),
       }).end(),
     async [Symbol.asyncDispose]() {
       await Sentry.close(FLUSH_MS);

@@ -19,9 +19,11 @@ test('a crashed screen offers a way back and loses no workout, and Sentry and th
   server,
 }) => {
   const envelopes: string[] = [];
-  await using collector = createServer(async (request, response) => {
-    envelopes.push(await textOf(request));
-    response.writeHead(200, { 'access-control-allow-origin': '*', connection: 'close' }).end('{}');
+  await using collector = createServer((request, response) => {
+    response.writeHead(200, { 'access-control-allow-origin': '*', connection: 'close' });
+    void textOf(request)
+      .then((envelope) => envelopes.push(envelope))
+      .finally(() => response.end('{}'));
   }).listen(await reservePort(), '127.0.0.1');
   await once(collector, 'listening');
   await using monitored = await spawnServer(server, {
