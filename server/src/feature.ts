@@ -18,3 +18,7 @@ export interface Feature {
   /** For what the contract cannot describe: files, sockets, and paths that others dictate. */
   mount?(http: FastifyInstance, services: Services): void | Promise<void>;
 }
+
+export function effectsOf(features: readonly Feature[]): Effects {
+  return Object.fromEntries(features.flatMap(({ effects = {} }) => Object.entries(effects)));
+}

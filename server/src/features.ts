@@ -16,6 +16,7 @@ import { nutrition } from './nutrition/feature.ts';
 import { programs } from './programs/feature.ts';
 import { reminders } from './reminders/feature.ts';
 import { sync } from './sync/feature.ts';
+import { transfer } from './transfer/feature.ts';
 import { workouts } from './workouts/feature.ts';
 
 export const features: Feature[] = [
@@ -37,5 +38,6 @@ export const features: Feature[] = [
   programs,
   reminders,
   sync,
+  transfer,
   workouts,
 ];

@@ -3,6 +3,7 @@ import type { Clock } from '@coached/domain/time/instant';
 import type { FastifyInstance } from 'fastify';
 import { connectDatabase } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
+import { effectsOf } from './feature.ts';
 import { features } from './features.ts';
 import { createHttp } from './http/create.ts';
 import { createLimiter } from './http/limiter.ts';
@@ -46,7 +47,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     t,
     db,
     features,
-    effects: Object.fromEntries(features.flatMap(({ effects = {} }) => Object.entries(effects))),
+    effects: effectsOf(features),
     signals: starting.use(await connectSignals(pool, http.log)),
     mailer: createMailer(settings),
     limiter: createLimiter(pool, settings.secret),

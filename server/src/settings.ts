@@ -6,8 +6,14 @@ import type { MonitoringSettings } from '@coached/domain/monitoring/routes';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
 import { type DeviceSettings, readDeviceSettings } from './devices/settings.ts';
 
-export interface Settings {
+/** Where users' data is kept, which is all that the admin command needs to know. */
+export interface StorageSettings {
   databaseUrl: string;
+  mediaFolder: string;
+  mediaMegabytesPerAccount: number;
+}
+
+export interface Settings extends StorageSettings {
   /** The origin at which people reach the server. Passkeys are tied to its host name. */
   publicUrl: string;
   host: string;
@@ -24,8 +30,6 @@ export interface Settings {
   metricsToken: string | null;
   /** The exported web app, or null where something else serves it. */
   webRoot: string | null;
-  mediaFolder: string;
-  mediaMegabytesPerAccount: number;
   appleAppIds: string[];
   androidPackage: string;
   androidFingerprints: string[];
@@ -56,13 +60,28 @@ const file = makeValidator((path) => {
   throw new Error('There is no such file');
 });
 
+const STORAGE = {
+  DATABASE_URL: url({ desc: "PostgreSQL's address" }),
+  MEDIA_FOLDER: str({ default: fileURLToPath(new URL('../../data/media', import.meta.url)) }),
+  MEDIA_MB_PER_ACCOUNT: num({ default: 10_240 }),
+};
+
+export function readStorageSettings(environment: NodeJS.ProcessEnv): StorageSettings {
+  const env = cleanEnv(environment, STORAGE);
+  return {
+    databaseUrl: env.DATABASE_URL,
+    mediaFolder: resolve(env.MEDIA_FOLDER),
+    mediaMegabytesPerAccount: env.MEDIA_MB_PER_ACCOUNT,
+  };
+}
+
 /** Names every problem at once and exits, if there is any. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const withApnsKey = environment.APNS_KEY_FILE
     ? str({ desc: 'APNS_KEY_FILE needs it' })
     : str({ default: '' });
   const env = cleanEnv(environment, {
-    DATABASE_URL: url({ desc: "PostgreSQL's address" }),
+    ...STORAGE,
     PUBLIC_URL: passkeyOrigin({ desc: 'Where people reach this server' }),
     SECRET: secret({ desc: 'Random text that keys hashes and signatures' }),
     SMTP_URL: url({ desc: "The mail server's address" }),
@@ -70,14 +89,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     HOST: str({ default: 'localhost' }),
     PORT: port({ default: 3000 }),
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
-    MEDIA_FOLDER: str({ default: fileURLToPath(new URL('../../data/media', import.meta.url)) }),
     TRUSTED_PROXIES: commaList({ default: ['loopback'] }),
     SIGN_UP_EMAILS: commaList({ default: [] }),
     COACH_EMAILS: commaList({ default: [] }),
     SENTRY_DSN: url({ default: undefined }),
     SENTRY_TRACES_RATE: num({ default: 0.1 }),
     METRICS_TOKEN: str({ default: '' }),
-    MEDIA_MB_PER_ACCOUNT: num({ default: 10_240 }),
     APPLE_APP_IDS: commaList({ default: [] }),
     ANDROID_PACKAGE: str({ default: 'app.coached' }),
     ANDROID_FINGERPRINTS: commaList({ default: [] }),
@@ -88,7 +105,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     FCM_KEY_FILE: file({ default: '' }),
   });
   return {
-    databaseUrl: env.DATABASE_URL,
+    ...readStorageSettings(environment),
     publicUrl: env.PUBLIC_URL,
     host: env.HOST,
     port: env.PORT,
@@ -104,8 +121,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       : null,
     metricsToken: env.METRICS_TOKEN || null,
     webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
-    mediaFolder: resolve(env.MEDIA_FOLDER),
-    mediaMegabytesPerAccount: env.MEDIA_MB_PER_ACCOUNT,
     appleAppIds: env.APPLE_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidFingerprints: env.ANDROID_FINGERPRINTS,

@@ -12,6 +12,7 @@ import { progressScreens, progressTab } from '../progress/screens.ts';
 import { settingsScreens } from '../settings/screens.ts';
 import { syncScreens } from '../sync/screens.ts';
 import { todayTab } from '../today/screens.ts';
+import { transferScreens } from '../transfer/screens.ts';
 import { trainTab, workoutScreens } from '../workouts/screens.ts';
 
 /** In the order shown. */
@@ -44,6 +45,7 @@ export const screens = {
   ...progressScreens,
   ...settingsScreens,
   ...syncScreens,
+  ...transferScreens,
   ...workoutScreens,
 };
 

@@ -8,6 +8,8 @@ import { usePerson } from '../accounts/person.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { Awaited } from '../sync/awaited.tsx';
 import { useHistory } from '../sync/use-rows.ts';
+import { ExportLogs } from '../transfer/export-logs.tsx';
+import { ImportOffer } from '../transfer/import-offer.tsx';
 import { Card } from '../ui/card.tsx';
 import { Empty } from '../ui/empty.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -38,16 +40,15 @@ export function HistoryList({ currentId }: { currentId?: string }): ReactNode {
               title={t('workouts.muscles.weekly')}
               onPress={() => go.to('Muscles', { clientId })}
             />
+            <ExportLogs />
           </Card>
         )
       }
       empty={
         isComplete ? (
-          <Empty
-            icon={Dumbbell}
-            title={t('workouts.noHistory')}
-            text={t('workouts.noHistoryHint')}
-          />
+          <Empty icon={Dumbbell} title={t('workouts.noHistory')} text={t('workouts.noHistoryHint')}>
+            <ImportOffer />
+          </Empty>
         ) : (
           <Awaited />
         )

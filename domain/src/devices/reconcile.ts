@@ -11,7 +11,7 @@ import { dayStatements, type Statement, workoutStatements } from './statements.t
  * A source's writes are stamped in 1970, by their revision. So the ordinary conflict rules let
  * every edit or deletion by the user stand, and a late delivery lose to a newer one.
  */
-const SOURCE_STAMP = toInstant(0);
+export const SOURCE_STAMP = toInstant(0);
 const FIRST_USER_STAMP = toInstant('1971-01-01');
 
 export interface Stored {

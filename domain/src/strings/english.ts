@@ -19,6 +19,7 @@ import { reminders } from '../reminders/strings.ts';
 import { settings } from '../settings/strings.ts';
 import { sync } from '../sync/strings.ts';
 import { today } from '../today/strings.ts';
+import { transfer } from '../transfer/strings.ts';
 import { units } from '../units/strings.ts';
 import { workouts } from '../workouts/strings.ts';
 import { app } from './app.ts';
@@ -47,6 +48,7 @@ export const english = {
   settings,
   sync,
   today,
+  transfer,
   units,
   workouts,
 };

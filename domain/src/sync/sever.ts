@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import { faultIn } from '../contract/validate.ts';
 import { type EntityName, entityOf } from './entities.ts';
 import type { AnyRow } from './entity.ts';
@@ -17,5 +17,6 @@ export function severed(
     if (Array.isArray(value)) return value.filter((each) => !goes(each));
     return goes(value) ? null : value;
   });
+  if (isEqual(rest, row)) return row;
   return faultIn(entityOf(entity).schema, rest) ? undefined : { ...rest, id: row.id };
 }

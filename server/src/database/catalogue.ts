@@ -1,7 +1,10 @@
 import { ENTITY_NAMES, entityOf } from '@coached/domain/sync/entities';
 import type { Tables } from './schema.ts';
 
-/** Whose rows a table holds, by the column that tells. Export and erasure walk these. */
+/**
+ * Whose rows a table holds, by the column that tells. Export and erasure walk these. Of several
+ * users, the first owns the row and exports it, and it is erased with any of them.
+ */
 export type Holder<Column = string> =
   | { user: readonly Column[] }
   | { scope: Column }

@@ -43,7 +43,7 @@ async function nearbyWorkouts(
     .execute();
 }
 
-async function readStored(db: Database, scope: Scope, batch: Batch): Promise<Stored> {
+export async function readStored(db: Database, scope: Scope, batch: Batch): Promise<Stored> {
   const workouts = await nearbyWorkouts(db, scope, batch);
   const days = dayStatements(batch);
   const logs = [

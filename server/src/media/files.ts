@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { receiveFile } from './receive.ts';
 import { FILES_PATH, type Signed, signedKey } from './signing.ts';
+import { mountUploads } from './uploads.ts';
 
 interface StoredFile {
   kind: MediaKind;
@@ -45,15 +46,6 @@ export async function mountFiles(http: FastifyInstance, services: Services): Pro
         .header('cache-control', 'no-store')
         .sendFile(key, services.settings.mediaFolder);
     });
-
-    // The body stays a stream, whatever type it claims.
-    files.removeAllContentTypeParsers();
-    files.addContentTypeParser('*', (_request, _body, done) => done(null));
-    files.put<Signed>(`${FILES_PATH}*`, async (request) => {
-      // Node reads no more of a body than its stated length.
-      const bytes = Number(request.headers['content-length']);
-      await receiveFile(services, signedKey(services, 'PUT', request), request.raw, bytes);
-      return {};
-    });
   });
+  await mountUploads(http, services, FILES_PATH, (...sent) => receiveFile(services, ...sent));
 }

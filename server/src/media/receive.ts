@@ -6,6 +6,7 @@ import { noAccess, Refusal, unreadable } from '@coached/domain/contract/problem'
 import { thumbnailOf } from '@coached/domain/media/key';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
 import type { Services } from '../services.ts';
+import type { StorageSettings } from '../settings.ts';
 import { cleanImage } from './image.ts';
 import { cleanVideo } from './video.ts';
 import { placeFile, scratchFolder } from './volume.ts';
@@ -15,7 +16,7 @@ const WAIT_FOR_ROW_MS = 30 * DAY_MS;
 
 /** Streams an upload to the volume and checks it. It can be read only once all that is done. */
 export async function receiveFile(
-  { db, settings, clock }: Services,
+  { db, settings, clock }: Pick<Services, 'db' | 'clock'> & { settings: StorageSettings },
   key: string,
   body: Readable,
   statedBytes: number,

@@ -4,7 +4,7 @@ import { type MediaKind, MEGABYTE, sizeProblem } from '@coached/domain/media/lim
 import { accountFull } from '@coached/domain/media/routes';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
 import { sql } from 'kysely';
-import type { Settings } from '../settings.ts';
+import type { StorageSettings } from '../settings.ts';
 import type { Writer } from '../sync/writer.ts';
 
 /**
@@ -13,7 +13,7 @@ import type { Writer } from '../sync/writer.ts';
  */
 export async function reserveRoom(
   { db, now }: Writer,
-  { mediaMegabytesPerAccount }: Settings,
+  { mediaMegabytesPerAccount }: StorageSettings,
   { key, kind, bytes }: { key: string; kind: MediaKind; bytes: number },
 ): Promise<boolean> {
   const ownerId = ownerOf(key);

@@ -21,9 +21,14 @@ function signatureOf({ settings }: Services, method: Method, key: string, expire
     .digest('base64url');
 }
 
-export function signedPath(services: Services, method: Method, key: string): string {
+export function signedPath(
+  services: Services,
+  method: Method,
+  key: string,
+  base = FILES_PATH,
+): string {
   const expires = Date.parse(services.clock()) + VALID_MS;
-  return `${FILES_PATH}${key}?expires=${expires}&signature=${signatureOf(services, method, key, expires)}`;
+  return `${base}${key}?expires=${expires}&signature=${signatureOf(services, method, key, expires)}`;
 }
 
 /** The key that a request's signature is for. */

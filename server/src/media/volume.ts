@@ -2,24 +2,24 @@ import { mkdir, mkdtempDisposable, open, readdir, rename, rm, stat } from 'node:
 import { dirname, join } from 'node:path';
 import { thumbnailOf } from '@coached/domain/media/key';
 import type { Instant } from '@coached/domain/time/instant';
-import type { Settings } from '../settings.ts';
+import type { StorageSettings } from '../settings.ts';
 
 /** It is on the media volume, so that a finished file takes its place in one step. */
-async function incomingFolder({ mediaFolder }: Settings): Promise<string> {
+async function incomingFolder({ mediaFolder }: StorageSettings): Promise<string> {
   const folder = join(mediaFolder, 'incoming');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
 }
 
 export async function scratchFolder(
-  settings: Settings,
+  settings: StorageSettings,
 ): Promise<{ path: string } & AsyncDisposable> {
   return mkdtempDisposable(join(await incomingFolder(settings), 'upload-'));
 }
 
 /** Moves a finished file to its key, and gives its size. */
 export async function placeFile(
-  { mediaFolder }: Settings,
+  { mediaFolder }: StorageSettings,
   path: string,
   key: string,
 ): Promise<number> {
@@ -32,12 +32,15 @@ export async function placeFile(
   return (await file.stat()).size;
 }
 
-export async function removeFile({ mediaFolder }: Settings, key: string): Promise<void> {
+export async function removeFile({ mediaFolder }: StorageSettings, key: string): Promise<void> {
   for (const each of [key, thumbnailOf(key)]) await rm(join(mediaFolder, each), { force: true });
 }
 
 /** Removes what a server that was killed in mid-upload left behind. */
-export async function removeScratchBefore(settings: Settings, cutoff: Instant): Promise<void> {
+export async function removeScratchBefore(
+  settings: StorageSettings,
+  cutoff: Instant,
+): Promise<void> {
   const folder = await incomingFolder(settings);
   for (const name of await readdir(folder)) {
     const path = join(folder, name);

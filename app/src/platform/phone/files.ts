@@ -1,6 +1,19 @@
-import type { Files } from '@coached/client/media/files';
+import type { Files, Transfer } from '@coached/client/media/files';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+
+export async function putFile(
+  url: string,
+  file: File,
+  { signal, onProgress }: Transfer,
+): Promise<Response> {
+  const { body, status, headers } = await file.upload(url, {
+    httpMethod: 'PUT',
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+  return new Response(body, { status, headers });
+}
 
 export function openFiles(userId: string): Files {
   // Not the cache directory, which the system may empty while an upload is waiting.
@@ -21,14 +34,7 @@ export function openFiles(userId: string): Files {
   return {
     adopt: (key, uri) => save(key, (draft) => new File(uri).copy(draft)),
     download: (key, url) => save(key, (draft) => File.downloadFileAsync(url, draft)),
-    async upload(key, url, { signal, onProgress }) {
-      const { body, status, headers } = await fileOf(key).upload(url, {
-        httpMethod: 'PUT',
-        signal,
-        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
-      });
-      return new Response(body, { status, headers });
-    },
+    upload: (key, url, sending) => putFile(url, fileOf(key), sending),
     uriOf: async (key) => (fileOf(key).exists ? fileOf(key).uri : undefined),
     async remove(key) {
       if (fileOf(key).exists) fileOf(key).delete();

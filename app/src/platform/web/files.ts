@@ -1,7 +1,7 @@
 import type { Files, Transfer } from '@coached/client/media/files';
 
 /** fetch reports no progress of an upload. */
-function put(
+export function put(
   url: string,
   body: Blob | undefined,
   { signal, onProgress }: Transfer,

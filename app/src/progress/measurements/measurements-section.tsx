@@ -9,6 +9,7 @@ import { Awaited } from '../../sync/awaited.tsx';
 import { SyncPill } from '../../sync/sync-pill.tsx';
 import { useHistory } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
+import { ImportOffer } from '../../transfer/import-offer.tsx';
 import { Empty } from '../../ui/empty.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
@@ -66,7 +67,9 @@ export function MeasurementsSection(): ReactNode {
               icon={Ruler}
               title={t('progress.noMeasurements')}
               text={t('progress.noMeasurementsHint')}
-            />
+            >
+              <ImportOffer />
+            </Empty>
           ) : (
             <Awaited />
           )

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { endLink } from '../../coaching/links.ts';
 import { catalogueOf } from '../../database/catalogue.ts';
 import type { Database } from '../../database/schema.ts';
+import { queueRevocations } from '../../devices/revocation.ts';
 import { enqueue, type Job } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
 import { sendSignal } from '../../sync/announce.ts';
@@ -89,6 +90,7 @@ export async function eraseAccount(services: Services, userId: string): Promise<
       if (!endedAt) await endLink(writer, clientId);
     await removeMentions(writer, userId, others);
     await dropJobs(db, userId, address);
+    await queueRevocations({ ...services, db }, userId);
     await endSessions(db, userId);
     await deleteHeldRows({ ...services, db }, userId, address);
     await noteDeleted(db, userId);

@@ -10,6 +10,7 @@ import { newKey } from '@coached/domain/media/key';
 import { createRow } from '@coached/domain/sync/change';
 import { clientScope } from '@coached/domain/sync/scope';
 import { DAY_MS } from '@coached/domain/time/instant';
+import { undoImport } from '@coached/domain/transfer/routes';
 import { mailCode } from '@coached/server/accounts/codes';
 import { startSession } from '@coached/server/accounts/sessions';
 import { emailOf, profileOf } from '@coached/server/accounts/users';
@@ -18,15 +19,18 @@ import { query } from '@coached/server/database/query';
 import { features } from '@coached/server/features';
 import { enqueue } from '@coached/server/jobs/job';
 import { readRows } from '@coached/server/sync/read';
-import { snakeCase } from 'es-toolkit';
-import pRetry from 'p-retry';
+import { WORKINGS } from '@coached/server/transfer/archive/records';
+import { kebabCase, mapValues, pickBy, snakeCase } from 'es-toolkit';
 import { deleteAccount } from '../../harness/deletion.ts';
 import { openDevice } from '../../harness/device.ts';
 import { plainImage, upload } from '../../harness/media.ts';
 import { apiOf, newPerson } from '../../harness/people.ts';
+import { connectProvider, eventually } from '../../harness/providers.ts';
+import { startServer } from '../../harness/server.ts';
 import { refusalOf, serverForFile } from '../../harness/suite.ts';
+import { exportOf, importFile, unzip } from '../../harness/transfer.ts';
 
-const server = await serverForFile();
+const server = await serverForFile({ withProviders: { timezone: 'UTC' } });
 const { services } = server;
 const { db } = services;
 const demo = await loadDemo(services, 'UTC');
@@ -45,7 +49,9 @@ async function tracesOf(words: string[]) {
     ...catalogueOf(features).keys().map(snakeCase),
     'graphile_worker._private_jobs',
   ]) {
-    const rows = await query(db, `select from ${table} each where each::text like any($1)`, [
+    // A coach's devices learn that a client's tags are gone from a tombstone, whose key is that client's id.
+    const searched = table === 'tombstones' ? 'scope' : 'each::text';
+    const rows = await query(db, `select from ${table} each where ${searched} like any($1)`, [
       words.map((word) => `%${word}%`),
     ]);
     if (rows.length > 0) traces.push(table);
@@ -60,11 +66,66 @@ async function eraseAndSearch(userId: string) {
   await enqueue(db, mailCode, { email: person.email }, { delayMs: DAY_MS });
   assert.ok((await tracesOf(words)).length > 15);
   await deleteAccount(server, person);
-  await pRetry(async () => assert.deepEqual(await tracesOf(words), []), {
-    minTimeout: 50,
-    retries: 8,
-  });
+  await eventually(async () => assert.deepEqual(await tracesOf(words), []));
 }
+
+/** What a zip holds of the user's own scopes and files, without the ids of people. */
+async function contentsOf(zip: Buffer, userId: string) {
+  const files = pickBy(
+    await unzip(zip),
+    (_, name) =>
+      /^(media|records\/(account|client))\//.test(name) &&
+      !/connections|scheduled-messages|client-|dismissals/.test(name),
+  );
+  const withoutTies = (key: string, value: unknown) =>
+    ['coachId', 'threadId', 'assignedBy'].includes(key) && value !== 'me' ? null : value;
+  return mapValues(
+    files,
+    (content, name) =>
+      name.startsWith('media') || JSON.parse(String(content).replaceAll(userId, 'me'), withoutTies),
+  );
+}
+
+test("an export holds every table that has rows of the user's, and no credential", async () => {
+  for (const userId of [demo.coachId, demo.members[0].id]) {
+    const files = await unzip(await exportOf(server, await signedIn(userId)));
+    for (const [table, { holder }] of catalogueOf(features)) {
+      if (holder === 'nobody' || 'email' in holder || WORKINGS.has(table)) continue;
+      const owner = snakeCase('user' in holder ? holder.user[0] : holder.scope);
+      const rows = await query(
+        db,
+        `select from ${snakeCase(table)} where ${table === 'messages' ? 'id' : owner}::text like $1`,
+        [`%${userId}%`],
+      );
+      const exported = Object.entries(files).flatMap(([name, content]) =>
+        name.endsWith(`/${kebabCase(table)}.json`) ? JSON.parse(String(content)) : [],
+      );
+      assert.equal(exported.length, rows.length, table);
+    }
+    assert.doesNotMatch(String(files['records/other/sessions.json']), /hash/i);
+  }
+});
+
+test('an export, imported on another server and exported again, holds the same, and can be undone', async () => {
+  await using elsewhere = await startServer({ now: server.clock() });
+  for (const userId of [demo.coachId, demo.members[0].id]) {
+    const zip = await exportOf(server, await signedIn(userId));
+    const arrival = await newPerson(elsewhere, userId === demo.coachId ? 'coach' : 'client');
+    const { id, state } = await importFile(elsewhere, arrival, zip);
+    assert.equal(state, 'done');
+    const held = async () => contentsOf(await exportOf(elsewhere, arrival), arrival.userId);
+    const [sent, arrived] = [await contentsOf(zip, userId), await held()];
+    assert.deepEqual(Object.keys(arrived), Object.keys(sent));
+    for (const name of Object.keys(sent))
+      assert.deepEqual({ [name]: arrived[name] }, { [name]: sent[name] });
+
+    await arrival.api.call(undoImport, { id });
+    assert.deepEqual(
+      Object.keys(await held()).filter((name) => name.startsWith('records')),
+      ['records/client/profiles.json'],
+    );
+  }
+});
 
 test('a wrong code deletes nothing, and an account that is only unknown wipes no device', async () => {
   const person = await newPerson(server, 'client');
@@ -76,6 +137,14 @@ test('a wrong code deletes nothing, and an account that is only unknown wipes no
   const device = await openDevice(server, { userId: randomUUID(), token: 'old' });
   await device.sync();
   assert.equal(device.status().contact, 'signedOut');
+});
+
+test('deleting an account revokes its connections', async () => {
+  const person = await newPerson(server, 'client');
+  const { wearer } = await connectProvider(server, person, 'fitbit');
+  assert.notEqual(wearer.scopes, null);
+  await deleteAccount(server, person);
+  await eventually(() => assert.equal(wearer.scopes, null));
 });
 
 test('no table or file holds anything of a deleted client, and their other device is told', async () => {

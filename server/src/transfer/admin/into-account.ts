@@ -1,0 +1,85 @@
+import { copyFile, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { normalizeEmail } from '@coached/domain/accounts/sign-in-code';
+import { Refusal } from '@coached/domain/contract/problem';
+import type { Clock } from '@coached/domain/time/instant';
+import type { ImportPreview } from '@coached/domain/transfer/preview';
+import { importMovedOn } from '@coached/domain/transfer/problems';
+import type { FileImport } from '@coached/domain/transfer/routes';
+import Fastify from 'fastify';
+import { findUserId } from '../../accounts/users.ts';
+import { connectDatabase } from '../../database/connect.ts';
+import type { Database } from '../../database/schema.ts';
+import { effectsOf } from '../../feature.ts';
+import { features } from '../../features.ts';
+import { logSerializers } from '../../http/logging.ts';
+import { placeFile, scratchFolder } from '../../media/volume.ts';
+import { readStorageSettings } from '../../settings.ts';
+import { exitWithAdvice } from '../../start-up-advice.ts';
+import {
+  advance,
+  type ImportKey,
+  importOf,
+  type ImportServices,
+  newImport,
+  uploadKeyOf,
+} from '../imports/record.ts';
+import { readImport, storeImport } from '../imports/steps.ts';
+import { AdminError, type ImportCommand, requireAnswers } from './options.ts';
+
+async function stage(
+  services: ImportServices,
+  userId: string,
+  { path, answers }: ImportCommand,
+): Promise<ImportKey> {
+  const key = await newImport(services, userId, {
+    name: basename(path),
+    bytes: (await stat(path)).size,
+  });
+  await using scratch = await scratchFolder(services.settings);
+  const copy = join(scratch.path, 'sent');
+  await copyFile(path, copy);
+  await placeFile(services.settings, copy, uploadKeyOf(key));
+  await advance(services.db, key, 'uploading', { state: 'reading', answers });
+  return key;
+}
+
+async function previewOnce(
+  db: Database,
+  key: ImportKey,
+  reached: FileImport['state'],
+): Promise<ImportPreview> {
+  const { state, preview, problem } = await importOf(db, key);
+  if (state === reached && preview) return preview;
+  throw new Refusal({ ...importMovedOn, ...(problem && { message: problem }) });
+}
+
+/** Takes the steps that the screen does, so that the user finds the import there and can undo it. */
+export async function importIntoAccount(
+  command: ImportCommand & { address: string },
+  environment: NodeJS.ProcessEnv,
+  clock: Clock,
+): Promise<object> {
+  const settings = readStorageSettings(environment);
+  const { log } = Fastify({
+    logger: { level: 'warn', serializers: logSerializers, stream: process.stderr },
+  });
+  await using connection = connectDatabase(settings.databaseUrl, log);
+  const { db } = connection;
+  const services = { db, clock, log, settings, effects: effectsOf(features) };
+
+  const userId = await findUserId(db, normalizeEmail(command.address)).catch((error: unknown) =>
+    exitWithAdvice(error, { ...settings, port: 0 }),
+  );
+  if (!userId) throw new AdminError(`No account has the address ${command.address}.`);
+  const key = await stage(services, userId, command);
+  await readImport(services, key);
+  requireAnswers(await previewOnce(db, key, 'ready'), command.answers);
+  await advance(db, key, 'ready', { state: 'storing' });
+  await storeImport(services, key, []);
+  const preview = await previewOnce(db, key, 'done');
+  return {
+    imported: Object.fromEntries(preview.tallies.map((tally) => [tally.of, tally.count])),
+    skipped: preview.skipped,
+  };
+}

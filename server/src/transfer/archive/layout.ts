@@ -1,0 +1,44 @@
+import {
+  choice,
+  count,
+  type Infer,
+  instant,
+  list,
+  record,
+  text,
+  uuid,
+} from '@coached/domain/contract/fields';
+import { uploadKey } from '@coached/domain/media/key';
+import { MEDIA_KINDS } from '@coached/domain/media/limits';
+import { accountScope, clientScope } from '@coached/domain/sync/scope';
+import { MAX_ZIP_ENTRIES } from '@coached/domain/transfer/limits';
+import { kebabCase } from 'es-toolkit';
+
+export const MANIFEST_FILE = 'coached.json';
+
+/** Raise it when a released entity changes, and have reading bring older rows up to date. */
+export const ARCHIVE_VERSION = 1;
+
+export const manifestSchema = record({
+  format: choice(['coached-export']),
+  version: count,
+  exportedAt: instant,
+  userId: uuid,
+  media: list(
+    record({ key: uploadKey, kind: choice(MEDIA_KINDS), file: text(100) }),
+    MAX_ZIP_ENTRIES,
+  ),
+});
+
+export type ArchiveManifest = Infer<typeof manifestSchema>;
+
+/** The scopes that a user owns, by the folder that holds their tables. */
+export const OWN_SCOPES = { account: accountScope, client: clientScope };
+export const OWN_KINDS = ['account', 'client'] as const;
+
+export type OwnKind = (typeof OWN_KINDS)[number];
+
+/** `other` is for what is shared or not synced, which can be read and is not restored. */
+export function recordsFile(folder: OwnKind | 'other', table: string): string {
+  return `records/${folder}/${kebabCase(table)}.json`;
+}
