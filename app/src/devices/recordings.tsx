@@ -1,4 +1,5 @@
 import { areTwins } from '@coached/domain/devices/duplicates';
+import { countableSpan } from '@coached/domain/devices/workout';
 import { completedIds, type WorkoutLog } from '@coached/domain/workouts/log';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Watch from 'lucide-react-native/icons/watch';
@@ -9,7 +10,7 @@ import { useGo } from '../navigation/use-go.ts';
 import { usePlan } from '../programs/plan/use-plan.ts';
 import { facts } from '../strings/facts.ts';
 import { sourceName } from '../strings/source-name.ts';
-import { useRows } from '../sync/use-rows.ts';
+import { useRows, useShelf } from '../sync/use-rows.ts';
 import { Card } from '../ui/card.tsx';
 import { IconTile } from '../ui/icon.tsx';
 import { ListRow } from '../ui/list-row.tsx';
@@ -34,7 +35,10 @@ function Twin({ log }: { log: WorkoutLog }): ReactNode {
 
 function Counting({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
-  const { isViewer } = usePerson();
+  const { scope, isViewer } = usePerson();
+  const { from, through } = countableSpan(log.date);
+  useShelf(scope, 'scheduledWorkouts', from, through);
+  useShelf(scope, 'workoutLogs', from, through);
   const [isChoosing, setChoosing] = useState(false);
   const planned = usePlan().workouts.find(({ id }) => id === log.scheduledWorkoutId);
   if (!planned && !isViewer) return null;

@@ -27,7 +27,7 @@ export const devices = {
   backfill: 'Bringing in your history',
   delayed: '{{name}} is not answering. Coached will keep trying.',
   busy: 'That service is not answering. Coached will keep trying.',
-  lost: 'Coached has lost access to {{name}}. Reconnect to keep syncing.',
+  lost: 'Coached has lost access to {{name}}.',
   ended: 'Access was revoked or has expired',
   skipped: 'Left out as impossible: a reading of {{days}}',
   notOffered: 'Not set up on this server.',

@@ -1,7 +1,8 @@
 import { pick, sortBy } from 'es-toolkit';
 import type { CalendarWorkout } from '../programs/overview.ts';
-import { type Day, daysBetween } from '../time/day.ts';
+import { addDays, type Day, daysBetween } from '../time/day.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
+import { isWithin, type Span } from './span.ts';
 
 export const SPORTS = [
   'run',
@@ -55,11 +56,16 @@ export function deviceWorkout(source: string, recording: Recording): WorkoutLog 
 
 const COUNTABLE_DAYS = 7;
 
+export function countableSpan(day: Day): Span {
+  return { from: addDays(day, -COUNTABLE_DAYS), through: addDays(day, COUNTABLE_DAYS) };
+}
+
 /** The planned workouts that one imported on this day may stand for, the nearest first. */
 export function countableAs(workouts: readonly CalendarWorkout[], day: Day): CalendarWorkout[] {
+  const span = countableSpan(day);
   const gap = ({ date }: CalendarWorkout): number => Math.abs(daysBetween(day, date));
   return sortBy(
-    workouts.filter((workout) => !workout.done && gap(workout) <= COUNTABLE_DAYS),
+    workouts.filter(({ done, date }) => !done && isWithin(span, date)),
     [gap],
   );
 }
