@@ -46,7 +46,8 @@ export function daysFrom(first: Day, count: number): Day[] {
 }
 
 export function weekdayOf(day: Day): number {
-  return Temporal.PlainDate.from(day).dayOfWeek;
+  // A dashboard asks this thousands of times, and Temporal's polyfill is slow to parse.
+  return new Date(day).getUTCDay() || 7;
 }
 
 /** How many days after one weekday another next comes: 0 to 6. */

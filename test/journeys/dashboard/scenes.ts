@@ -8,7 +8,7 @@ export const scenes: Record<string, Scene> = {
     as: 'demoCoach',
     path: '/clients',
     async act(page) {
-      await text(page, 'Ben Okafor').waitFor();
+      await button(page, /Ben Okafor/).waitFor();
       await goOffline(page);
       await page.reload();
     },
@@ -17,7 +17,10 @@ export const scenes: Record<string, Scene> = {
   client: {
     as: 'demoCoach',
     path: ({ demo }) => `/clients/${demo.members[0].id}`,
-    act: (page) => button(page, 'Previous week').click(),
+    async act(page) {
+      await button(page, 'Previous week').click();
+      await text(page, 'Planned').nth(1).scrollIntoViewIfNeeded();
+    },
     shows: 'Planned',
   },
   'client-assigned': {
