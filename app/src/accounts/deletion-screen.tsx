@@ -4,13 +4,16 @@ import {
 } from '@coached/domain/accounts/deletion-routes';
 import { beginPasskeySignIn, requestCode } from '@coached/domain/accounts/routes';
 import { listWaysIn } from '@coached/domain/accounts/security-routes';
+import { beginExport } from '@coached/domain/transfer/routes';
 import { useMutation } from '@tanstack/react-query';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { useAnswer } from '../sync/use-answer.ts';
 import { useClient } from '../sync/use-client.ts';
+import { useDownload } from '../transfer/use-download.ts';
 import { Banner } from '../ui/banner.tsx';
 import { Button } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
@@ -22,12 +25,18 @@ import { useSession } from './session.ts';
 
 function Consequences(): ReactNode {
   const { t } = useTranslation();
+  const download = useDownload();
   const isCoach = useViewer().roles.includes('coach');
   return (
     <Card title={t('accounts.deletion.whatGoes')}>
       <Text>{t('accounts.deletion.records')}</Text>
       <Text>{t('accounts.deletion.devices')}</Text>
       {isCoach && <Text>{t('accounts.deletion.coach')}</Text>}
+      <Button
+        label={t('transfer.export.title')}
+        icon={FileDown}
+        onPress={() => download(beginExport, {})}
+      />
     </Card>
   );
 }

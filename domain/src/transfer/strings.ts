@@ -77,7 +77,7 @@ export const transfer = {
   },
   matches: {
     title: 'Exercises',
-    hint: 'Tap one to change its match.',
+    hint: 'Choose one to change it.',
     as: 'Matched to {{name}}',
     own: 'Becomes your own exercise',
     upTo: 'up to {{weight}}',

@@ -1,6 +1,6 @@
 import type { Day } from '@coached/domain/time/day';
 import { HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 import type { FoundDays } from '../../findings/days.ts';
 import type { Place, Placed } from '../../findings/place.ts';
 
@@ -38,11 +38,13 @@ export interface StepCounts {
 
 export function createStepCounts(): StepCounts {
   const byDay = new Map<Day, Placed<Map<string, number>>>();
+  // A name is a slice of the text around it, and keeps all that in memory. So only its first copy is kept.
+  const firstCopyOf = memoize((name: string) => name);
   return {
     add(place, date, device, steps) {
       const counted = byDay.get(date) ?? { place, value: new Map<string, number>() };
       byDay.set(date, counted);
-      counted.value.set(device, (counted.value.get(device) ?? 0) + steps);
+      counted.value.set(firstCopyOf(device), (counted.value.get(device) ?? 0) + steps);
     },
     addHighest(days) {
       for (const [date, { place, value }] of byDay)
