@@ -1,17 +1,18 @@
 import { Refusal } from '@coached/domain/contract/problem';
 import { createTranslator } from '@coached/domain/strings/translator';
 import { type Clock, toInstant } from '@coached/domain/time/instant';
+import { AdminError } from './operating/error.ts';
 import { dryRun } from './transfer/admin/dry-run.ts';
-import { AdminError, parseImportCommand } from './transfer/admin/options.ts';
+import { parseImportCommand } from './transfer/admin/options.ts';
 
 const clock: Clock = () => toInstant(Date.now());
 
-async function run(): Promise<object> {
-  // npm runs scripts in the project's root, and says here where it was called from.
-  const { address, ...command } = parseImportCommand(
-    process.argv.slice(2),
-    process.env.INIT_CWD ?? '.',
-  );
+// npm runs scripts in the project's root, and says here where it was called from.
+const folder = process.env.INIT_CWD ?? '.';
+const args = process.argv.slice(2);
+
+async function runImport(): Promise<object> {
+  const { address, ...command } = parseImportCommand(args, folder);
   if (!address) return dryRun(command.path, command.answers, clock());
   // A dry run starts far sooner without the rest of the server.
   const { importIntoAccount } = await import('./transfer/admin/into-account.ts');
@@ -19,7 +20,12 @@ async function run(): Promise<object> {
 }
 
 try {
-  console.log(JSON.stringify(await run(), null, 2));
+  if (args[0] === 'import') {
+    console.log(JSON.stringify(await runImport(), null, 2));
+  } else {
+    const { adminCommands } = await import('./operating/commands.ts');
+    await adminCommands(process.env, clock, folder).parseAsync();
+  }
 } catch (error) {
   process.exitCode = 1;
   if (error instanceof Refusal) {

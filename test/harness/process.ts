@@ -1,9 +1,21 @@
+import type { Settings } from '@coached/server/settings';
 import { execaNode } from 'execa';
 import pRetry from 'p-retry';
 import type { Host } from './people.ts';
 import { reservePort } from './server.ts';
 
 const SERVER_ENTRY = new URL('../../server/src/main.ts', import.meta.url);
+
+export function environmentOf(settings: Settings) {
+  return {
+    DATABASE_URL: settings.databaseUrl,
+    PUBLIC_URL: settings.publicUrl,
+    SECRET: settings.secret,
+    SMTP_URL: settings.smtpUrl,
+    MAIL_FROM: settings.mailFrom,
+    MEDIA_FOLDER: settings.mediaFolder,
+  };
+}
 
 /** A process of its own beside a server, on the same database: the production server, unless told otherwise. */
 export async function spawnServer(
@@ -15,16 +27,7 @@ export async function spawnServer(
 ) {
   const port = environment.PORT ?? (await reservePort());
   const url = `http://localhost:${port}`;
-  const env = {
-    DATABASE_URL: settings.databaseUrl,
-    PUBLIC_URL: url,
-    PORT: String(port),
-    SECRET: settings.secret,
-    SMTP_URL: settings.smtpUrl,
-    MAIL_FROM: settings.mailFrom,
-    MEDIA_FOLDER: settings.mediaFolder,
-    ...environment,
-  };
+  const env = { ...environmentOf(settings), PUBLIC_URL: url, PORT: String(port), ...environment };
   const child = execaNode(entry, { env, buffer: false, stderr: 'inherit', reject: false });
   const logged: Buffer[] = [];
   child.stdout.on('data', (bytes: Buffer) => logged.push(bytes));

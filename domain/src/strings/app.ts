@@ -2,6 +2,7 @@
 export const app = {
   name: 'Coached',
   tagline: 'Training, meals and habits, with your coach beside you.',
+  testMail: 'This server can send mail.',
   navigation: 'Main',
   sections: 'Sections',
   notices: 'Notices',

@@ -75,7 +75,7 @@ test("a coach's copy of a program is found by its days a week, after a new start
 }) => {
   const page = await open(await newPerson(server, 'coach'), '/programs/hotel-room');
   await button(page, 'Copy and edit').click();
-  await expect(button(page, 'Details')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeVisible();
   await page.goto('/programs');
   await field(page, 'Search programs').fill('hotel');
   await filterBy(page, 'Days a week', '5 days a week');

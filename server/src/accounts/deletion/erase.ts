@@ -10,7 +10,7 @@ import { queueRevocations } from '../../devices/revocation.ts';
 import { enqueue, type Job } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
 import { sendSignal } from '../../sync/announce.ts';
-import { writeScopes } from '../../sync/writer.ts';
+import { type WriterServices, writeScopes } from '../../sync/writer.ts';
 import { emailOf } from '../users.ts';
 import { noteDeleted } from './deleted.ts';
 import { removeMentions } from './mentions.ts';
@@ -58,7 +58,7 @@ async function endSessions(db: Database, userId: string): Promise<void> {
 
 /** Synced rows go with their scopes, and a thread's scope with its link. */
 async function deleteHeldRows(
-  { db, features: all }: Services,
+  { db, features: all }: Pick<Services, 'db' | 'features'>,
   userId: string,
   address: string,
 ): Promise<void> {
@@ -71,7 +71,10 @@ async function deleteHeldRows(
 }
 
 /** Erases an account's records in one transaction, and leaves its files and connections to jobs. */
-export async function eraseAccount(services: Services, userId: string): Promise<void> {
+export async function eraseAccount(
+  services: WriterServices & Pick<Services, 'features' | 'settings'>,
+  userId: string,
+): Promise<void> {
   const links = await linksOf(services.db, userId);
   const others = uniq(
     links.map(({ coachId, clientId }) => (coachId === userId ? clientId : coachId)),

@@ -1,21 +1,15 @@
 import { copyFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { normalizeEmail } from '@coached/domain/accounts/sign-in-code';
 import { Refusal } from '@coached/domain/contract/problem';
 import type { Clock } from '@coached/domain/time/instant';
 import type { ImportPreview } from '@coached/domain/transfer/preview';
 import { importMovedOn } from '@coached/domain/transfer/problems';
 import type { FileImport } from '@coached/domain/transfer/routes';
-import Fastify from 'fastify';
-import { findUserId } from '../../accounts/users.ts';
-import { connectDatabase } from '../../database/connect.ts';
 import type { Database } from '../../database/schema.ts';
-import { effectsOf } from '../../feature.ts';
-import { features } from '../../features.ts';
-import { logSerializers } from '../../http/logging.ts';
 import { placeFile, scratchFolder } from '../../media/volume.ts';
+import { accountAt } from '../../operating/accounts.ts';
+import { connectAdmin } from '../../operating/connect.ts';
 import { readStorageSettings } from '../../settings.ts';
-import { exitWithAdvice } from '../../start-up-advice.ts';
 import {
   advance,
   type ImportKey,
@@ -25,7 +19,7 @@ import {
   uploadKeyOf,
 } from '../imports/record.ts';
 import { readImport, storeImport } from '../imports/steps.ts';
-import { AdminError, type ImportCommand, requireAnswers } from './options.ts';
+import { type ImportCommand, requireAnswers } from './options.ts';
 
 async function stage(
   services: ImportServices,
@@ -60,18 +54,9 @@ export async function importIntoAccount(
   environment: NodeJS.ProcessEnv,
   clock: Clock,
 ): Promise<object> {
-  const settings = readStorageSettings(environment);
-  const { log } = Fastify({
-    logger: { level: 'warn', serializers: logSerializers, stream: process.stderr },
-  });
-  await using connection = connectDatabase(settings.databaseUrl, log);
-  const { db } = connection;
-  const services = { db, clock, log, settings, effects: effectsOf(features) };
-
-  const userId = await findUserId(db, normalizeEmail(command.address)).catch((error: unknown) =>
-    exitWithAdvice(error, { ...settings, port: 0 }),
-  );
-  if (!userId) throw new AdminError(`No account has the address ${command.address}.`);
+  await using services = await connectAdmin(readStorageSettings(environment), clock);
+  const { db } = services;
+  const userId = await accountAt(db, command.address);
   const key = await stage(services, userId, command);
   await readImport(services, key);
   requireAnswers(await previewOnce(db, key, 'ready'), command.answers);

@@ -11,6 +11,7 @@ import {
 } from '@coached/domain/transfer/questions';
 import { UNIT_SYSTEMS, unitOf } from '@coached/domain/units/units';
 import { attempt } from 'es-toolkit';
+import { AdminError } from '../../operating/error.ts';
 
 const USAGE = `Usage: npm run admin -- import FILE (--email ADDRESS | --dry-run) [options]
 
@@ -28,9 +29,6 @@ const FLAGS: Record<FileQuestion, [flag: string, unsaid: string]> = {
   dateOrder: ['dates', 'whether the day or the month comes first in its dates'],
   decimalMark: ['decimals', 'whether the mark in a number like 1,250 is a decimal mark'],
 };
-
-/** Something for the operator to put right. */
-export class AdminError extends Error {}
 
 function flagFor(name: FileQuestion): string {
   return QUESTIONS[name].map((answer) => `--${FLAGS[name][0]} ${answer}`).join(' or ');

@@ -1,0 +1,2 @@
+/** Something for the operator to put right. */
+export class AdminError extends Error {}
