@@ -1,3 +1,4 @@
+import { commit } from '@coached/dev/demo/step';
 import { bareExercise } from '@coached/domain/exercises/own';
 import { createRow } from '@coached/domain/sync/change';
 import { addDays } from '@coached/domain/time/day';
@@ -68,10 +69,12 @@ function build({ command, coach: { account }, random }: Turn) {
 }
 
 export const feature: SimulatedFeature = {
-  async prepare({ athlete, coach }) {
+  async prepare({ server, athlete, coach }) {
     await enroll(athlete);
-    await coach.write(coach.account, createRow('programs', { ...sampleProgram(), id: 'built' }));
-    await coach.write(coach.account, createRow('programDays', builtDay));
+    await commit(server.services, coach.account, [
+      createRow('programs', { ...sampleProgram(), id: 'built' }),
+      createRow('programDays', builtDay),
+    ]);
   },
   coachMoves: [pause, replan, tailor, build],
   athleteMoves: [
