@@ -7,9 +7,12 @@ import {
   tooManyEntries,
 } from '@coached/domain/transfer/limits';
 import { damagedFile } from '@coached/domain/transfer/problems';
-import { BlobReader, type FileEntry, ZipReader } from '@zip.js/zip.js';
+import { BlobReader, configure, type FileEntry, ZipReader } from '@zip.js/zip.js';
 import { sumBy } from 'es-toolkit';
 import { clipped } from './clipped.ts';
+
+// Larger chunks become strings that V8 collects late.
+configure({ chunkSize: 32 * 1024 });
 
 /** A file, or one of the files in a zip. */
 export interface FilePart {
