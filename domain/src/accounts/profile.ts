@@ -1,4 +1,3 @@
-import { deburr } from 'es-toolkit';
 import {
   choice,
   flag,
@@ -11,6 +10,7 @@ import {
   uuid,
 } from '../contract/fields.ts';
 import { uploadKey } from '../media/key.ts';
+import { plain } from '../strings/plain.ts';
 import { defineEntity } from '../sync/entity.ts';
 import { UNIT_SYSTEMS } from '../units/units.ts';
 
@@ -66,10 +66,6 @@ export const profiles = defineEntity({
   },
   media: ['pictureKey'],
 });
-
-function plain(words: string): string {
-  return deburr(words).toLowerCase().trim();
-}
 
 export function nameMatches(person: Pick<Profile, 'displayName'>, query: string): boolean {
   return plain(person.displayName).includes(plain(query));

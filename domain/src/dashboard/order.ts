@@ -1,4 +1,5 @@
-import { deburr, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
+import { plain } from '../strings/plain.ts';
 import type { DashboardClient } from './routes.ts';
 
 export const CLIENT_ORDERS = [
@@ -16,7 +17,7 @@ export type ClientOrder = (typeof CLIENT_ORDERS)[number];
 
 /** Each puts first those who most need a look. */
 const RANKS: Record<ClientOrder, (client: DashboardClient) => string | number | null> = {
-  client: ({ displayName }) => deburr(displayName).toLowerCase(),
+  client: ({ displayName }) => plain(displayName),
   program: ({ plan }) => (plan ? plan.weeks - plan.week : -1),
   adherence: (client) => client.adherencePercent,
   lastWorkout: (client) => client.lastWorkoutDate,

@@ -1,6 +1,7 @@
-import { deburr, memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import pluralize from 'pluralize';
+import { plain } from '../strings/plain.ts';
 import type { Food } from './food.ts';
 
 /** The food table is American, and the plain names are British. Either finds both. */
@@ -20,11 +21,7 @@ const AMERICAN = new Map([
 ]);
 
 function wordsIn(text: string): string[] {
-  return (
-    deburr(text)
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
+  return plain(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 function stemOf(word: string): string {

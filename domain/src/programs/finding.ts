@@ -1,5 +1,6 @@
-import { deburr, sortBy, words } from 'es-toolkit';
+import { sortBy, words } from 'es-toolkit';
 import { LEVELS, type Profile } from '../accounts/profile.ts';
+import { plain } from '../strings/plain.ts';
 import type { Program } from './program.ts';
 
 export interface ProgramFilter extends Partial<Pick<Program, 'level' | 'goal' | 'equipment'>> {
@@ -9,10 +10,6 @@ export interface ProgramFilter extends Partial<Pick<Program, 'level' | 'goal' | 
 
 /** What onboarding asked. Either may have been skipped. */
 export type Answers = Pick<Profile, 'goal' | 'level'>;
-
-function plain(text: string): string {
-  return deburr(text).toLowerCase();
-}
 
 export function matchesFilter(program: Program, filter: ProgramFilter): boolean {
   const { level, goal, equipment, daysPerWeek, query = '' } = filter;
