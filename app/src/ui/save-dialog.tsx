@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button.tsx';
 import { Dialog } from './dialog.tsx';
 import { ErrorBanner } from './failure.tsx';
+import { Text } from './text.tsx';
 
 interface Props<Values extends FieldValues> {
   title: string;
@@ -17,7 +18,7 @@ interface Props<Values extends FieldValues> {
   children: ReactNode;
 }
 
-/** A short form in a dialog. */
+/** A short form in a dialog. Closing it asks before it drops what was typed. */
 export function SaveDialog<Values extends FieldValues>({
   confirm,
   destructive,
@@ -32,18 +33,31 @@ export function SaveDialog<Values extends FieldValues>({
     onSuccess: () => props.onClose(),
   });
   const submit = form.handleSubmit((values) => mutate(values));
+  const { isDirty } = useFormState({ control: form.control });
+  const [isLeaving, setLeaving] = useState(false);
+  const saving = (
+    <Button
+      label={confirm ?? t('app.save')}
+      kind={destructive ? 'danger' : 'primary'}
+      grow
+      busy={isPending}
+      onPress={() => void submit()}
+    />
+  );
+  const leaving = (
+    <>
+      <Text role="alert" style={{ width: '100%' }}>
+        {t('app.unsaved')}
+      </Text>
+      <Button label={t('app.keepEditing')} grow onPress={() => setLeaving(false)} />
+      <Button label={t('app.discard')} kind="danger" grow onPress={props.onClose} />
+    </>
+  );
   return (
     <Dialog
       {...props}
-      actions={
-        <Button
-          label={confirm ?? t('app.save')}
-          kind={destructive ? 'danger' : 'primary'}
-          grow
-          busy={isPending}
-          onPress={() => void submit()}
-        />
-      }
+      actions={isLeaving ? leaving : saving}
+      onClose={isDirty ? () => setLeaving(true) : props.onClose}
     >
       {children}
       <ErrorBanner error={error} />

@@ -28,6 +28,8 @@ export const app = {
   edit: 'Edit',
   delete: 'Delete',
   discard: 'Discard',
+  unsaved: "This isn't saved yet.",
+  keepEditing: 'Keep editing',
   remove: 'Remove {{name}}',
   removed: '{{name}} removed',
   optionsFor: 'Options for {{name}}',

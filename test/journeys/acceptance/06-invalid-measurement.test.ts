@@ -15,6 +15,7 @@ test('a weight of 900 kg gets an error, and nothing is saved', async ({ open, se
   await expect(text(page, 'Enter 20 to 400 kg.')).toBeVisible();
 
   await button(page, 'Close').click();
+  await button(page, 'Discard').click();
   await expect(text(page, 'No measurements yet')).toBeVisible();
   await untilSynced(page);
   expect(await readRows(server.services.db, client.scope, 'measurements')).toEqual([]);
