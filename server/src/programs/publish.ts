@@ -73,11 +73,11 @@ export async function publish(
   const behind = (await followersOf(services.db, coachId, programId, services.clock())).filter(
     (each) => each.revision !== revision,
   );
-  const claims = behind.map(({ clientId }): Claim => ({
-    scope: clientScope(clientId),
-    as: ['coach'],
-  }));
-  await writeAs(services, { userId: coachId, claims }, async (writer) => {
-    for (const follower of behind) await updatePlan(writer, follower, source, revision);
-  });
+  // One client at a time, so that nobody's logging waits long. A repeat passes over those who are done.
+  for (const follower of behind) {
+    const claims: Claim[] = [{ scope: clientScope(follower.clientId), as: ['coach'] }];
+    await writeAs(services, { userId: coachId, claims }, (writer) =>
+      updatePlan(writer, follower, source, revision),
+    );
+  }
 }
