@@ -41,7 +41,13 @@ export function InviteScreen(): ReactNode {
   const create = useCall(createInvite, ({ id }) => go.instead('PendingClient', { inviteId: id }));
   const submit = (): void => void handleSubmit((typed) => create.mutate(pickBy(typed, Boolean)))();
   return (
-    <DetailScreen title={t('coaching.invite.title')} width="form">
+    <DetailScreen
+      actions={
+        <Button label={t('coaching.invite.importRoster')} onPress={() => go.to('Imports')} />
+      }
+      title={t('coaching.invite.title')}
+      width="form"
+    >
       <Card>
         <FormText
           control={control}

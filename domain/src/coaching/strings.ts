@@ -1,6 +1,7 @@
 export const coaching = {
   yourCoach: 'Your coach',
   invite: {
+    importRoster: 'Import a list',
     title: 'Invite a client',
     name: 'Name (optional)',
     email: 'E-mail (optional)',
