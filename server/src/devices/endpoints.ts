@@ -2,13 +2,13 @@ import { notFound, Refusal, unreadable } from '@coached/domain/contract/problem'
 import type { Provider } from '@coached/domain/devices/connection';
 import { isEqual, uniqWith } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { isSameSecret } from '../http/secret.ts';
 import type { Services } from '../services.ts';
 import { returnFromConsent } from './consent.ts';
 import { queueSync } from './jobs.ts';
 import type { Cue } from './providers/adapter.ts';
 import { adapterOf, callbackPath, offeredProviders, webhookPath } from './providers/adapters.ts';
 import { ProviderFault } from './providers/transport.ts';
-import { isSameSecret } from './sealing.ts';
 
 const MAX_WEBHOOK_BYTES = 10 * 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import { hash, hkdfSync, timingSafeEqual } from 'node:crypto';
+import { hkdfSync } from 'node:crypto';
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import type { Settings } from '../settings.ts';
 
@@ -20,8 +20,4 @@ export async function unseal<Value>(
 ): Promise<Value | undefined> {
   const opened = await compactDecrypt(sealed, keyOf(settings)).catch(() => undefined);
   return opened && JSON.parse(Buffer.from(opened.plaintext).toString());
-}
-
-export function isSameSecret(given: string, right: string): boolean {
-  return timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', right, 'buffer'));
 }

@@ -1,15 +1,11 @@
-import { hash, timingSafeEqual } from 'node:crypto';
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { SECOND_MS } from '@coached/domain/time/instant';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { routeName } from '../http/logging.ts';
+import { isSameSecret } from '../http/secret.ts';
 import type { Services } from '../services.ts';
-
-function isSame(given: string, expected: string): boolean {
-  return timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', expected, 'buffer'));
-}
 
 /** Prometheus metrics, for whoever has the operator's token. With no token there are none. */
 export function mountMetrics(
@@ -42,7 +38,7 @@ export function mountMetrics(
   });
 
   http.get('/api/metrics', async (request, reply) => {
-    if (!isSame(request.headers.authorization ?? '', `Bearer ${metricsToken}`))
+    if (!isSameSecret(request.headers.authorization ?? '', `Bearer ${metricsToken}`))
       throw new Refusal(noAccess);
     const {
       rows: [counts],

@@ -1,6 +1,6 @@
 import type { DataKind } from '@coached/domain/devices/batch';
 import { toInstant } from '@coached/domain/time/instant';
-import { isSameSecret } from '../../sealing.ts';
+import { isSameSecret } from '../../../http/secret.ts';
 import type { Adapter, AdapterParts, Cue } from '../adapter.ts';
 import {
   codeForm,
