@@ -30,6 +30,8 @@ export interface Scene {
     | 'newCoach'
     | ((stage: Stage) => Promise<{ token: string }>);
   path: string | ((stage: Stage) => string);
+  /** Only then is the app installed, which is slow. */
+  goesOffline?: boolean;
   act?: (page: Page, stage: Stage) => Promise<unknown>;
   /** Text that is there once the scene is. */
   shows: string | RegExp;
@@ -76,7 +78,11 @@ export const test = base.extend<
     await provide(async (scene) => {
       const path = typeof scene.path === 'string' ? scene.path : scene.path(stage);
       const onlyLooks = !scene.act && (scene.as === 'demoClient' || scene.as === 'demoCoach');
-      const page = await (onlyLooks ? openKept(scene, path) : open(await cast(scene, stage), path));
+      const page = await (onlyLooks
+        ? openKept(scene, path)
+        : open(await cast(scene, stage), path, {
+            serviceWorkers: scene.goesOffline ? 'allow' : 'block',
+          }));
       await scene.act?.(page, stage);
       await expect(text(page, scene.shows).first()).toBeVisible();
       return page;

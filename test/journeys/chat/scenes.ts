@@ -9,6 +9,7 @@ export const scenes: Record<string, Scene> = {
   offline: {
     as: async ({ server }) => (await chatting(server)).client,
     path: '/chat',
+    goesOffline: true,
     async act(page) {
       await text(page, 'No messages yet').waitFor();
       await goOffline(page);

@@ -9,6 +9,7 @@ export const scenes: Record<string, Scene> = {
   offline: {
     as: 'demoClient',
     path: feed,
+    goesOffline: true,
     async act(page) {
       await text(page, 'Pinned').waitFor();
       await goOffline(page);

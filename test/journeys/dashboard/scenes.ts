@@ -7,6 +7,7 @@ export const scenes: Record<string, Scene> = {
   offline: {
     as: 'demoCoach',
     path: '/clients',
+    goesOffline: true,
     async act(page) {
       await button(page, /Ben Okafor/).waitFor();
       await goOffline(page);

@@ -6,6 +6,7 @@ function offline(section: string, shows: string): Scene {
   return {
     as: 'newClient',
     path: '/today',
+    goesOffline: true,
     async act(page) {
       await untilSynced(page);
       await goOffline(page);

@@ -10,6 +10,7 @@ export const scenes: Record<string, Scene> = {
   offline: {
     as: 'newClient',
     path: '/settings/import',
+    goesOffline: true,
     async act(page) {
       await goOffline(page);
       await chooseDocument(page, STRONG_CSV);

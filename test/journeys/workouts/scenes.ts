@@ -25,6 +25,7 @@ export const scenes: Record<string, Scene> = {
   'player-offline': {
     as: enrolledClient,
     path: '/',
+    goesOffline: true,
     async act(page) {
       await withoutVideos(page);
       await button(page, 'Start workout').click();
