@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy, uniq } from 'es-toolkit';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import pluralize from 'pluralize';
 import { plain } from '../strings/plain.ts';
@@ -58,7 +58,8 @@ export function createFoodSearch(
   const index = new MiniSearch({
     fields: ['name', 'otherName'],
     tokenize: wordsIn,
-    processTerm: memoize(stemOf),
+    // The word itself too, so that "tinn" finds what is tinned.
+    processTerm: memoize((word: string) => uniq([stemOf(word), word])),
     searchOptions: { processTerm: stemOf, prefix: true, combineWith: 'AND', boost: { name: 3 } },
   });
   index.addAll(entries);
