@@ -24,7 +24,7 @@ const { count, warnings } = await generateSW({
   swDest: join(dist, 'sw.js'),
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
-  importScripts: ['/push-worker.js'],
+  importScripts: ['/bypass-worker.js', '/push-worker.js'],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,
