@@ -12,6 +12,7 @@ export const scenes: Record<string, Scene> = {
     path: '/settings/import',
     goesOffline: true,
     async act(page) {
+      await page.getByRole('button', { name: 'Choose a file' }).waitFor();
       await goOffline(page);
       await chooseDocument(page, STRONG_CSV);
     },
