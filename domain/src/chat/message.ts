@@ -1,10 +1,9 @@
 import { type Infer, instant, record, rowId, text, uuid } from '../contract/fields.ts';
-import type { Claim } from '../contract/route.ts';
+import { claimToBe } from '../contract/route.ts';
 import { uploadKey } from '../media/key.ts';
 import { aspectRatio, type MediaKind } from '../media/limits.ts';
 import { message } from '../strings/message.ts';
 import { defineEntity } from '../sync/entity.ts';
-import { accountScope } from '../sync/scope.ts';
 import { topic } from './topic.ts';
 
 export const MAX_MESSAGE_CHARACTERS = 2000;
@@ -43,10 +42,6 @@ export const chatMessage = record({
   );
 
 export type ChatMessage = Infer<typeof chatMessage>;
-
-export function claimToBe(userId: string): Claim[] {
-  return [{ scope: accountScope(userId), as: ['owner'] }];
-}
 
 export const messages = defineEntity({
   schema: chatMessage,

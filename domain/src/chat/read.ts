@@ -1,7 +1,8 @@
 import { instant, list, record, uuid } from '../contract/fields.ts';
+import { claimToBe } from '../contract/route.ts';
 import { defineAction } from '../sync/action.ts';
 import { type Change, editRow } from '../sync/change.ts';
-import { claimToBe, messageId, senderOf } from './message.ts';
+import { messageId, senderOf } from './message.ts';
 
 export const readMessages = defineAction({
   summary: "Mark the other person's messages as read",

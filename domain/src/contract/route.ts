@@ -1,11 +1,15 @@
 import type { Role } from '../accounts/profile.ts';
-import type { Relation, Scope } from '../sync/scope.ts';
+import { accountScope, type Relation, type Scope } from '../sync/scope.ts';
 import type { Schema } from './fields.ts';
 
 /** A scope that a call touches, and how the caller must stand to it. */
 export interface Claim {
   scope: Scope;
   as: readonly Relation[];
+}
+
+export function claimToBe(userId: string): Claim[] {
+  return [{ scope: accountScope(userId), as: ['owner'] }];
 }
 
 export interface SignedInAccess<Input> {

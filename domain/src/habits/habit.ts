@@ -10,8 +10,8 @@ import {
   timeOfDay,
   uuid,
 } from '../contract/fields.ts';
+import { claimToBe } from '../contract/route.ts';
 import { defineEntity } from '../sync/entity.ts';
-import { accountScope } from '../sync/scope.ts';
 
 export const habitTitle = requiredText(80);
 export const weekdays = list(integer(1, 7), 7);
@@ -44,7 +44,6 @@ export const habits = defineEntity({
     by: ['owner', 'coach'],
     create: 'append',
     edit: ['title', 'reminderTime', 'goal'],
-    claims: ({ assignedBy }) =>
-      typeof assignedBy === 'string' ? [{ scope: accountScope(assignedBy), as: ['owner'] }] : [],
+    claims: ({ assignedBy }) => (typeof assignedBy === 'string' ? claimToBe(assignedBy) : []),
   },
 });

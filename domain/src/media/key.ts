@@ -1,6 +1,5 @@
 import { stringWhere } from '../contract/fields.ts';
-import type { Claim } from '../contract/route.ts';
-import { accountScope } from '../sync/scope.ts';
+import { type Claim, claimToBe } from '../contract/route.ts';
 
 const UUID = '[\\da-f]{8}(-[\\da-f]{4}){3}-[\\da-f]{12}';
 const UPLOAD_KEY = new RegExp(`^${UUID}/${UUID}$`);
@@ -30,5 +29,5 @@ export const readableKey = stringWhere((key) => UPLOAD_KEY.test(originalOf(key))
 /** Whoever may read a row may see the files that it names, so only a file's owner may name it. */
 export function claimsToName(key: unknown): Claim[] {
   const isUpload = typeof key === 'string' && UPLOAD_KEY.test(key);
-  return isUpload ? [{ scope: accountScope(ownerOf(key)), as: ['owner'] }] : [];
+  return isUpload ? claimToBe(ownerOf(key)) : [];
 }
