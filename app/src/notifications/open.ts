@@ -10,6 +10,7 @@ const OPENERS: Record<Subject['kind'], (go: Go, id: string) => void> = {
   meal: (go) => go.toTab('Today'),
   habit: (go, habitId) =>
     habitId === ALL_HABITS ? go.instead('Habits') : go.instead('Habit', { habitId }),
+  checkIn: (go, checkInId) => go.instead('CheckIn', { checkInId }),
   measure: (go) => go.toTab('Progress', { section: 'measurements' }),
   message: (go, threadId) => go.instead('Thread', { threadId }),
   reply: (go, postId) => go.instead('Post', { postId }),

@@ -18,6 +18,8 @@ export function useReminders(aheadMs: number, everyMs: number): Reminder[] {
   const workoutLogs = useRows(scope, 'workoutLogs');
   const habits = useRows(scope, 'habits');
   const habitChecks = useRows(scope, 'habitChecks');
+  const checkIns = useRows(scope, 'checkIns');
+  const checkInAnswers = useRows(scope, 'checkInAnswers');
   const measurements = useRows(scope, 'measurements');
   const mealPlans = useRows(scope, 'mealPlans');
   const mealTicks = useRows(scope, 'mealTicks');
@@ -33,6 +35,8 @@ export function useReminders(aheadMs: number, everyMs: number): Reminder[] {
         workoutLogs,
         habits,
         habitChecks,
+        checkIns,
+        checkInAnswers,
         measurements,
         mealPlans,
         mealTicks,
@@ -44,6 +48,8 @@ export function useReminders(aheadMs: number, everyMs: number): Reminder[] {
       workoutLogs,
       habits,
       habitChecks,
+      checkIns,
+      checkInAnswers,
       measurements,
       mealPlans,
       mealTicks,

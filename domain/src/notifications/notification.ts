@@ -3,7 +3,7 @@ import type { Instant } from '../time/instant.ts';
 
 export const ANDROID_CHANNEL = 'default';
 
-export const REMINDER_KINDS = ['workout', 'meal', 'habit', 'measure'] as const;
+export const REMINDER_KINDS = ['workout', 'meal', 'habit', 'checkIn', 'measure'] as const;
 
 /** What a notification is about, which decides the screen that a tap opens. */
 export const subject = record({

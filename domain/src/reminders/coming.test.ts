@@ -13,6 +13,8 @@ const NOTHING = {
   measurements: [],
   mealPlans: [],
   mealTicks: [],
+  checkIns: [],
+  checkInAnswers: [],
 };
 
 /** From the start of Monday 8 March, in a week at whose end New York's clocks go forward. */
@@ -105,4 +107,12 @@ test('once switched on, each planned meal that has not been eaten is reminded of
     dueTimes({ ...agenda, reminderSettings: [{ ...settingOf([], 'meal'), enabled: true }] }),
     ['03-08T19:00'],
   );
+});
+
+test('a check-in is reminded of on each day that it comes due, unless it is answered', () => {
+  const checkIns = [{ id: 'weekly', title: 'Weekly', everyWeeks: 1, startDate: '2027-03-01' }];
+  assert.deepEqual(dueTimes({ checkIns }, 14), ['03-08T09:00', '03-15T09:00']);
+  assert.deepEqual(dueTimes({ checkIns, checkInAnswers: [{ id: 'weekly:2027-03-08' }] }, 14), [
+    '03-15T09:00',
+  ]);
 });

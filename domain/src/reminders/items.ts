@@ -1,7 +1,8 @@
+import { roundOn } from '../checkins/check-in.ts';
 import { isDueOn } from '../habits/schedule.ts';
 import { mealsToEat, type MealTimetable } from '../nutrition/times.ts';
 import { comingWorkouts } from '../programs/plan.ts';
-import { type Message, message } from '../strings/message.ts';
+import { message, type Message } from '../strings/message.ts';
 import type { Tables } from '../sync/action.ts';
 import { type Day, weekdayOf } from '../time/day.ts';
 import type { ReminderKind, ReminderSetting } from './setting.ts';
@@ -13,6 +14,8 @@ export type Agenda = Tables<
   | 'workoutLogs'
   | 'habits'
   | 'habitChecks'
+  | 'checkIns'
+  | 'checkInAnswers'
   | 'measurements'
   | 'mealTicks'
 > & { mealPlans: readonly MealTimetable[] };
@@ -73,6 +76,19 @@ const habits: ItemsOn = (day, agenda, setting) => {
   return count > 0 ? [...own, rest] : own;
 };
 
+const checkIns: ItemsOn = (day, agenda, { time }) =>
+  agenda.checkIns
+    .flatMap((checkIn) => roundOn(checkIn, day) ?? [])
+    .filter(
+      (round) => round.dueDate === day && !agenda.checkInAnswers.some(({ id }) => id === round.id),
+    )
+    .map(({ checkIn: { id, title: name } }) => ({
+      id,
+      time,
+      title: message('reminders.about', { name }),
+      body: message('reminders.checkInDue'),
+    }));
+
 const measuring: ItemsOn = (day, { measurements }, { time, weekdays }) =>
   weekdays.includes(weekdayOf(day)) && !measurements.some(({ date }) => date === day)
     ? [
@@ -90,5 +106,6 @@ export const ITEMS: [ReminderKind, ItemsOn][] = [
   ['workout', workouts],
   ['meal', meals],
   ['habit', habits],
+  ['checkIn', checkIns],
   ['measure', measuring],
 ];

@@ -10,7 +10,7 @@ const schema = record({
   enabled: flag,
   /** How long before a workout or a meal. */
   leadMinutes: integer(0, MAX_LEAD_MINUTES),
-  /** For measuring, and for habits that have no time of their own. */
+  /** For check-ins and measuring, and for habits that have no time of their own. */
   time: timeOfDay,
   /** For measuring. */
   weekdays: list(integer(1, 7), 7),
@@ -29,15 +29,24 @@ export const reminderSettings = defineEntity({
   },
 });
 
+const USUAL: Record<ReminderKind, Partial<ReminderSetting>> = {
+  workout: {},
+  meal: { enabled: false },
+  habit: { time: '20:00' },
+  checkIn: { time: '09:00' },
+  measure: { enabled: false },
+};
+
 /** A kind has no row until it is first changed. */
 export function settingOf(stored: readonly ReminderSetting[], kind: ReminderKind): ReminderSetting {
   return (
     stored.find(({ id }) => id === kind) ?? {
       id: kind,
-      enabled: kind === 'workout' || kind === 'habit',
+      enabled: true,
       leadMinutes: 30,
-      time: kind === 'habit' ? '20:00' : '07:30',
+      time: '07:30',
       weekdays: [1],
+      ...USUAL[kind],
     }
   );
 }

@@ -1,15 +1,26 @@
 export const reminders = {
   title: 'Reminders',
-  hint: 'Workouts, meals, habits and measuring',
-  kinds: { workout: 'Workouts', meal: 'Meals', habit: 'Habits', measure: 'Measuring' },
+  hint: 'Workouts, meals, habits, check-ins and measuring',
+  kinds: {
+    workout: 'Workouts',
+    meal: 'Meals',
+    habit: 'Habits',
+    checkIn: 'Check-ins',
+    measure: 'Measuring',
+  },
   kindHints: {
     workout: 'Before each planned workout',
     meal: 'Before each planned meal',
     habit: 'When some are still to be ticked',
+    checkIn: 'On the day that one is due',
     measure: "Unless you've already measured that day",
   },
   lead: { workout: 'Before a workout', meal: 'Before a meal' },
-  time: { habit: 'For habits with no time of their own', measure: 'Time to measure' },
+  time: {
+    habit: 'For habits with no time of their own',
+    checkIn: 'Time for a check-in',
+    measure: 'Time to measure',
+  },
   days: 'Days to measure',
   about: '{{name}}',
   startsAt: 'Starts at {{time}}',
@@ -18,6 +29,7 @@ export const reminders = {
   habitsLeft_one: '1 habit is left for today.',
   habitsLeft_other: '{{count}} habits are left for today.',
   measure: 'Time to measure',
+  checkInDue: 'Your check-in is due today.',
   addMeasurements: "Add today's measurements.",
   open: 'Open',
 };

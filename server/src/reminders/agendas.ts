@@ -46,6 +46,8 @@ export async function readAgendas(
   );
   const habits = await read('habits');
   const checks = await read('habitChecks', IN_DAYS);
+  const checkIns = await read('checkIns');
+  const answers = await read('checkInAnswers', IN_DAYS);
   const measurements = await read('measurements', IN_DAYS);
   const mealPlans = await read(
     'mealPlans',
@@ -61,6 +63,8 @@ export async function readAgendas(
       workoutLogs: logs(scope),
       habits: habits(scope),
       habitChecks: checks(scope),
+      checkIns: checkIns(scope),
+      checkInAnswers: answers(scope),
       measurements: measurements(scope),
       mealPlans: mealPlans(scope),
       mealTicks: mealTicks(scope),
