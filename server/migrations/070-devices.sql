@@ -1,5 +1,5 @@
 create table connections (
-  state text not null check (state in ('connecting', 'connected', 'error', 'disconnected')),
+  state text not null check (state in ('connecting', 'connected', 'error', 'revoked', 'disconnected')),
   kinds text[] not null,
   backfill_percent smallint not null check (backfill_percent between 0 and 100),
   last_sync_at timestamptz,

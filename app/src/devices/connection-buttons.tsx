@@ -1,5 +1,5 @@
 import { isRefusal } from '@coached/domain/contract/problem';
-import { type DeviceConnection, isLive } from '@coached/domain/devices/connection';
+import { type DeviceConnection, isLive, isUnwanted } from '@coached/domain/devices/connection';
 import { providerBusy } from '@coached/domain/devices/routes';
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -56,7 +56,7 @@ export function ConnectionButtons({
             onPress={sync.mutate}
           />
         )}
-        {state !== 'disconnected' && (
+        {!isUnwanted(state) && (
           <Button
             label={t('devices.disconnect')}
             name={t('devices.disconnectFrom', { name })}

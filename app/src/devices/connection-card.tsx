@@ -17,7 +17,12 @@ import { ProgressBar } from '../ui/progress-bar.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { SOURCE_GLYPHS } from './glyphs.ts';
 
-const STATE_TONES = { connecting: 'gold', connected: 'accent', error: 'red' } as const;
+const STATE_TONES = {
+  connecting: 'gold',
+  connected: 'accent',
+  error: 'red',
+  revoked: 'neutral',
+} as const;
 
 /** How a live connection is getting on. */
 function Progress({

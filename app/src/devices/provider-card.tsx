@@ -1,4 +1,4 @@
-import type { Provider } from '@coached/domain/devices/connection';
+import { isUnwanted, type Provider } from '@coached/domain/devices/connection';
 import {
   beginConnection,
   DEVICES_LINK,
@@ -41,7 +41,7 @@ export function ProviderCard({
 
   return (
     <ConnectionCard connection={connection}>
-      {isOffered || connection.state !== 'disconnected' ? (
+      {isOffered || !isUnwanted(connection.state) ? (
         <ConnectionButtons
           connection={connection}
           onConnect={connect}

@@ -37,8 +37,11 @@ export const REPORTED_SKIPS = 5;
 
 const schema = record({
   id: connectable,
-  /** It is `connecting` until its history has come. */
-  state: choice(['connecting', 'connected', 'error', 'disconnected']),
+  /**
+   * It is `connecting` until its history has come. When the provider ends it, it is in `error`. When
+   * the user does, it is `revoked`, or for a health store, whose permission stays, `disconnected`.
+   */
+  state: choice(['connecting', 'connected', 'error', 'revoked', 'disconnected']),
   /** What the user agreed to share. */
   kinds: dataKinds,
   backfillPercent: integer(0, 100),
@@ -67,4 +70,9 @@ export function unconnected(id: Connectable): DeviceConnection {
 
 export function isLive(state: DeviceConnection['state']): boolean {
   return state === 'connecting' || state === 'connected';
+}
+
+/** The user has ended it, or never made it. */
+export function isUnwanted(state: DeviceConnection['state']): boolean {
+  return state === 'revoked' || state === 'disconnected';
 }

@@ -5,6 +5,7 @@ export const devices = {
     connecting: 'Importing',
     connected: 'Connected',
     error: 'Error',
+    revoked: 'Access revoked',
   },
   kinds: {
     workouts: 'Workouts',

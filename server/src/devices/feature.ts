@@ -63,7 +63,10 @@ export const devices: Feature = {
       const provider = PROVIDERS.find((each) => each === id);
       await writeScopes(services, [accountScope(userId)], async (writer) => {
         if (provider) await queueRevocations({ ...services, db: writer.db }, userId, [provider]);
-        await noteConnection(writer, userId, id, () => unconnected(id));
+        await noteConnection(writer, userId, id, ({ state }) => ({
+          ...unconnected(id),
+          ...(provider && state !== 'disconnected' && { state: 'revoked' }),
+        }));
       });
       return {};
     }),

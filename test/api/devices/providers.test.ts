@@ -202,7 +202,7 @@ for (const provider of PROVIDERS) {
       server.clock.advance(DAY_MS);
       await person.api.call(endConnection, { id: provider });
       await eventually(() => assert.equal(wearer.scopes, null));
-      assert.equal((await connection()).state, 'disconnected');
+      assert.equal((await connection()).state, 'revoked');
       assert.deepEqual(await storedOn(day.date), everything);
     });
   });
