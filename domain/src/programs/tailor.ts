@@ -1,9 +1,9 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, omit, omitBy } from 'es-toolkit';
 import { day, type Infer, record, rowId } from '../contract/fields.ts';
 import { defineAction } from '../sync/action.ts';
 import { changedFields, editRow } from '../sync/change.ts';
 import { type Enrollment, swap } from './enrollment.ts';
-import { mergeItems } from './merge.ts';
+import { editedParts, mergeItems } from './merge.ts';
 import { comingWorkouts, enrollmentIdOf, PLAN_TABLES } from './plan.ts';
 import type { Prescription } from './prescription.ts';
 import { dayContent } from './program.ts';
@@ -12,19 +12,32 @@ const tailorable = record(dayContent).pick(['title', 'notes', 'items']);
 
 export type Tailorable = Infer<typeof tailorable>;
 
+/** Not the field's own name, whose stamp publishing moves too. */
+function tailoredPart(field: string): string {
+  return `tailored ${field}`;
+}
+
 export const tailorWorkout = defineAction({
   summary: "Change one client's coming workout. Publishing its program then leaves it alone",
   input: record({ workoutId: rowId, from: day, before: tailorable, after: tailorable }),
   by: ['coach'],
   reads: PLAN_TABLES,
   subject: ({ workoutId }) => enrollmentIdOf(workoutId),
-  run: (plan, { workoutId, from, before, after }) =>
+  contests: ({ workoutId: id, before, after }) => ({
+    entity: 'scheduledWorkouts',
+    id,
+    parts: [
+      ...Object.keys(changedFields(before, after)).map(tailoredPart),
+      ...editedParts(before.items, after.items),
+    ],
+  }),
+  run: (plan, { workoutId, from, before, after }, lost = []) =>
     comingWorkouts(plan, from)
       .filter(({ id }) => id === workoutId)
       .map(({ items }) =>
         editRow('scheduledWorkouts', workoutId, {
-          ...changedFields(before, after),
-          items: mergeItems(items, before.items, after.items),
+          ...omitBy(changedFields(before, after), (_, field) => lost.includes(tailoredPart(field))),
+          items: mergeItems(items, before.items, after.items, lost),
           tailored: true,
         }),
       ),

@@ -6,6 +6,13 @@ import type { Relation, ScopeKind } from './scope.ts';
 
 export type Tables<Name extends EntityName> = { [Table in Name]: readonly Row<Table>[] };
 
+/** Parts of one row that are smaller than a field. Each goes to its latest stamp, as a field does. */
+export interface Contest {
+  entity: EntityName;
+  id: string;
+  parts: string[];
+}
+
 /**
  * Something a user does that changes several rows and works offline. It travels as one write:
  * the device lays `run` over its store, and the server runs it again and commits the result.
@@ -25,7 +32,9 @@ export interface Action<Input = object, Reads extends EntityName = EntityName> {
   rowIds?(input: Input): string[];
   /** The id of the row that it is about, so that writes to that row are sent in order. */
   subject(input: Input): string;
-  run(tables: Tables<Reads>, input: Input): Change[];
+  contests?(input: Input): Contest;
+  /** `lost` are the contested parts that a later write has set. */
+  run(tables: Tables<Reads>, input: Input, lost?: readonly string[]): Change[];
 }
 
 export function defineAction<Input, const Reads extends EntityName>(

@@ -4,6 +4,7 @@ import type { Receipt, Write } from '@coached/domain/sync/write';
 import { earlier, type Instant } from '@coached/domain/time/instant';
 import { sql } from 'kysely';
 import { commitChanges } from './commit.ts';
+import { settleContest } from './contest.ts';
 import { readWorkingSet } from './read.ts';
 import type { Writer } from './writer.ts';
 
@@ -31,8 +32,10 @@ async function carryOut(writer: Writer, { scope, intent, stamp }: Write): Promis
     recentSince(stamp),
     action.rowIds?.(intent.input),
   );
+  const contest = action.contests?.(intent.input);
+  const lost = contest && (await settleContest(writer, scope, contest, stamp));
   // Its changes follow from the rows as they now are, and stand or fall together: no stamp.
-  return commitChanges(writer, scope, action.run(tables, intent.input));
+  return commitChanges(writer, scope, action.run(tables, intent.input, lost));
 }
 
 /** Commits a device's write, once however often it is sent. */

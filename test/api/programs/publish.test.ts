@@ -14,6 +14,7 @@ import {
 } from '@coached/domain/programs/sheet';
 import type { ActionName } from '@coached/domain/sync/actions';
 import { toDay } from '@coached/domain/time/day';
+import { MINUTE_MS } from '@coached/domain/time/instant';
 import { readRows } from '@coached/server/sync/read';
 import { countBy, pick, range, sortBy } from 'es-toolkit';
 import { openDevice } from '../../harness/device.ts';
@@ -158,6 +159,17 @@ test('two devices that edit one exercise keep both edits, and an undo takes back
   assert.deepEqual((await published())[5].items, [
     { ...sampleDay('any').items[0], sets: 4, targetReps: 8 },
   ]);
+});
+
+test('of two edits to one field of an exercise, the later stands, though it arrives first', async () => {
+  const { device, revise, published, openBuilder } = await midway();
+  const other = await openBuilder();
+  await revise(everyDay({ sets: 4, rpe: 9 }));
+  server.clock.advance(MINUTE_MS);
+  await other.revise(everyDay({ sets: 6 }));
+  for (const each of [other.device, device]) await each.sync();
+
+  assert.partialDeepStrictEqual((await published())[5].items, [{ sets: 6, rpe: 9 }]);
 });
 
 test('a program assigned from its third week begins with that week on the start date', async () => {
