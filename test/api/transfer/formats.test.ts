@@ -110,6 +110,17 @@ Date,Time,Measurement,Value,Unit
   assert.deepEqual(skips(found), ['3 distanceUnit']);
 });
 
+test("a FitNotes name's comma is mended after a spreadsheet has saved, added or moved columns", async () => {
+  for (const sheet of [
+    'Date,Exercise,Category,Weight (kg),Reps,Time\n2021-01-04,Dip (Rings, Deep),Chest,10,6\n',
+    'Date,Exercise,Category,Weight (kg),Reps,Time,Mine\n2021-01-04,Dip (Rings, Deep),Chest,10,6,ok,\n',
+    'Time,Reps,Weight (kg),Category,Exercise,Date\n6,10,Chest, Deep),Dip (Rings,2021-01-04,\n',
+  ])
+    assert.partialDeepStrictEqual((await read(sheet)).workoutLogs, [
+      { sets: [{ exerciseName: 'Dip (Rings, Deep)', weightKg: 10, reps: 6 }] },
+    ]);
+});
+
 test('the files of a zip are each recognised by content', async () => {
   const found = await read(
     await zipOf({
@@ -171,11 +182,15 @@ Cycling,2020-06-04 07:00:00,false,Loop,"60.50","1,300",02:30:00
   assert.deepEqual(skips(found), ['4 repeated', '9 empty']);
 });
 
-test("a Fitbit food log gives a day's macros, whatever the separator", async () => {
-  const found = await read(
+test("a Fitbit food log gives a day's macros, whatever the separator and the order of columns", async () => {
+  for (const sheet of [
     'Foods\nDate;Calories In\n2020-06-01;1,900\n\nFood Log 20200601\n;Calories;1,900\n;Protein;95 g\n',
-  );
-  assert.partialDeepStrictEqual(found.nutritionEntries, [{ kcal: 1900, proteinG: 95 }]);
+    'Mine;Calories In;Date\nok;1,900;2020-06-01\nok;;Foods\nMine;Calories In;Date\nok;;Food Log 20200601\nok;95 g;Protein\n',
+  ]) {
+    const found = await read(sheet);
+    assert.partialDeepStrictEqual(found.nutritionEntries, [{ kcal: 1900, proteinG: 95 }]);
+    assert.deepEqual(skips(found), []);
+  }
 });
 
 function sample(

@@ -3,7 +3,6 @@ import type { MacroField } from '@coached/domain/nutrition/macros';
 import { isDay } from '@coached/domain/time/day';
 import { isEqual } from 'es-toolkit';
 import type { TableFormat } from '../sheets/format.ts';
-import { columnNamed } from '../sheets/header.ts';
 import { bodyTable } from './body.ts';
 
 const SOURCE = 'fitbit';
@@ -63,15 +62,16 @@ const LOGGED_NUTRIENTS = new Map<string, MacroField>([
 
 /** A day's totals. Its calories are in the table of foods already. */
 const foodLog: TableFormat = (header) => {
-  const name = header.columns.find(({ title }) => title)?.name ?? '';
+  const name = header.columns.find((column) => column.name.startsWith('foodlog'))?.name ?? '';
   const date = name.replace(/^foodlog(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   if (!isDay(date)) return undefined;
-  const first = header.take(name)?.index ?? 0;
-  const [label, amount] = [columnNamed('', first + 1), columnNamed('', first + 2)];
+  header.take(name);
   return {
     source: SOURCE,
     isRagged: true,
     read(row, { days }) {
+      const label = row.columnWhere((cell) => LOGGED_NUTRIENTS.has(cell.toLowerCase()));
+      const amount = row.columnWhere((cell) => /\d/.test(cell));
       const field = LOGGED_NUTRIENTS.get(row.text(label).toLowerCase());
       if (field) days.addFood(row.place, date, { [field]: row.number(amount) });
     },

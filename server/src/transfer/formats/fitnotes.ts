@@ -1,13 +1,49 @@
 import { BODY_FIELDS } from '@coached/domain/progress/measurement';
 import { takeWhile } from 'es-toolkit';
 import type { TableFormat } from '../sheets/format.ts';
-import { columnNamed } from '../sheets/header.ts';
+import { columnNamed, type SheetHeader } from '../sheets/header.ts';
 import type { SheetRow } from '../sheets/row.ts';
 import { converted } from '../sheets/unit-names.ts';
 import { BODY_NAMES, bodyValue } from './body.ts';
 
 const SOURCE = 'fitnotes';
 const SLOWEST_METERS_PER_SECOND = 0.05;
+
+/** From the exercise on, as the app writes them. */
+const WRITTEN_ORDER = [
+  'exercise',
+  'category',
+  'weight',
+  'weightunit',
+  'reps',
+  'distance',
+  'distanceunit',
+  'time',
+  'notes',
+  'comment',
+  'kind',
+];
+
+/**
+ * A comma in an exercise's name is not quoted, so each later value stands one column on. That is
+ * in the app's own order, whatever columns have been moved or added in a spreadsheet since.
+ */
+function rejoiningNames({ columns }: SheetHeader): (cells: string[]) => string[] {
+  const places = WRITTEN_ORDER.flatMap((wanted) =>
+    columns.filter(({ name }) => name === wanted).map(({ index }) => index),
+  );
+  return (cells) => {
+    const spilt = cells.slice(columns.length);
+    const [name = '', ...rest] = [...places.map((index) => cells[index] ?? ''), ...spilt];
+    // A spreadsheet drops a blank cell that spilt over, which leaves only an open bracket to tell by.
+    if (spilt.length === 0 && name.lastIndexOf('(') <= name.lastIndexOf(')')) return cells;
+    const pushedBy = takeWhile(rest.slice(1), (cell) => /\p{L}/u.test(cell)).length;
+    const values = [[name, ...rest.slice(0, pushedBy)].join(', '), ...rest.slice(pushedBy)];
+    const mended = cells.slice(0, columns.length);
+    for (const index of places) mended[index] = values.shift() ?? '';
+    return [...mended, ...values];
+  };
+}
 
 export const fitNotesWorkouts: TableFormat = (header) => {
   const exercise = header.take('exercise');
@@ -33,14 +69,7 @@ export const fitNotesWorkouts: TableFormat = (header) => {
 
   return {
     source: SOURCE,
-    // A comma in an exercise's name is not quoted, which pushes its category under the weight.
-    mend(cells) {
-      const pushed = takeWhile(cells.slice(weight?.index ?? cells.length), (cell) =>
-        /\p{L}/u.test(cell),
-      );
-      const pieces = cells.slice(exercise.index, exercise.index + 1 + pushed.length);
-      return cells.toSpliced(exercise.index, pieces.length, pieces.join(', '));
-    },
+    mend: rejoiningNames(header),
     read: (row, found) =>
       found.workouts.addLift(row.place, {
         workout: { start: row.moment(date), title: '' },

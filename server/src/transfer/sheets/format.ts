@@ -7,7 +7,7 @@ export interface TableReader {
   source: string;
   /** Its rows are not as wide as its header. */
   isRagged?: boolean;
-  /** Repairs a row that has more cells than the header. */
+  /** Repairs a row that its app is known to write wrongly. */
   mend?(cells: string[]): string[];
   read(row: SheetRow, found: SourceFindings): void;
 }

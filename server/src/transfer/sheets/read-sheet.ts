@@ -35,14 +35,14 @@ async function readSheet(part: FilePart, delimiter: string, findings: Findings):
   };
   const foundFrom = memoize((source: string) => findings.open(source));
   let table: OpenTable | undefined;
-  /** A lone word is the next table's title, if a header follows. */
+  /** A row with no figure in it is the next table's title, if a header follows. */
   let title: (() => void) | undefined;
   let last = { line: 0, isShort: false };
 
   function readRow(cells: string[], line: number): void {
     if (!table) return;
     const { source, width, untaken, mend, read } = table;
-    const mended = (cells.length > width && mend?.(cells)) || cells;
+    const mended = mend?.(cells) ?? cells;
     const row = new SheetRow(mended, { file: part.name, line }, context);
     last = { line, isShort: cells.length < width };
     if (mended.findLastIndex(Boolean) >= width && !table.isRagged) return row.skip('extraCells');
@@ -56,7 +56,7 @@ async function readSheet(part: FilePart, delimiter: string, findings: Findings):
     if (!next) title?.();
     title = undefined;
     if (next) table = next;
-    else if (cells.findLastIndex(Boolean) === 0) title = () => readRow(cells, line);
+    else if (!cells.some((cell) => /\d/.test(cell))) title = () => readRow(cells, line);
     else readRow(cells, line);
   });
   title?.();

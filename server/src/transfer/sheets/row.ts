@@ -2,7 +2,7 @@ import type { SkipReason } from '@coached/domain/transfer/preview';
 import type { Findings } from '../findings/findings.ts';
 import type { Place } from '../findings/place.ts';
 import type { WrittenMoment } from './dates.ts';
-import type { SheetColumn } from './header.ts';
+import { columnNamed, type SheetColumn } from './header.ts';
 import { parseLength, parseNumber } from './numbers.ts';
 import { converted, type Measured, unitNamed } from './unit-names.ts';
 
@@ -56,6 +56,12 @@ export class SheetRow {
 
   text(column: Cell): string {
     return (column && this.#cells[column.index]) ?? '';
+  }
+
+  /** For a table with no headings: the first column whose cell passes a test. */
+  columnWhere(test: (cell: string) => boolean): Cell {
+    const index = this.#cells.findIndex(test);
+    return index === -1 ? undefined : columnNamed('', index);
   }
 
   /** Some apps write a line break as `\n`. */
