@@ -1,4 +1,7 @@
-create table client_tags (tags text[] not null);
+create table client_tags (
+  client_id uuid not null,
+  tag text not null
+);
 call make_synced('client_tags');
 
 create table client_notes (
@@ -8,7 +11,11 @@ create table client_notes (
 );
 call make_synced('client_notes');
 
-create table dismissals (mark text not null);
+create table dismissals (
+  client_id uuid not null,
+  kind text not null,
+  mark text not null
+);
 call make_synced('dismissals');
 
 create table habit_templates (

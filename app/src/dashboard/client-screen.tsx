@@ -66,14 +66,16 @@ function ClientDetail({
       )}
       actions={
         <Row gap={2}>
-          {isWide && stepper}
-          <TagsButton />
+          {stepper}
+          <TagsButton clientId={id} />
           <EndCoaching />
-          <Button
-            label={t('programs.assign.action')}
-            kind="primary"
-            onPress={() => go.to('Assign', { to: id })}
-          />
+          {isWide && (
+            <Button
+              label={t('programs.assign.action')}
+              kind="primary"
+              onPress={() => go.to('Assign', { to: id })}
+            />
+          )}
         </Row>
       }
       {...useSections(SECTIONS, section)}

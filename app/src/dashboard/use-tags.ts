@@ -1,5 +1,6 @@
+import type { Row } from '@coached/domain/sync/entities';
 import { accountScope } from '@coached/domain/sync/scope';
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useViewer } from '../accounts/person.tsx';
 import { useRows } from '../sync/use-rows.ts';
@@ -10,13 +11,17 @@ interface Tags {
   of(clientId: string): string[];
 }
 
+function namesOf(rows: readonly Row<'clientTags'>[]): string[] {
+  return uniq(rows.map(({ tag }) => tag)).sort((a, b) => a.localeCompare(b));
+}
+
 export function useTags(): Tags {
   const rows = useRows(accountScope(useViewer().id), 'clientTags');
   return useMemo(() => {
-    const byClient = new Map(rows.map(({ id, tags }) => [id, tags]));
+    const byClient = groupBy(rows, ({ clientId }) => clientId);
     return {
-      all: uniq(rows.flatMap(({ tags }) => tags)).sort((a, b) => a.localeCompare(b)),
-      of: (clientId) => byClient.get(clientId) ?? [],
+      all: namesOf(rows),
+      of: (clientId) => namesOf(byClient[clientId] ?? []),
     };
   }, [rows]);
 }

@@ -13,7 +13,11 @@ export async function furnishDesk({ services, coachId, members }: Demo): Promise
   const daily = { weekdays: [...WEEKDAYS], reminderTime: null, goal: null };
   await commit(services, account, [
     ...members.map(({ id }, index) =>
-      createRow('clientTags', { id, tags: [index % 3 === 0 ? 'In person' : 'Online'] }),
+      createRow('clientTags', {
+        id: newId(),
+        clientId: id,
+        tag: index % 3 === 0 ? 'In person' : 'Online',
+      }),
     ),
     ...members.slice(0, 1).map(({ id: clientId, joinedOn: date }) =>
       createRow('clientNotes', {

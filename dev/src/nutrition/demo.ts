@@ -20,7 +20,7 @@ import { accountScope, clientScope } from '@coached/domain/sync/scope';
 import { addDays, type Day, daysFrom, weekdayOf } from '@coached/domain/time/day';
 import { later } from '@coached/domain/time/instant';
 import { instantAt } from '@coached/domain/time/zone';
-import { assignTemplate } from '@coached/server/nutrition/plans';
+import { readMealTemplate } from '@coached/server/nutrition/plans';
 import { readRow, readRows } from '@coached/server/sync/read';
 import { writeScopes } from '@coached/server/sync/writer';
 import { kebabCase } from 'es-toolkit';
@@ -82,8 +82,8 @@ async function planMeals({ services, coachId }: Demo, member: Member, eater: Eat
   await writeScopes(
     at(services, instantAt(member.timezone, startDate, '00:00')),
     [clientScope(id)],
-    (writer) =>
-      assignTemplate(writer, coachId, { templateId, planId: newId(), clientIds: [id], startDate }),
+    async (writer) =>
+      (await readMealTemplate(writer.db, coachId, templateId))?.give(writer, id, startDate),
   );
   await commit(services, clientScope(id), [createRow('nutritionProfiles', profile)]);
 }

@@ -1,11 +1,24 @@
-import { choice, day, list, nothing, record, uuid } from '../contract/fields.ts';
+import {
+  choice,
+  count,
+  day,
+  type Infer,
+  integer,
+  list,
+  nothing,
+  record,
+  rowId,
+  text,
+  timeOfDay,
+  uuid,
+} from '../contract/fields.ts';
 import { type Claim, defineRoute } from '../contract/route.ts';
+import { MAX_WEEKS } from '../programs/program.ts';
 import { clientScope } from '../sync/scope.ts';
-import type { Day } from '../time/day.ts';
 
-export const MAX_ASSIGNED_AT_ONCE = 200;
+const MAX_ASSIGNED_AT_ONCE = 200;
 export const TEMPLATE_KINDS = ['habit', 'checkIn'] as const;
-export const ASSIGNMENT_KINDS = ['program', ...TEMPLATE_KINDS] as const;
+export const ASSIGNMENT_KINDS = ['program', 'mealPlan', ...TEMPLATE_KINDS] as const;
 
 export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
 
@@ -20,10 +33,18 @@ export function claimsToCoach({ clientIds }: { clientIds: string[] }): Claim[] {
 }
 
 /** One of a coach's programs or templates, and when it is to start for a client. */
-export type Assignment = { sourceId: string; title: string; startDate: Day } & (
-  | { kind: TemplateKind }
-  | { kind: 'program'; weekdays: number[]; time: string; firstWeek?: number }
-);
+export const heldAssignment = record({
+  kind: choice(ASSIGNMENT_KINDS),
+  sourceId: rowId,
+  title: text(200),
+  startDate: day,
+  /** These three are a program's. */
+  weekdays: list(integer(1, 7), 7).optional(),
+  time: timeOfDay.optional(),
+  firstWeek: integer(1, MAX_WEEKS).optional(),
+});
+
+export type Assignment = Infer<typeof heldAssignment>;
 
 export const startForm = record({ startDate: day });
 
@@ -39,4 +60,24 @@ export const assignTemplate = defineRoute({
   }),
   output: nothing,
   access: { role: 'coach', claims: claimsToCoach },
+});
+
+const ownTemplate = record({ kind: choice(TEMPLATE_KINDS), templateId: uuid });
+
+export const countTemplateCopies = defineRoute({
+  summary: "Count the coach's clients who have a habit or a check-in, and those who lack its edits",
+  method: 'GET',
+  path: '/api/templates/:templateId/copies',
+  input: ownTemplate,
+  output: record({ clients: count, behind: count }),
+  access: { role: 'coach' },
+});
+
+export const publishTemplate = defineRoute({
+  summary: "Bring a habit's or a check-in's edits to the coach's clients who have it",
+  method: 'POST',
+  path: '/api/templates/:templateId/publications',
+  input: ownTemplate,
+  output: nothing,
+  access: { role: 'coach' },
 });

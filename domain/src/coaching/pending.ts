@@ -1,8 +1,9 @@
-import { type Infer, list, nothing, opaque, record, rowId, uuid } from '../contract/fields.ts';
+import { displayName } from '../accounts/profile.ts';
+import { email, type Infer, list, nothing, record, rowId, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
-import type { Assignment } from './assignment.ts';
-import { invite } from './routes.ts';
+import { heldAssignment } from './assignment.ts';
+import { invite, inviteForm } from './routes.ts';
 
 export const noInviteAddress = defineProblem(422, 'no-address', 'coaching.pending.noAddress');
 export const alreadyJoined = defineProblem(409, 'already-joined', 'coaching.pending.alreadyJoined');
@@ -15,7 +16,7 @@ const ownInviteCall = {
 
 const pendingClient = record({
   invite,
-  assignments: list(opaque<Assignment>(), Infinity),
+  assignments: list(heldAssignment, Infinity),
   /** Set once they have joined. */
   clientId: uuid.nullable(),
 });
@@ -28,6 +29,16 @@ export const getPendingClient = defineRoute({
   method: 'GET',
   path: '/api/pending-clients/:inviteId',
   output: pendingClient,
+});
+
+export const pendingClientForm = inviteForm.shape({ name: displayName.trim() });
+
+export const correctPendingClient = defineRoute({
+  ...ownInviteCall,
+  summary: "Set a pending client's name and e-mail address. Replacing an address replaces the code",
+  method: 'PUT',
+  path: '/api/pending-clients/:inviteId',
+  input: record({ inviteId: uuid, name: displayName, email: email.nullable() }),
 });
 
 export const mailInvite = defineRoute({

@@ -99,7 +99,6 @@ export function needsOf(facts: ClientFacts): Need[] {
 }
 
 export interface OpenNeed<Of> {
-  /** The id that its dismissal takes. */
   id: string;
   client: Of;
   need: Need;
@@ -109,12 +108,12 @@ export function openNeeds<Of extends { id: string; needs: Need[] }>(
   clients: readonly Of[],
   dismissed: readonly Row<'dismissals'>[],
 ): OpenNeed<Of>[] {
-  const marks = new Map(dismissed.map(({ id, mark }) => [id, mark]));
+  const marks = new Set(dismissed.map(({ clientId, kind, mark }) => `${clientId}:${kind} ${mark}`));
   const all = clients.flatMap((client) =>
     client.needs.map((need) => ({ id: `${client.id}:${need.kind}`, client, need })),
   );
   return sortBy(
-    all.filter(({ id, need }) => marks.get(id) !== need.mark),
+    all.filter(({ id, need }) => !marks.has(`${id} ${need.mark}`)),
     [({ need }) => NEED_KINDS.indexOf(need.kind)],
   );
 }

@@ -1,24 +1,15 @@
-import {
-  day,
-  type Infer,
-  list,
-  record,
-  requiredText,
-  rowId,
-  text,
-  uuid,
-} from '../contract/fields.ts';
+import { day, type Infer, record, requiredText, rowId, text, uuid } from '../contract/fields.ts';
 import { defineEntity } from '../sync/entity.ts';
 
-// These live in the coach's account, which no client's device can follow.
+// These live in the coach's account, which no client's device can follow. `clientId` is a user's id,
+// or a pending client's invite's. It is never part of a row's id, which a tombstone would keep.
 const ofCoach = { by: ['owner'], role: 'coach', create: 'lastWriteWins', delete: true } as const;
 
 export const clientTag = requiredText(30);
 export const clientNoteText = requiredText(5000);
 
-/** Its id is the client's. */
 export const clientTags = defineEntity({
-  schema: record({ id: uuid, tags: list(clientTag, 20) }),
+  schema: record({ id: rowId, clientId: uuid, tag: clientTag }),
   scopes: ['account'],
   writes: { ...ofCoach, edit: [] },
 });
@@ -34,9 +25,9 @@ export const clientNotes = defineEntity({
   shelf: { kind: 'group', field: 'clientId' },
 });
 
-/** Its id is the client's and the kind of need. It holds while the need has this mark. */
+/** It holds while the client's need of this kind has this mark. */
 export const dismissals = defineEntity({
-  schema: record({ id: rowId, mark: text(240) }),
+  schema: record({ id: rowId, clientId: uuid, kind: text(30), mark: text(240) }),
   scopes: ['account'],
   writes: { ...ofCoach, edit: [] },
 });

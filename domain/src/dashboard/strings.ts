@@ -77,7 +77,7 @@ export const dashboard = {
     private: "Only you see these. They never reach your client's devices.",
     of: 'Note of {{date}}',
   },
-  assigned: { title: 'Assigned', none: 'Nothing is assigned yet.', mealPlan: 'Meal plan' },
+  assigned: { title: 'Assigned', none: 'Nothing is assigned yet.' },
   week: {
     title: 'Week',
     span: '{{from}} – {{to}}',

@@ -1,4 +1,4 @@
-import { MAX_ASSIGNED_AT_ONCE } from '../coaching/assignment.ts';
+import { recipientFields } from '../coaching/assignment.ts';
 import { day, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
 import { defineRoute } from '../contract/route.ts';
 import { clientScope } from '../sync/scope.ts';
@@ -35,7 +35,7 @@ export const assignMealPlan = defineRoute({
     templateId: rowId,
     /** Made by the caller, so that a repeated request changes nothing. */
     planId: uuid,
-    clientIds: list(uuid, MAX_ASSIGNED_AT_ONCE).min(1),
+    ...recipientFields,
     startDate: day,
   }),
   output: nothing,

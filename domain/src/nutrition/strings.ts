@@ -212,6 +212,8 @@ export const nutrition = {
     editsHint: 'Changes take effect when you assign or start it again.',
     allergy: '{{name}} is allergic to {{allergens}}: {{dishes}}.',
     uncheckedFor: "These can't be checked against {{name}}'s allergies: {{dishes}}.",
+    allergiesUnknown:
+      "A pending client's allergies aren't known yet. Once they are, any meal that holds one is marked.",
     allergyTitle: 'Go ahead despite the allergy warning?',
     allergyConfirm: 'Go ahead',
     ownAllergy: 'Contains {{allergens}}',

@@ -1,5 +1,6 @@
-import type { Assignment, TemplateKind } from '@coached/domain/coaching/assignment';
+import type { Assignment } from '@coached/domain/coaching/assignment';
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
+import { DEFAULT_TIME } from '@coached/domain/programs/enrollment';
 import { trainingDays } from '@coached/domain/programs/program';
 import { defaultWeekdays } from '@coached/domain/programs/schedule';
 import { dayIn } from '@coached/domain/time/day';
@@ -9,18 +10,19 @@ import { profileOf } from '../accounts/users.ts';
 import { readCheckInForm } from '../checkins/assigning.ts';
 import type { Database } from '../database/schema.ts';
 import { readHabitTemplate } from '../habits/assigning.ts';
+import { readMealTemplate } from '../nutrition/plans.ts';
 import { enrollClients } from '../programs/enrollments.ts';
 import { readProgram } from '../programs/source.ts';
 import type { Writer } from '../sync/writer.ts';
 import { heldFor, releaseAssignment } from './held.ts';
 import type { Template } from './template.ts';
 
-const READERS = { habit: readHabitTemplate, checkIn: readCheckInForm };
+const READERS = { habit: readHabitTemplate, checkIn: readCheckInForm, mealPlan: readMealTemplate };
 
 export async function readCoachTemplate(
   db: Database,
   coachId: string,
-  kind: TemplateKind,
+  kind: keyof typeof READERS,
   id: string,
 ): Promise<Template> {
   const template = await READERS[kind](db, coachId, id);
@@ -35,23 +37,23 @@ async function start(
   assignment: Assignment,
 ): Promise<void> {
   const { db, now } = writer;
-  const { sourceId } = assignment;
-  if (assignment.kind !== 'program') {
-    const template = await readCoachTemplate(db, coachId, assignment.kind, sourceId);
-    return template.give(writer, clientId, assignment.startDate);
-  }
-  const { time, firstWeek = 1 } = assignment;
+  const { kind, sourceId, weekdays: picked = [], time = DEFAULT_TIME, firstWeek = 1 } = assignment;
   const startDate = later(
     assignment.startDate,
     dayIn((await profileOf(db, clientId)).timezone, now),
   );
+  if (kind !== 'program') {
+    const template = await readCoachTemplate(db, coachId, kind, sourceId);
+    return template.give(writer, clientId, startDate);
+  }
+
   const { program, days } = await readProgram(db, coachId, sourceId);
   const usual = defaultWeekdays(
     trainingDays(program, days).filter(({ week }) => week >= firstWeek),
     startDate,
   );
   // The program may have gained or lost a day since the weekdays were picked.
-  const weekdays = usual.length === assignment.weekdays.length ? assignment.weekdays : usual;
+  const weekdays = usual.length === picked.length ? picked : usual;
   await enrollClients(writer, {
     programId: sourceId,
     enrollmentId: newId(),

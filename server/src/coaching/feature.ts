@@ -11,6 +11,7 @@ import { holdAssignment } from './held.ts';
 import { invitesOf, issueInvite, openInvite } from './invites.ts';
 import { endLink, linkByInvite } from './links.ts';
 import { pendingHandlers } from './pending-handlers.ts';
+import { publishingHandlers } from './publishing.ts';
 
 const INVITES_PER_COACH: Limit = { name: 'invites', tries: 1000, perSeconds: 24 * 3600 };
 const GUESSES_PER_NETWORK: Limit = { name: 'invite-guesses', tries: 300, perSeconds: 3600 };
@@ -27,6 +28,7 @@ export const coaching: Feature = {
   },
   handlers: [
     ...pendingHandlers,
+    ...publishingHandlers,
 
     handle(assignTemplate, async (input, { services, actor }) => {
       const { kind, templateId: sourceId, startDate, clientIds, inviteIds = [] } = input;

@@ -18,8 +18,14 @@ function randomCode(): string {
 const SHOWN = ['id', 'code', 'name', 'email', 'expiresAt'] as const;
 
 interface Invitee {
+  id?: string;
   name?: string | null;
   email?: string | null;
+}
+
+function tidied(invitee: Invitee): Pick<Invite, 'name' | 'email'> {
+  const email = invitee.email?.toLowerCase() || null;
+  return { email, name: invitee.name?.trim() || email?.slice(0, 60) || null };
 }
 
 function expiryFrom(now: Instant): Instant {
@@ -37,12 +43,18 @@ export async function issueInvite(
   now: Instant,
   invitee: Invitee = {},
 ): Promise<Invite> {
-  const email = invitee.email?.toLowerCase() || null;
-  const name = invitee.name?.trim() || email?.slice(0, 60) || null;
+  const { name, email } = tidied(invitee);
   const invite = await db
     .insertInto('invites')
-    .values({ id: newId(), code: randomCode(), coachId, name, email, expiresAt: expiryFrom(now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({
+      id: invitee.id ?? newId(),
+      code: randomCode(),
+      coachId,
+      name,
+      email,
+      expiresAt: expiryFrom(now),
+    })
+    .onConflict((conflict) => conflict.column('code').doNothing())
     .returning(SHOWN)
     .executeTakeFirst();
   if (!invite) return issueInvite(db, coachId, now, invitee);
@@ -109,6 +121,24 @@ export async function extendInvite(
   await db
     .updateTable('invites')
     .set({ expiresAt: expiryFrom(now) })
+    .where('id', '=', id)
+    .execute();
+  await announceInvite(db, coachId);
+}
+
+/** The code may have been mailed to the old address, so it is replaced along with it. */
+export async function correctInvite(
+  db: Database,
+  coachId: string,
+  id: string,
+  invitee: Invitee,
+): Promise<void> {
+  const before = await unusedInvite(db, coachId, id);
+  const after = tidied(invitee);
+  const code = before.email && before.email !== after.email ? randomCode() : before.code;
+  await db
+    .updateTable('invites')
+    .set({ ...after, code })
     .where('id', '=', id)
     .execute();
   await announceInvite(db, coachId);

@@ -6,7 +6,9 @@ import { clientScope, threadScope } from '@coached/domain/sync/scope';
 import { v7 as newId } from 'uuid';
 import { profileOf } from '../accounts/users.ts';
 import { stopCheckIns } from '../checkins/assigning.ts';
+import { handOverPrivateRows } from '../dashboard/private-rows.ts';
 import type { Database } from '../database/schema.ts';
+import { enqueue } from '../jobs/job.ts';
 import { sendSignal } from '../sync/announce.ts';
 import { commitChanges } from '../sync/commit.ts';
 import type { Writer } from '../sync/writer.ts';
@@ -48,6 +50,7 @@ export async function linkByInvite(writer: Writer, clientId: string, typed: stri
     .execute();
   await setCoach(writer, clientId, { coachId, threadId });
   await startHeld(writer, invite, clientId);
+  await enqueue(db, handOverPrivateRows, { coachId });
   await announceLink(db, [coachId, clientId]);
 }
 

@@ -1,5 +1,6 @@
 import { INVITE_DAYS, inviteLink } from '@coached/domain/coaching/invite';
 import {
+  correctPendingClient,
   getPendingClient,
   mailInvite,
   noInviteAddress,
@@ -8,12 +9,21 @@ import {
   withdrawAssignment,
 } from '@coached/domain/coaching/pending';
 import { Refusal } from '@coached/domain/contract/problem';
+import { accountScope } from '@coached/domain/sync/scope';
 import { profileOf } from '../accounts/users.ts';
+import { settlePrivateRows } from '../dashboard/private-rows.ts';
 import { handle, type Handler } from '../http/handler.ts';
 import type { Limit } from '../http/limiter.ts';
 import type { Services } from '../services.ts';
+import { writeScopes } from '../sync/writer.ts';
 import { heldFor, releaseAssignment } from './held.ts';
-import { coachsInvite, deleteInvite, extendInvite, unusedInvite } from './invites.ts';
+import {
+  coachsInvite,
+  correctInvite,
+  deleteInvite,
+  extendInvite,
+  unusedInvite,
+} from './invites.ts';
 
 const MAILS_PER_COACH: Limit = { name: 'invite-mails', tries: 200, perSeconds: 24 * 3600 };
 const MAILS_PER_ADDRESS: Limit = { name: 'invite-mails-to', tries: 5, perSeconds: 24 * 3600 };
@@ -51,7 +61,18 @@ export const pendingHandlers: Handler[] = [
   }),
 
   handle(revokeInvite, async ({ inviteId }, { services, actor }) => {
-    await services.db.transaction().execute((db) => deleteInvite(db, actor.userId, inviteId));
+    const account = accountScope(actor.userId);
+    await writeScopes(services, [account], async (writer) => {
+      await deleteInvite(writer.db, actor.userId, inviteId);
+      await settlePrivateRows(writer, account);
+    });
+    return {};
+  }),
+
+  handle(correctPendingClient, async ({ inviteId, ...invitee }, { services, actor }) => {
+    await services.db
+      .transaction()
+      .execute((db) => correctInvite(db, actor.userId, inviteId, invitee));
     return {};
   }),
 

@@ -3,9 +3,12 @@ import { pendingClientsOf } from '../coaching/invites.ts';
 import type { Feature } from '../feature.ts';
 import { handle } from '../http/handler.ts';
 import { dashboardClients } from './clients.ts';
+import { handOverPrivateRows, PRIVATE_ENTITIES, settlePrivateRows } from './private-rows.ts';
 
 export const dashboard: Feature = {
   tables: { clientSummaries: { holder: { user: ['clientId'] } } },
+  jobs: [handOverPrivateRows],
+  effects: Object.fromEntries(PRIVATE_ENTITIES.map((entity) => [entity, settlePrivateRows])),
   handlers: [
     handle(getDashboard, async (_, { services, actor }) => ({
       clients: await dashboardClients(services, actor.userId),

@@ -25,16 +25,10 @@ export async function readHabitTemplate(
         startDate,
         dayIn((await profileOf(writer.db, clientId)).timezone, writer.now),
       );
-      const habit = habitFromTemplate(
-        template,
-        from,
-        await readRow(writer.db, scope, 'habits', id),
-      );
-      const assigned = { ...habit, assignedBy: coachId };
-      // Creating a habit that is there changes nothing, so the edit is what updates it.
+      const current = await readRow(writer.db, scope, 'habits', id);
+      const habit = { ...habitFromTemplate(template, from, current), assignedBy: coachId };
       await commitChanges(writer, scope, [
-        createRow('habits', assigned),
-        editRow('habits', id, assigned),
+        current ? editRow('habits', id, habit) : createRow('habits', habit),
       ]);
     },
   };

@@ -1,50 +1,46 @@
-import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { replacePlans } from '@coached/domain/nutrition/assign';
 import { accountScope, clientScope } from '@coached/domain/sync/scope';
-import type { Day } from '@coached/domain/time/day';
-import { pick, uniq } from 'es-toolkit';
+import { pick } from 'es-toolkit';
+import { v7 as newId } from 'uuid';
 import { profileOf } from '../accounts/users.ts';
+import type { Template } from '../coaching/template.ts';
+import type { Database } from '../database/schema.ts';
 import { requireNotPast } from '../programs/calendar.ts';
 import { commitChanges } from '../sync/commit.ts';
 import { readRow, readRows, readWorkingSet } from '../sync/read.ts';
-import type { Writer } from '../sync/writer.ts';
 
-interface Assigning {
-  templateId: string;
-  planId: string;
-  clientIds: string[];
-  startDate: Day;
-}
-
-/** Copies one of the author's templates, recipes and all, into each client's scope. */
-export async function assignTemplate(
-  writer: Writer,
+/** One of the author's templates, which is copied, recipes and all, into each client's scope. */
+export async function readMealTemplate(
+  db: Database,
   authorId: string,
-  { templateId, planId, clientIds, startDate }: Assigning,
-): Promise<void> {
-  const { db, now } = writer;
+  templateId: string,
+  planId = newId(),
+): Promise<Template | undefined> {
   const template = await readRow(db, accountScope(authorId), 'mealTemplates', templateId);
-  if (!template) throw new Refusal(noAccess);
+  if (!template) return undefined;
   const rows = await readRows(db, accountScope(authorId), 'templateMeals', {
     field: 'templateId',
     anyOf: [templateId],
   });
   const meals = rows.map((row) => pick(row, ['weekday', 'slot', 'dish']));
 
-  for (const clientId of uniq(clientIds)) {
-    const scope = clientScope(clientId);
-    requireNotPast(startDate, await profileOf(db, clientId), now);
-    const { mealPlans } = await readWorkingSet(db, scope, ['mealPlans'], startDate);
-    const assignedBy = clientId === authorId ? null : authorId;
-    const plan = {
-      ...template,
-      id: planId,
-      templateId,
-      assignedBy,
-      startDate,
-      endDate: null,
-      meals,
-    };
-    await commitChanges(writer, scope, replacePlans(mealPlans, plan));
-  }
+  return {
+    title: template.title,
+    async give(writer, clientId, startDate) {
+      const scope = clientScope(clientId);
+      requireNotPast(startDate, await profileOf(writer.db, clientId), writer.now);
+      const { mealPlans } = await readWorkingSet(writer.db, scope, ['mealPlans'], startDate);
+      const assignedBy = clientId === authorId ? null : authorId;
+      const plan = {
+        ...template,
+        id: planId,
+        templateId,
+        assignedBy,
+        startDate,
+        endDate: null,
+        meals,
+      };
+      await commitChanges(writer, scope, replacePlans(mealPlans, plan));
+    },
+  };
 }

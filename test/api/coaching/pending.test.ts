@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { mailInvite, revokeInvite } from '@coached/domain/coaching/pending';
+import {
+  correctPendingClient,
+  getPendingClient,
+  mailInvite,
+  revokeInvite,
+} from '@coached/domain/coaching/pending';
 import {
   acceptInvite,
   createInvite,
@@ -9,10 +14,12 @@ import {
   previewInvite,
 } from '@coached/domain/coaching/routes';
 import { getDashboard } from '@coached/domain/dashboard/routes';
+import { assignMealPlan } from '@coached/domain/nutrition/routes';
 import { assignProgram } from '@coached/domain/programs/routes';
 import { createRow, deleteRow, editRow } from '@coached/domain/sync/change';
 import { DAY_MS } from '@coached/domain/time/instant';
 import { readRows } from '@coached/server/sync/read';
+import { dailyBreakfast, ownTemplate } from '../../harness/nutrition.ts';
 import { coachAndClient, newEmail, newPerson } from '../../harness/people.ts';
 import { refusalOf, serverForFile } from '../../harness/suite.ts';
 import { giveTemplate, sampleHabitTemplate, saveForm } from '../../harness/templates.ts';
@@ -32,6 +39,13 @@ test('what is assigned to a pending client starts on the day that they join', as
   }
   await coach.write(coach.account, deleteRow('habitTemplates', deleted.id));
   await giveTemplate(coach, 'checkIn', (await saveForm(coach)).formId, to);
+  const templateId = await ownTemplate(server, coach, dailyBreakfast('banana'));
+  await coach.api.call(assignMealPlan, {
+    templateId,
+    planId: randomUUID(),
+    startDate: coach.today(),
+    ...to,
+  });
   const program = {
     programId: FOUNDATIONS,
     enrollmentId: randomUUID(),
@@ -56,7 +70,28 @@ test('what is assigned to a pending client starts on the day that they join', as
     [[kept.id, '2027-03-04']],
   );
   assert.equal((await readRows(db, scope, 'checkIns')).length, 1);
+  assert.partialDeepStrictEqual(await readRows(db, scope, 'mealPlans'), [
+    { templateId, startDate: '2027-03-04', assignedBy: coach.userId },
+  ]);
   assert.deepEqual((await coach.api.call(getDashboard, {})).pending, []);
+});
+
+test("correcting a pending client's name keeps their link, and correcting their address replaces it", async () => {
+  const { api } = await newPerson(server, 'coach');
+  const {
+    id: inviteId,
+    code,
+    email,
+  } = await api.call(createInvite, { name: 'Robn', email: newEmail() });
+
+  await api.call(correctPendingClient, { inviteId, name: 'Robin', email });
+  assert.partialDeepStrictEqual((await api.call(getDashboard, {})).pending, [
+    { name: 'Robin', code },
+  ]);
+
+  await api.call(correctPendingClient, { inviteId, name: 'Robin', email: 'Robin@example.test' });
+  assert.equal((await api.call(getPendingClient, { inviteId })).invite.email, 'robin@example.test');
+  assert.equal((await refusalOf(api.call(previewInvite, { code }))).code, 'bad-invite');
 });
 
 test('a pending client outlasts their invite, which mailing renews and revoking ends', async () => {

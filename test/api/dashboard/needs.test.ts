@@ -48,7 +48,7 @@ test('a missing plan, a run of misses, a fall and an ending plan each call for t
   pass(17);
   const [missed] = openNeeds([await row()], []);
   assert.partialDeepStrictEqual(missed.need, { kind: 'missed', count: 2 });
-  const dismissed = [{ id: missed.id, mark: missed.need.mark }];
+  const dismissed = [{ id: 'first', clientId: missed.client.id, ...missed.need }];
   pass(1);
   assert.deepEqual(openNeeds([await row()], dismissed), []);
   pass(1);
@@ -140,7 +140,10 @@ test("a coach's notes and tags never reach the client, whatever their device ask
     coach.account,
     createRow('clientNotes', { id, clientId: id, date: client.today(), text: 'Secret' }),
   );
-  await coach.write(coach.account, createRow('clientTags', { id, tags: ['Secret'] }));
+  await coach.write(
+    coach.account,
+    createRow('clientTags', { id: 'tag', clientId: id, tag: 'Secret' }),
+  );
   const scopes = [coach.account, client.account, client.scope, scope].map((each) => ({
     scope: each,
     cursor: null,

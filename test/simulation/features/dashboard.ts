@@ -2,12 +2,13 @@ import type { SimulatedFeature } from '../move.ts';
 
 export const feature: SimulatedFeature = {
   coachMoves: [
-    ({ command, coach: { account }, athlete: { userId: id, today }, random }) => {
+    ({ command, coach: { account }, athlete: { userId: clientId, today }, random }) => {
       const words = String(random.integer(1, 99));
-      command.create(account, 'clientTags', { id, tags: [words] });
-      command.create(account, 'clientNotes', { id, clientId: id, date: today(), text: words });
+      const id = 'contested';
+      command.create(account, 'clientTags', { id, clientId, tag: words });
+      command.create(account, 'clientNotes', { id, clientId, date: today(), text: words });
       if (random.chance(0.3)) command.delete(account, 'dismissals', id);
-      else command.create(account, 'dismissals', { id, mark: words });
+      else command.create(account, 'dismissals', { id, clientId, kind: 'missed', mark: words });
     },
   ],
 };

@@ -14,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuilderActions } from '../../coaching/assigning/builder-actions.tsx';
+import { TemplatePublication } from '../../coaching/assigning/template-publication.tsx';
 import { WithOwn } from '../../coaching/assigning/with-own.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useClient } from '../../sync/use-client.ts';
@@ -23,7 +24,6 @@ import { Card } from '../../ui/card.tsx';
 import { ChoiceField } from '../../ui/chips.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SavedText } from '../../ui/saved-text.tsx';
-import { Caption } from '../../ui/text.tsx';
 import { useUndo } from '../../ui/undo.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { useRepeatText } from '../use-repeat-text.ts';
@@ -77,7 +77,7 @@ function Builder({ form }: { form: CheckInForm }): ReactNode {
         />
       }
     >
-      <Caption>{t('coaching.assign.builderHint')}</Caption>
+      <TemplatePublication kind="checkIn" templateId={form.id} />
       <Card>
         <SavedText
           label={t('checkIns.name')}

@@ -2,6 +2,7 @@ import { type Assignment, ASSIGNMENT_KINDS } from '@coached/domain/coaching/assi
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '../../navigation/use-go.ts';
@@ -9,7 +10,12 @@ import { Button } from '../../ui/button.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 
-const ICONS = { program: CalendarDays, habit: ListChecks, checkIn: ClipboardCheck };
+const ICONS = {
+  program: CalendarDays,
+  mealPlan: Utensils,
+  habit: ListChecks,
+  checkIn: ClipboardCheck,
+};
 
 export function AssignmentIcon({ kind }: Pick<Assignment, 'kind'>): ReactNode {
   return <IconTile glyph={ICONS[kind]} tone="accent" />;

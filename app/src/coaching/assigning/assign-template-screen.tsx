@@ -17,6 +17,7 @@ import { HabitTemplateList } from '../../habits/templates/template-list.tsx';
 import { DeadEnd } from '../../navigation/dead-end.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
+import { TemplateList } from '../../nutrition/planning/template-list.tsx';
 import { Answered } from '../../sync/answered.tsx';
 import { useCall } from '../../sync/use-call.ts';
 import { useRow } from '../../sync/use-rows.ts';
@@ -98,9 +99,19 @@ function Recipients({ kind, templateId, to }: Params & { templateId: string }): 
   );
 }
 
-export function AssignTemplateScreen({ kind, templateId, to }: Params): ReactNode {
+export function AssignTemplateScreen({
+  kind,
+  templateId,
+  to,
+}: Omit<Params, 'kind'> & { kind: TemplateKind | 'mealPlan' }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
+  if (kind === 'mealPlan')
+    return (
+      <DetailScreen title={t('coaching.assign.titles.mealPlan')} width="form" fill>
+        <TemplateList onPick={(picked) => go.to('AssignMealPlan', { to, templateId: picked })} />
+      </DetailScreen>
+    );
   if (!TEMPLATE_KINDS.includes(kind)) return <DeadEnd problem={notFound} />;
   if (templateId) return <Recipients kind={kind} templateId={templateId} to={to} />;
   const { Templates } = KINDS[kind];

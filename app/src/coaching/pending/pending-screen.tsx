@@ -5,8 +5,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../accounts/person.tsx';
+import { PendingNotes } from '../../dashboard/detail/notes-section.tsx';
+import { TagsButton } from '../../dashboard/detail/tags-button.tsx';
+import { useTags } from '../../dashboard/use-tags.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
+import { facts } from '../../strings/facts.ts';
 import { Answered } from '../../sync/answered.tsx';
 import { useAnswer } from '../../sync/use-answer.ts';
 import { useDates } from '../../time/use-dates.ts';
@@ -15,6 +19,7 @@ import { Empty } from '../../ui/empty.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { InviteCard } from '../invite-card.tsx';
+import { CorrectButton } from './correct-button.tsx';
 import { HeldCard } from './held-card.tsx';
 import { InviteActions } from './invite-actions.tsx';
 import { InvitePill, useHasExpired } from './pending-row.tsx';
@@ -54,7 +59,10 @@ function Details({
       {!hasExpired && <InviteCard code={invite.code} />}
       <InviteActions invite={invite} onChange={onChange} />
       {invite.name !== null && (
-        <HeldCard inviteId={invite.id} assignments={assignments} onChange={onChange} />
+        <>
+          <HeldCard inviteId={invite.id} assignments={assignments} onChange={onChange} />
+          <PendingNotes inviteId={invite.id} />
+        </>
       )}
     </>
   );
@@ -63,11 +71,21 @@ function Details({
 export function PendingScreen({ inviteId }: { inviteId: string }): ReactNode {
   const { t } = useTranslation();
   const answer = useAnswer(getPendingClient, { inviteId }, { live: changesRoster });
-  const { name, email } = answer.data?.invite ?? {};
+  const invite = answer.data?.invite;
+  const { name, email } = invite ?? {};
+  const tags = useTags().of(inviteId);
   return (
     <DetailScreen
       title={name ?? t('coaching.pending.title')}
-      subtitle={email === name ? undefined : email}
+      subtitle={facts(email !== name && email, ...tags)}
+      actions={
+        invite?.used === false && (
+          <Row gap={2}>
+            <TagsButton clientId={inviteId} />
+            <CorrectButton invite={invite} onChange={answer.refetch} />
+          </Row>
+        )
+      }
       width="form"
     >
       <Answered answer={answer}>

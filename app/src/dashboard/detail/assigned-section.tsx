@@ -1,7 +1,6 @@
 import { isArchived } from '@coached/domain/habits/schedule';
 import type { Day } from '@coached/domain/time/day';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
@@ -16,7 +15,6 @@ import { useRows } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Card } from '../../ui/card.tsx';
 import { Empty } from '../../ui/empty.tsx';
-import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/screen.tsx';
 
@@ -50,9 +48,9 @@ export function AssignedSection(): ReactNode {
     ...mealPlans.map(({ id, title, startDate }) => (
       <ListRow
         key={id}
-        leading={<IconTile glyph={Utensils} tone="accent" />}
+        leading={<AssignmentIcon kind="mealPlan" />}
         title={title}
-        detail={facts(t('dashboard.assigned.mealPlan'), from(startDate))}
+        detail={facts(t('coaching.assign.kinds.mealPlan'), from(startDate))}
         onPress={() => go.to('Client', { clientId, section: 'meals' })}
       />
     )),

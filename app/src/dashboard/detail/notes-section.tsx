@@ -52,11 +52,11 @@ function NoteCard({ note }: { note: ClientNote }): ReactNode {
   );
 }
 
-function NewNote(): ReactNode {
+function NewNote({ clientId }: { clientId: string }): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
   const attempt = useAttempt();
-  const { id: clientId, today: date } = usePerson();
+  const { today: date } = usePerson();
   const [text, setText] = useDraftText(`note ${clientId}`);
   const fault = faultIn(clientNoteText, text);
 
@@ -89,16 +89,31 @@ function NewNote(): ReactNode {
   );
 }
 
-export function NotesSection(): ReactNode {
+function useNotes(id: string): ClientNote[] {
   const account = accountScope(useViewer().id);
-  const { id } = usePerson();
   useShelf(account, 'clientNotes', id, id);
   const notes = useRows(account, 'clientNotes').filter(({ clientId }) => clientId === id);
+  return orderBy(notes, ['date', 'id'], ['desc']);
+}
+
+export function PendingNotes({ inviteId }: { inviteId: string }): ReactNode {
+  return (
+    <>
+      <NewNote clientId={inviteId} />
+      {useNotes(inviteId).map((note) => (
+        <NoteCard key={note.id} note={note} />
+      ))}
+    </>
+  );
+}
+
+export function NotesSection(): ReactNode {
+  const { id } = usePerson();
   return (
     <List
       spaced
-      header={<NewNote />}
-      items={orderBy(notes, ['date', 'id'], ['desc'])}
+      header={<NewNote clientId={id} />}
+      items={useNotes(id)}
       renderItem={(note) => <NoteCard note={note} />}
       empty={null}
     />

@@ -1,30 +1,28 @@
+import { setTags } from '@coached/client/dashboard/tags';
 import { faultIn } from '@coached/domain/contract/validate';
 import { clientTag, spelledAsUsed } from '@coached/domain/dashboard/private';
-import { accountScope } from '@coached/domain/sync/scope';
 import { union } from 'es-toolkit';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePerson, useViewer } from '../../accounts/person.tsx';
-import { useCommand } from '../../sync/use-command.ts';
+import { useClient } from '../../sync/use-client.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { ChooseMany } from '../../ui/chips.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { TextField } from '../../ui/input.tsx';
+import { useAttempt } from '../../ui/use-attempt.ts';
 import { useTags } from '../use-tags.ts';
 
-function TagsDialog({ onClose }: { onClose: () => void }): ReactNode {
+function TagsDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
-  const account = accountScope(useViewer().id);
-  const { id } = usePerson();
+  const client = useClient();
+  const attempt = useAttempt();
   const { all, of } = useTags();
   // A tag that loses its last client stays on offer while this is open.
   const [offered] = useState(all);
   const [typed, setTyped] = useState('');
   const fault = faultIn(clientTag, typed.trim());
-  const save = (tags: string[]): void =>
-    run((command) => command.create(account, 'clientTags', { id, tags }));
+  const save = (tags: string[]): void => attempt(setTags(client, id, tags));
 
   function add(): void {
     if (fault) return;
@@ -62,13 +60,13 @@ function TagsDialog({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function TagsButton(): ReactNode {
+export function TagsButton({ clientId }: { clientId: string }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <IconButton label={t('dashboard.tags.title')} icon={Tag} onPress={() => setOpen(true)} />
-      {isOpen && <TagsDialog onClose={() => setOpen(false)} />}
+      {isOpen && <TagsDialog id={clientId} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { OpenNeed } from '@coached/domain/dashboard/needs';
 import type { DashboardClient } from '@coached/domain/dashboard/routes';
 import { accountScope } from '@coached/domain/sync/scope';
+import { isEqual } from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,16 +24,21 @@ const styles = StyleSheet.create({
 export function NeedCard({ open }: { open: OpenNeed<DashboardClient> }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { command, userId } = useClient();
+  const { command, rows, newId, userId } = useClient();
   const undoable = useUndoable();
-  const { id, client, need } = open;
+  const { client, need } = open;
   const { reason, detail, to } = useNeedWords(open);
   const { action, ...look } = NEED_LOOKS[need.kind];
 
   function dismiss(): void {
     const account = accountScope(userId);
+    const about = { clientId: client.id, kind: need.kind };
+    const last = rows(account, 'dismissals').find(({ clientId, kind }) =>
+      isEqual({ clientId, kind }, about),
+    );
+    const id = last?.id ?? newId();
     undoable(
-      command(({ create }) => create(account, 'dismissals', { id, mark: need.mark })),
+      command(({ create }) => create(account, 'dismissals', { id, ...about, mark: need.mark })),
       t('dashboard.needs.dismissed'),
       () => command((undo) => undo.delete(account, 'dismissals', id)),
     );

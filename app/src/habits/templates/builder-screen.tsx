@@ -1,19 +1,17 @@
 import type { HabitTemplate } from '@coached/domain/habits/template';
 import { accountScope } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BuilderActions } from '../../coaching/assigning/builder-actions.tsx';
+import { TemplatePublication } from '../../coaching/assigning/template-publication.tsx';
 import { WithOwn } from '../../coaching/assigning/with-own.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useClient } from '../../sync/use-client.ts';
 import { Card } from '../../ui/card.tsx';
-import { Caption } from '../../ui/text.tsx';
 import { useUndo } from '../../ui/undo.tsx';
 import { HabitFields } from '../habit-fields.tsx';
 import { useTemplateForm } from './use-template-form.ts';
 
 function Builder({ template }: { template: HabitTemplate }): ReactNode {
-  const { t } = useTranslation();
   const client = useClient();
   const account = accountScope(client.userId);
   const undo = useUndo();
@@ -36,7 +34,7 @@ function Builder({ template }: { template: HabitTemplate }): ReactNode {
         />
       }
     >
-      <Caption>{t('coaching.assign.builderHint')}</Caption>
+      <TemplatePublication kind="habit" templateId={template.id} />
       <Card gap={16}>
         <HabitFields control={control} />
       </Card>

@@ -7,7 +7,7 @@ import {
 import { changedFields } from '@coached/domain/sync/change';
 import { accountScope } from '@coached/domain/sync/scope';
 import { debounce } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { Control } from 'react-hook-form';
 import { usePerson } from '../../accounts/person.tsx';
 import { useClient } from '../../sync/use-client.ts';
@@ -17,28 +17,44 @@ import { useAttempt } from '../../ui/use-attempt.ts';
 
 const PAUSE_MS = 400;
 
-/** A habit template's form, which saves whenever it pauses in a valid state. */
+/** A habit template's form, which saves whenever it pauses in a valid state, and shows other devices' edits. */
 export function useTemplateForm(
   template: HabitTemplate,
   { remember }: Undo,
 ): Control<HabitAnswers> {
   const client = useClient();
   const attempt = useAttempt();
-  const opened = habitAnswers(habitFromTemplate(template, usePerson().today));
-  const { control, subscribe, getValues, reset, trigger } = useSchemaForm(habitForm, opened);
+  const { today } = usePerson();
+  const stored = useMemo(() => habitAnswers(habitFromTemplate(template, today)), [template, today]);
+  const { control, subscribe, getValues, reset, trigger } = useSchemaForm(habitForm, stored);
+  const saved = useRef(stored);
   const { id } = template;
 
   useEffect(() => {
-    let saved = getValues();
+    // Compared as stored, so that this device's own save does not respell what is being typed.
+    const known = habitAnswers(habitFromTemplate({ id, ...templateFields(saved.current) }, today));
+    const arrived = changedFields(known, stored);
+    if (Object.keys(arrived).length === 0) return;
+    const unsaved = changedFields(saved.current, getValues());
+    saved.current = { ...saved.current, ...arrived };
+    reset({ ...saved.current, ...unsaved }, { keepErrors: true });
+  }, [getValues, id, reset, stored, today]);
 
+  useEffect(() => {
     // Only what was changed here is sent, so another device's edit of another field stands.
     async function write(answers: HabitAnswers): Promise<boolean> {
-      const fields = changedFields(templateFields(saved), templateFields(answers));
+      const fields = changedFields(templateFields(saved.current), templateFields(answers));
       if (Object.keys(fields).length === 0) return false;
-      await client.command((command) =>
-        command.edit(accountScope(client.userId), 'habitTemplates', id, fields),
-      );
-      saved = answers;
+      const before = saved.current;
+      saved.current = answers;
+      await client
+        .command((command) =>
+          command.edit(accountScope(client.userId), 'habitTemplates', id, fields),
+        )
+        .catch((error: unknown) => {
+          saved.current = before;
+          throw error;
+        });
       return true;
     }
 
@@ -48,7 +64,7 @@ export function useTemplateForm(
     }
 
     async function save(): Promise<void> {
-      const [before, answers] = [saved, getValues()];
+      const [before, answers] = [saved.current, getValues()];
       void trigger();
       if (habitForm.isValidSync(answers) && (await write(answers)))
         remember(() => takeBack(before));

@@ -20,6 +20,8 @@ interface Props extends OpenTemplate {
   title: string;
   action: string;
   eaters: Eater[];
+  /** Pending clients, whose allergies are not known yet. */
+  inviteIds?: string[];
   earliest: Day;
   onDone: () => void;
   /** Lays the screen out around the card that takes the start date. */
@@ -33,6 +35,7 @@ export function AssignForm({
   title,
   action,
   eaters,
+  inviteIds = [],
   earliest,
   onDone,
   children,
@@ -48,7 +51,7 @@ export function AssignForm({
     setWarning(false);
     const clientIds = eaters.map(({ id }) => id);
     void handleSubmit(({ startDate }) =>
-      call.mutate({ templateId: template.id, planId, clientIds, startDate }),
+      call.mutate({ templateId: template.id, planId, clientIds, inviteIds, startDate }),
     )();
   }
 
@@ -66,7 +69,7 @@ export function AssignForm({
             kind="primary"
             large
             busy={call.isPending}
-            disabled={eaters.length === 0}
+            disabled={eaters.length + inviteIds.length === 0}
             onPress={atRisk.length > 0 ? () => setWarning(true) : assign}
           />
         </>
@@ -82,6 +85,7 @@ export function AssignForm({
             min={earliest}
           />
           <Caption>{t('nutrition.plan.repeats')}</Caption>
+          {inviteIds.length > 0 && <Caption>{t('nutrition.plan.allergiesUnknown')}</Caption>}
         </Card>,
       )}
       {isWarning && (

@@ -1,11 +1,12 @@
 import { listAllergies } from '@coached/domain/nutrition/routes';
 import { changesRows } from '@coached/domain/sync/live';
 import { later } from '@coached/domain/time/instant';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ClientChooser } from '../../dashboard/client-chooser.tsx';
 import { useClients } from '../../dashboard/use-clients.ts';
+import { useRecipients } from '../../dashboard/use-recipients.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useRole } from '../../navigation/use-role.ts';
@@ -43,7 +44,7 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
   const { today } = usePerson();
   const roster = useClients();
   const allergies = useAnswer(listAllergies, {}, { live: changesRows });
-  const [chosen, setChosen] = useState(to ? [to] : []);
+  const { count, recipients, chooser } = useRecipients(roster.data, to);
   const title = t('nutrition.plan.assign');
   const [clients, known] = [roster.data?.clients, allergies.data?.clients];
 
@@ -56,28 +57,27 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
     );
   }
   const eaters = clients
-    .filter(({ id }) => chosen.includes(id))
+    .filter(({ id }) => recipients.clientIds.includes(id))
     .map(({ id, displayName: name }) => ({
       id,
       name,
       allergies: known.find((each) => each.id === id)?.allergies ?? [],
     }));
-  const count = eaters.length;
+
   return (
     <AssignForm
       {...open}
       title={title}
       action={count > 0 ? t('programs.assign.to', { count }) : t('programs.assign.choose')}
       eaters={eaters}
+      inviteIds={recipients.inviteIds}
       earliest={clients.map((client) => client.today).reduce(later, today)}
       onDone={() => {
         toast.success(t('programs.assign.done', { count }));
         go.toTab('Clients');
       }}
     >
-      {(card) => (
-        <ClientChooser header={card} clients={clients} chosen={chosen} onChange={setChosen} />
-      )}
+      {(card) => <ClientChooser header={card} {...chooser} />}
     </AssignForm>
   );
 }

@@ -20,7 +20,7 @@ import { List } from '../../ui/list.tsx';
 import { NewButton } from '../new-button.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 
-export function TemplateList(): ReactNode {
+export function TemplateList({ onPick }: { onPick?: (templateId: string) => void }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const client = useClient();
@@ -62,7 +62,7 @@ export function TemplateList(): ReactNode {
           leading={<IconTile glyph={Utensils} tone="accent" />}
           title={title}
           detail={facts(t(`nutrition.diets.${diet}`), words.kcal(targets))}
-          onPress={() => go.to('MealPlanBuilder', { templateId })}
+          onPress={() => (onPick ? onPick(templateId) : go.to('MealPlanBuilder', { templateId }))}
         />
       )}
     />

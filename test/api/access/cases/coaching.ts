@@ -1,5 +1,11 @@
-import { assignTemplate } from '@coached/domain/coaching/assignment';
+import { randomUUID } from 'node:crypto';
 import {
+  assignTemplate,
+  countTemplateCopies,
+  publishTemplate,
+} from '@coached/domain/coaching/assignment';
+import {
+  correctPendingClient,
   getPendingClient,
   mailInvite,
   renewInvite,
@@ -45,6 +51,16 @@ export const cases: AccessCase[] = [
     allowed: ['coach'],
     input: async (cast) => ({ ...(await habitOfCoach(cast)), clientIds: [cast.owner.userId] }),
   },
+  {
+    route: correctPendingClient,
+    allowed: ['coach'],
+    input: async (cast) => ({ ...(await pendingClient(cast)), name: 'Robin', email: null }),
+  },
+  ...[countTemplateCopies, publishTemplate].map((route) => ({
+    route,
+    allowed: COACHES,
+    input: () => ({ kind: 'habit', templateId: randomUUID() }),
+  })),
   { route: routes.createInvite, allowed: COACHES, input: () => ({}) },
   { route: routes.listInvites, allowed: COACHES, input: () => ({}) },
   { route: routes.previewInvite, allowed: EVERYONE, input: newCode },

@@ -7,11 +7,11 @@ const id = randomUUID();
 
 export const cases: AccessCase[] = [
   { route: getDashboard, allowed: COACHES, input: () => ({}) },
-  ...coachsOwnCases('clientTags', { id, tags: ['Online'] }),
+  ...coachsOwnCases('clientTags', { id, clientId: id, tag: 'Online' }),
   ...coachsOwnCases(
     'clientNotes',
     { id, clientId: id, date: toDay('2027-03-01'), text: 'Knee' },
     { text: 'Hip' },
   ),
-  ...coachsOwnCases('dismissals', { id, mark: '' }),
+  ...coachsOwnCases('dismissals', { id, clientId: id, kind: 'missed', mark: '' }),
 ];
