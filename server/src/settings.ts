@@ -6,11 +6,12 @@ import type { MonitoringSettings } from '@coached/domain/monitoring/routes';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
 import { type DeviceSettings, readDeviceSettings } from './devices/settings.ts';
 
-/** Where users' data is kept, which is all that the admin command needs to know. */
+/** Where users' data is kept and what an account may hold, which is all that an import needs to know. */
 export interface StorageSettings {
   databaseUrl: string;
   mediaFolder: string;
   mediaMegabytesPerAccount: number;
+  coachEmails: string[];
 }
 
 export interface Settings extends StorageSettings {
@@ -25,7 +26,6 @@ export interface Settings extends StorageSettings {
   /** The addresses whose word is taken for who is calling. */
   trustedProxies: string[];
   signUpEmails: string[];
-  coachEmails: string[];
   sentry: MonitoringSettings | null;
   metricsToken: string | null;
   /** The exported web app, or null where something else serves it. */
@@ -64,6 +64,7 @@ const STORAGE = {
   DATABASE_URL: url({ desc: "PostgreSQL's address" }),
   MEDIA_FOLDER: str({ default: fileURLToPath(new URL('../../data/media', import.meta.url)) }),
   MEDIA_MB_PER_ACCOUNT: num({ default: 10_240 }),
+  COACH_EMAILS: commaList({ default: [] }),
 };
 
 export function readStorageSettings(environment: NodeJS.ProcessEnv): StorageSettings {
@@ -72,6 +73,7 @@ export function readStorageSettings(environment: NodeJS.ProcessEnv): StorageSett
     databaseUrl: env.DATABASE_URL,
     mediaFolder: resolve(env.MEDIA_FOLDER),
     mediaMegabytesPerAccount: env.MEDIA_MB_PER_ACCOUNT,
+    coachEmails: env.COACH_EMAILS,
   };
 }
 
@@ -91,7 +93,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
     TRUSTED_PROXIES: commaList({ default: ['loopback'] }),
     SIGN_UP_EMAILS: commaList({ default: [] }),
-    COACH_EMAILS: commaList({ default: [] }),
     SENTRY_DSN: url({ default: undefined }),
     SENTRY_TRACES_RATE: num({ default: 0.1 }),
     METRICS_TOKEN: str({ default: '' }),
@@ -115,7 +116,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     logLevel: env.LOG_LEVEL,
     trustedProxies: env.TRUSTED_PROXIES,
     signUpEmails: env.SIGN_UP_EMAILS,
-    coachEmails: env.COACH_EMAILS,
     sentry: env.SENTRY_DSN
       ? { dsn: env.SENTRY_DSN, tracesSampleRate: env.SENTRY_TRACES_RATE }
       : null,

@@ -7,6 +7,7 @@ import type { Intent, Write } from '@coached/domain/sync/write';
 import { callFor } from '@coached/domain/sync/write-routes';
 import { dayIn } from '@coached/domain/time/day';
 import { startSession } from '@coached/server/accounts/sessions';
+import { emailOf } from '@coached/server/accounts/users';
 import type { TestServer } from './server.ts';
 
 export type Host = Pick<TestServer, 'url' | 'services'>;
@@ -54,6 +55,16 @@ export async function newPerson(server: Host, role: Role, answers: Partial<Profi
       });
       return api.call(route, input);
     },
+  };
+}
+
+export async function signedInAs(server: Host, userId: string) {
+  const token = await startSession(server.services, userId);
+  return {
+    userId,
+    token,
+    email: await emailOf(server.services.db, userId),
+    api: apiOf(server, { userId, token }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Settings } from '@coached/server/settings';
 import { execaNode } from 'execa';
 import pRetry from 'p-retry';
@@ -35,6 +36,11 @@ export async function spawnServer(
   return {
     url,
     pid: child.pid,
+    /** Its memory now, or at its peak. Linux only. */
+    async megabytes(measure: 'VmRSS' | 'VmHWM') {
+      const status = await readFile(`/proc/${child.pid}/status`, 'utf8');
+      return Number(new RegExp(`${measure}:\\s+(\\d+)`).exec(status)?.[1]) / 1024;
+    },
     log: () => Buffer.concat(logged).toString(),
     async [Symbol.asyncDispose]() {
       child.kill('SIGKILL');

@@ -31,6 +31,8 @@ export const SKIP_REASONS = [
   'tooManyExercises',
   'future',
   'shortened',
+  'notCoach',
+  'planInForce',
   'otherPerson',
   'empty',
   'duplicate',

@@ -6,7 +6,11 @@ export const isWorkbook = defineProblem(422, 'workbook', 'transfer.problems.work
 export const notUnicode = defineProblem(422, 'not-unicode', 'transfer.problems.notUnicode');
 export const damagedFile = defineProblem(422, 'damaged-file', 'transfer.problems.damaged');
 export const newerExport = defineProblem(422, 'newer-export', 'transfer.problems.newer');
-export const plansClash = defineProblem(409, 'plans-clash', 'transfer.problems.clash');
+export const accountChanged = defineProblem(
+  409,
+  'account-changed',
+  'transfer.problems.accountChanged',
+);
 export const questionsOpen = defineProblem(422, 'questions-open', 'transfer.problems.unanswered');
 export const importMovedOn = defineProblem(409, 'import-moved-on', 'transfer.problems.movedOn');
 

@@ -114,6 +114,8 @@ export const transfer = {
       tooManyExercises: 'The workout has too many exercises',
       future: 'It is dated in the future',
       shortened: 'A long text was shortened',
+      notCoach: "This server doesn't let your account coach",
+      planInForce: 'Your meal plan here covers its days',
       otherPerson: 'It is about someone else, and stays behind',
       empty: 'Nothing was recorded',
       duplicate: 'Already here',
@@ -138,8 +140,7 @@ export const transfer = {
     damaged: 'This file is damaged, cut off or locked with a password. Export it again.',
     damagedAt: 'This file is cut off or damaged at line {{line}}. Export it again.',
     newer: 'This export is from a newer Coached. Ask for this server to be updated.',
-    clash:
-      'This export and your account both have a program or meal plan running. End yours, and import again.',
+    accountChanged: 'Your account has changed since the preview. Choose the file again.',
     unanswered: "Answer what the file doesn't say first.",
     movedOn: 'This import has changed meanwhile. Open it again.',
     tooLarge: 'This file is larger than {{max, number}} GB, or unpacks to more.',

@@ -11,7 +11,7 @@ function isListed(entries: readonly string[], address: string): boolean {
 }
 
 export function coachProblem(
-  { coachEmails }: Settings,
+  { coachEmails }: Pick<Settings, 'coachEmails'>,
   address: string,
   role: Role,
 ): Problem | undefined {

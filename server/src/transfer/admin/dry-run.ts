@@ -9,7 +9,7 @@ import { groupBy, omit, pick, sortBy } from 'es-toolkit';
 import { archiveParts, readArchive, readingsIn } from '../archive/read.ts';
 import { partsOfFile } from '../files/parts.ts';
 import type { SkippedRow } from '../findings/place.ts';
-import { gatherFindings } from '../plans/gather.ts';
+import { gatherFile } from '../plans/gather-pool.ts';
 import { type Holdings, planHistory } from '../plans/history.ts';
 import { chooseExercises, withExercises } from '../plans/matching.ts';
 import { requireAnswers } from './options.ts';
@@ -76,7 +76,7 @@ export async function dryRun(path: string, answers: ImportAnswers, now: Instant)
     return describe([readingsIn(tables)], skipped);
   }
 
-  const findings = await gatherFindings(parts, { answers, timezone: 'UTC', now }, () => {});
+  const findings = await gatherFile(path, { answers, timezone: 'UTC', now }, () => {});
   const { plan, preview } = await planHistory(findings, EMPTY_ACCOUNT);
   requireAnswers(preview, answers);
   const chosen = chooseExercises(plan.namings, exercises, []);

@@ -10,6 +10,7 @@ import {
 } from '@coached/domain/contract/fields';
 import { uploadKey } from '@coached/domain/media/key';
 import { MEDIA_KINDS } from '@coached/domain/media/limits';
+import type { EntityName } from '@coached/domain/sync/entities';
 import { accountScope, clientScope } from '@coached/domain/sync/scope';
 import { MAX_ZIP_ENTRIES } from '@coached/domain/transfer/limits';
 import { kebabCase } from 'es-toolkit';
@@ -38,7 +39,14 @@ export const OWN_KINDS = ['account', 'client'] as const;
 
 export type OwnKind = (typeof OWN_KINDS)[number];
 
-/** `other` is for what is shared or not synced, which can be read and is not restored. */
+/** They are the user's own, but mean something only beside this server's grants and threads. */
+const SERVER_BOUND = new Set<EntityName>(['connections', 'scheduledMessages', 'dismissals']);
+
+export function folderOf(kind: OwnKind, entity: EntityName): OwnKind | 'other' {
+  return SERVER_BOUND.has(entity) ? 'other' : kind;
+}
+
+/** `other` is for what is tied to the server or to other people on it. It can be read, and is not restored. */
 export function recordsFile(folder: OwnKind | 'other', table: string): string {
   return `records/${folder}/${kebabCase(table)}.json`;
 }

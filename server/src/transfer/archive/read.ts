@@ -1,19 +1,22 @@
 import { text as wholeText } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
+import type { Schema } from '@coached/domain/contract/fields';
 import { Refusal } from '@coached/domain/contract/problem';
 import { validate } from '@coached/domain/contract/validate';
 import type { Readings } from '@coached/domain/devices/batch';
 import { ownerOf } from '@coached/domain/media/key';
-import { entitiesIn, type EntityName, entityOf } from '@coached/domain/sync/entities';
+import { entitiesIn, type EntityName, entityOf, type Row } from '@coached/domain/sync/entities';
 import type { AnyRow } from '@coached/domain/sync/entity';
 import { MAX_TEXT_BYTES, textTooLarge } from '@coached/domain/transfer/limits';
 import { damagedFile, newerExport } from '@coached/domain/transfer/problems';
 import { attempt, isPlainObject, sumBy } from 'es-toolkit';
 import type { FilePart } from '../files/parts.ts';
 import type { Placed, SkippedRow } from '../findings/place.ts';
+import { archivedClient, type ArchivedClient } from './clients.ts';
 import {
   ARCHIVE_VERSION,
   type ArchiveManifest,
+  folderOf,
   MANIFEST_FILE,
   manifestSchema,
   OWN_KINDS,
@@ -23,16 +26,8 @@ import {
 
 const ROWS_AT_A_TIME = 20;
 
-/** The first three follow from logs and checks. The others are about a client or a connection that stays behind. */
-const NOT_RESTORED = new Set<EntityName>([
-  'exerciseRecords',
-  'personalBests',
-  'habitRecords',
-  'connections',
-  'scheduledMessages',
-  'clientTags',
-  'dismissals',
-]);
+/** They follow from logs and checks. */
+const DERIVED = new Set<EntityName>(['exerciseRecords', 'personalBests', 'habitRecords']);
 
 export interface ArchiveTable {
   kind: OwnKind;
@@ -43,6 +38,7 @@ export interface ArchiveTable {
 export interface Archive {
   media: ArchiveManifest['media'];
   tables: ArchiveTable[];
+  clients: Placed<ArchivedClient>[];
   skipped: SkippedRow[];
 }
 
@@ -84,32 +80,49 @@ export async function readArchive(
     refuse();
   const adopted = (json: string): string =>
     json.replaceAll(manifest.userId, userId ?? manifest.userId);
-  const archive: Archive = {
-    media: manifest.media.map((each) => ({ ...each, key: adopted(each.key) })),
-    tables: [],
-    skipped: [],
-  };
+  const skipped: SkippedRow[] = [];
 
-  async function readTable(kind: OwnKind, entity: EntityName): Promise<void> {
-    const file = recordsFile(kind, entity);
+  async function rowsIn<Value>(file: string, schema: Schema<Value>): Promise<Placed<Value>[]> {
     const part = parts.get(file);
-    if (!part || NOT_RESTORED.has(entity)) return;
-    const values = await jsonIn(part, adopted);
-    const rows: Placed<AnyRow>[] = [];
-    for (const [index, value] of (Array.isArray(values) ? values : refuse()).entries()) {
+    const values = part ? await jsonIn(part, adopted) : [];
+    const rows: Placed<Value>[] = [];
+    for (const [index, written] of (Array.isArray(values) ? values : refuse()).entries()) {
       // Each row has a line to itself, under the opening bracket.
       const place = { file, line: index + 2 };
-      const [, row] = attempt(() => validate(entityOf(entity).schema, value));
-      if (row) rows.push({ place, value: { ...row, id: String(row.id) } });
-      else archive.skipped.push({ ...place, reason: 'outsideLimits' });
+      const [, value] = attempt(() => validate(schema, written));
+      if (value) rows.push({ place, value });
+      else skipped.push({ ...place, reason: 'outsideLimits' });
       if (index % ROWS_AT_A_TIME === 0) await setImmediate();
     }
-    archive.tables.push({ kind, entity, rows });
+    return rows;
   }
 
-  for (const kind of OWN_KINDS)
-    for (const entity of entitiesIn(kind)) await readTable(kind, entity);
-  return archive;
+  const tables: ArchiveTable[] = [];
+  for (const kind of OWN_KINDS) {
+    for (const entity of entitiesIn(kind).filter(
+      (each) => !DERIVED.has(each) && folderOf(kind, each) === kind,
+    )) {
+      const rows = await rowsIn(recordsFile(kind, entity), entityOf(entity).schema);
+      // Every entity's schema has an id.
+      if (rows.length > 0) tables.push({ kind, entity, rows: rows as Placed<AnyRow>[] });
+    }
+  }
+  return {
+    media: manifest.media.map((each) => ({ ...each, key: adopted(each.key) })),
+    tables,
+    clients: await rowsIn(recordsFile('account', 'clients'), archivedClient),
+    skipped,
+  };
+}
+
+export function archivedRows<Name extends EntityName>(
+  tables: readonly ArchiveTable[],
+  name: Name,
+): Row<Name>[] {
+  // Each row was checked by its entity's schema.
+  return tables.flatMap(({ entity, rows }) =>
+    entity === name ? rows.map(({ value }) => value as Row<Name>) : [],
+  );
 }
 
 export function readingsIn(tables: readonly ArchiveTable[]): Readings {

@@ -8,7 +8,8 @@ import type { Services } from '../../services.ts';
 import { SCOPE_READERS } from '../../sync/access.ts';
 import { readRows } from '../../sync/read.ts';
 import { tableOf } from '../../sync/tables.ts';
-import { OWN_KINDS, OWN_SCOPES, type OwnKind } from './layout.ts';
+import { clientsToArchive } from './clients.ts';
+import { folderOf, OWN_KINDS, OWN_SCOPES, type OwnKind } from './layout.ts';
 
 /** The server's own workings, which say nothing of the user. Every other table is exported. */
 export const WORKINGS = new Set<string>([
@@ -54,11 +55,16 @@ export async function ownTables(
 ): Promise<ExportedTable[]> {
   const tables: ExportedTable[] = [
     { folder: 'other', table: 'messages', rows: await ownMessages(db, userId) },
+    { folder: 'account', table: 'clients', rows: await clientsToArchive(db, userId) },
   ];
   for (const folder of OWN_KINDS) {
     for (const table of entitiesIn(folder)) {
       const rows = await readRows(db, OWN_SCOPES[folder](userId), table);
-      tables.push({ folder, table, rows: sortBy<AnyRow>(rows, ['date', 'startedAt', 'id']) });
+      tables.push({
+        folder: folderOf(folder, table),
+        table,
+        rows: sortBy<AnyRow>(rows, ['date', 'startedAt', 'id']),
+      });
     }
   }
   for (const [table, { holder }] of catalogueOf(all)) {

@@ -4,7 +4,7 @@ import type { ImportAnswers } from '@coached/domain/transfer/questions';
 import type { FilePart } from '../files/parts.ts';
 import { createFoundDays, type FoundDays } from './days.ts';
 import { createDoubts, type Doubts } from './doubts.ts';
-import type { SkippedRow, SkipRow } from './place.ts';
+import { skipInto, type SkippedRow, type SkipRow } from './place.ts';
 import { createFoundWorkouts, type FoundWorkouts } from './workouts.ts';
 
 export interface ReadingTerms {
@@ -45,7 +45,7 @@ export type FileFormat = (part: FilePart, head: string) => FileReader | undefine
 export function createFindings(terms: ReadingTerms): Findings {
   const sources: SourceFindings[] = [];
   const skipped: SkippedRow[] = [];
-  const skip: SkipRow = (place, reason, column) => void skipped.push({ ...place, reason, column });
+  const skip = skipInto(skipped);
   return {
     doubts: createDoubts(terms.answers),
     lastDay: addDays(dayIn('UTC', terms.now), 1),

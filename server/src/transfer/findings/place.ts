@@ -14,6 +14,10 @@ export interface SkippedRow extends Place {
 
 export type SkipRow = (place: Place, reason: SkipReason, column?: string) => void;
 
+export function skipInto(skipped: SkippedRow[]): SkipRow {
+  return (place, reason, column) => void skipped.push({ ...place, reason, column });
+}
+
 /** A record, and where in the file it begins. */
 export interface Placed<Value> {
   value: Value;

@@ -1,18 +1,19 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { isRefusal, Refusal } from '@coached/domain/contract/problem';
 import { ownScopes } from '@coached/domain/sync/scope';
-import { plansClash, unknownFile } from '@coached/domain/transfer/problems';
+import { accountChanged, unknownFile } from '@coached/domain/transfer/problems';
 import type { ChosenMatches } from '@coached/domain/transfer/routes';
 import { profileOf } from '../../accounts/users.ts';
 import { type Writer, writeScopes } from '../../sync/writer.ts';
 import { archiveParts, readArchive } from '../archive/read.ts';
 import { partsOfFile } from '../files/parts.ts';
-import { gatherFindings } from '../plans/gather.ts';
+import { gatherFile } from '../plans/gather-pool.ts';
 import { holdingsOf, planHistory, storeHistory } from '../plans/history.ts';
 import type { ImportPlan, Planned, Undoing } from '../plans/plan.ts';
 import { withRestoredMedia } from '../plans/restore-media.ts';
-import { planRestore, storeRestore } from '../plans/restore.ts';
+import { planRestore } from '../plans/restore.ts';
 import { planRoster, storeRoster } from '../plans/roster.ts';
+import { storeRestore } from '../plans/store-restore.ts';
 import {
   advance,
   type ImportKey,
@@ -26,20 +27,22 @@ import {
 const UNIQUE_VIOLATION = '23505';
 
 async function planOf(
-  { db, clock, settings }: ImportServices,
+  services: ImportServices,
   key: ImportKey,
   onProgress: (share: number) => void,
 ): Promise<Planned> {
+  const { db, clock, settings } = services;
   const { userId } = key;
   const { answers } = await importOf(db, key);
-  const parts = await partsOfFile(pathsOf(settings, key).upload);
+  const { upload } = pathsOf(settings, key);
+  const parts = await partsOfFile(upload);
   const archived = archiveParts(parts);
-  if (archived) return planRestore(db, userId, await readArchive(archived, userId));
+  if (archived) return planRestore(services, userId, await readArchive(archived, userId));
 
   const profile = await profileOf(db, userId);
   try {
-    const findings = await gatherFindings(
-      parts,
+    const findings = await gatherFile(
+      upload,
       { answers, timezone: profile.timezone, now: clock() },
       onProgress,
     );
@@ -73,7 +76,7 @@ function storePlan(
       return storeRoster(writer, userId, plan);
     case 'archive':
       return storeRestore(writer, userId, plan).catch((error: Error & { code?: string }) => {
-        throw error.code === UNIQUE_VIOLATION ? new Refusal(plansClash) : error;
+        throw error.code === UNIQUE_VIOLATION ? new Refusal(accountChanged) : error;
       });
   }
 }

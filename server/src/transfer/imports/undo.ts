@@ -1,12 +1,13 @@
 import { accountScope, clientScope, ownScopes, type Scope } from '@coached/domain/sync/scope';
 import type { FileImport } from '@coached/domain/transfer/routes';
 import { differenceBy, partition } from 'es-toolkit';
+import { settlePrivateRows } from '../../dashboard/private-rows.ts';
 import { query } from '../../database/query.ts';
 import { commitChanges } from '../../sync/commit.ts';
 import { readRows } from '../../sync/read.ts';
 import { type Writer, writeScopes } from '../../sync/writer.ts';
 import type { Undoing } from '../plans/plan.ts';
-import { withoutEffects } from '../plans/restore.ts';
+import { withoutEffects } from '../plans/store-restore.ts';
 import { advance, type ImportKey, type ImportServices } from './record.ts';
 
 /** An exercise stays if the user has logged it since. */
@@ -41,6 +42,7 @@ export function takeImportBack(services: ImportServices, key: ImportKey): Promis
     await query(db, 'delete from invites where id = any($1) and used_at is null', [
       undoing.inviteIds ?? [],
     ]);
+    await settlePrivateRows(writer, accountScope(userId));
     return undone;
   });
 }

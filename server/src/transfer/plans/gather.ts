@@ -12,6 +12,7 @@ import {
   type Findings,
   type ReadingTerms,
 } from '../findings/findings.ts';
+import { type Gathered, gatheredFrom } from '../findings/gathered.ts';
 import { healthExportFormat } from '../formats/apple-health/health-export.ts';
 import { sheetFormat } from '../sheets/read-sheet.ts';
 
@@ -25,7 +26,7 @@ export async function gatherFindings(
   parts: readonly FilePart[],
   terms: ReadingTerms,
   onProgress: (share: number) => void,
-): Promise<Findings> {
+): Promise<Gathered> {
   if (parts.some(({ name }) => name === 'xl/workbook.xml' || name === 'content.xml'))
     throw new Refusal(isWorkbook);
   const known: (FilePart & FileReader)[] = [];
@@ -55,5 +56,7 @@ export async function gatherFindings(
   // A date or number near the end can settle how those before it are meant.
   const first = await readWith(terms.answers);
   const settled = first.doubts.settled();
-  return Object.keys(settled).length > 0 ? readWith({ ...terms.answers, ...settled }) : first;
+  return gatheredFrom(
+    Object.keys(settled).length > 0 ? await readWith({ ...terms.answers, ...settled }) : first,
+  );
 }

@@ -12,8 +12,8 @@ import { ingest, readStored } from '../../devices/ingest.ts';
 import { commitChanges } from '../../sync/commit.ts';
 import { readRows } from '../../sync/read.ts';
 import type { Writer } from '../../sync/writer.ts';
-import type { Findings, SourceFindings } from '../findings/findings.ts';
-import type { Place, Placed } from '../findings/place.ts';
+import type { Gathered, GatheredSource } from '../findings/gathered.ts';
+import { type Place, type Placed, skipInto, type SkipRow } from '../findings/place.ts';
 import { chooseExercises, nameExercises, type Naming, withExercises } from './matching.ts';
 import { countReadings, type Planned, previewOf, type Undoing } from './plan.ts';
 
@@ -46,8 +46,8 @@ export async function holdingsOf(db: Database, userId: string): Promise<Holdings
 /** One source's readings, without what is past the limits or stored already. */
 async function newBatch(
   source: string,
-  found: SourceFindings[],
-  { skip }: Findings,
+  found: GatheredSource[],
+  skip: SkipRow,
   holdings: Holdings,
 ): Promise<CheckedBatch> {
   const places = new Map<string, Place>();
@@ -66,10 +66,10 @@ async function newBatch(
 
   const readings = joinReadings(
     found.map((each) => ({
-      workoutLogs: unplaced('workoutLogs', each.workouts.logs()),
-      measurements: unplaced('measurements', each.days.measurements.values()),
-      dailyActivities: unplaced('dailyActivities', each.days.dailyActivities.values()),
-      nutritionEntries: unplaced('nutritionEntries', each.days.nutritionEntries.values()),
+      workoutLogs: unplaced('workoutLogs', each.workoutLogs),
+      measurements: unplaced('measurements', each.measurements.values()),
+      dailyActivities: unplaced('dailyActivities', each.dailyActivities.values()),
+      nutritionEntries: unplaced('nutritionEntries', each.nutritionEntries.values()),
     })),
   );
   // Each set was checked on its line, and checking them again would take most of the time.
@@ -103,12 +103,12 @@ async function newBatch(
 }
 
 export async function planHistory(
-  findings: Findings,
+  findings: Gathered,
   holdings: Holdings,
 ): Promise<Planned<HistoryPlan>> {
   const batches: CheckedBatch[] = [];
   for (const [source, found] of Map.groupBy(findings.sources, (each) => each.source))
-    batches.push(await newBatch(source, found, findings, holdings));
+    batches.push(await newBatch(source, found, skipInto(findings.skipped), holdings));
   const readings = joinReadings(batches);
   const namings = nameExercises(readings.workoutLogs ?? [], holdings.exercises);
   return {
@@ -116,7 +116,7 @@ export async function planHistory(
     preview: previewOf({
       ...countReadings(readings),
       sources: batches.map(({ source }) => source),
-      questions: findings.doubts.open(),
+      questions: findings.questions,
       exercises: sortBy(
         namings.map(({ named }) => named),
         [({ match }) => match !== null, ({ sets }) => -sets],

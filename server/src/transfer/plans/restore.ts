@@ -1,31 +1,34 @@
-import { profiles } from '@coached/domain/accounts/profile';
-import { validate } from '@coached/domain/contract/validate';
+import type { Profile } from '@coached/domain/accounts/profile';
 import { claimsToName, ownerOf } from '@coached/domain/media/key';
-import { type Change, deleteRow, editRow } from '@coached/domain/sync/change';
 import { ENTITY_NAMES, type EntityName, entityOf } from '@coached/domain/sync/entities';
 import type { AnyRow } from '@coached/domain/sync/entity';
 import { clientScope } from '@coached/domain/sync/scope';
 import { severed } from '@coached/domain/sync/sever';
-import { camelCase, partition, pick, sortBy, sumBy } from 'es-toolkit';
-import { profileOf } from '../../accounts/users.ts';
+import { dayIn } from '@coached/domain/time/day';
+import type { ImportPreview } from '@coached/domain/transfer/preview';
+import { camelCase, partition, sumBy, union } from 'es-toolkit';
+import { coachProblem } from '../../accounts/admission.ts';
+import { emailOf, profileOf } from '../../accounts/users.ts';
+import { PRIVATE_ENTITIES } from '../../dashboard/private-rows.ts';
 import type { Database } from '../../database/schema.ts';
-import { commitChanges } from '../../sync/commit.ts';
 import { readStates } from '../../sync/read.ts';
-import type { Writer } from '../../sync/writer.ts';
-import { OWN_SCOPES, type OwnKind } from '../archive/layout.ts';
-import { type Archive, type ArchiveTable, readingsIn } from '../archive/read.ts';
-import { countReadings, type Planned, previewOf, type Undoing } from './plan.ts';
+import type { ArchivedClient } from '../archive/clients.ts';
+import { OWN_SCOPES } from '../archive/layout.ts';
+import { type Archive, archivedRows, type ArchiveTable, readingsIn } from '../archive/read.ts';
+import type { SkippedRow } from '../findings/place.ts';
+import type { ImportServices } from '../imports/record.ts';
+import { countReadings, type Planned, previewOf } from './plan.ts';
+import { planClients } from './restore-clients.ts';
 import { missingMedia } from './restore-media.ts';
+import { endMealPlans } from './running-plans.ts';
 
 export interface ArchivePlan {
   kind: 'archive';
-  profile?: AnyRow;
+  profile?: Profile;
   tables: ArchiveTable[];
+  clients: ArchivedClient[];
   media: Archive['media'];
 }
-
-/** Steps must not tick habits afresh, nor logs earn badges afresh. */
-const RESTORED_FIRST = new Set<EntityName>(['dailyActivities', 'badges']);
 
 /** Rows name each other by text. A column of UUIDs names a user, or something else beyond the scope. */
 async function outwardFields(db: Database): Promise<Set<string>> {
@@ -39,17 +42,20 @@ async function outwardFields(db: Database): Promise<Set<string>> {
   );
 }
 
-/** Keeps the rows that the account lacks, with every tie to another person or their files cut. */
-export async function planRestore(
+/** The rows that the account lacks, with every tie cut but those to the user and their own clients. */
+async function lackedRows(
   db: Database,
   userId: string,
-  archive: Archive,
-): Promise<Planned<ArchivePlan>> {
+  { tables, skipped }: Pick<Archive, 'tables' | 'skipped'>,
+  idsHere: ReadonlyMap<string, string>,
+): Promise<ArchiveTable[]> {
   const outward = await outwardFields(db);
-  const { skipped } = archive;
-  const [[own], rest] = partition(archive.tables, ({ entity }) => entity === 'profiles');
 
   function untied(entity: EntityName, row: AnyRow): AnyRow | undefined {
+    if (PRIVATE_ENTITIES.some((each) => each === entity)) {
+      const clientId = idsHere.get(String(row.clientId));
+      return clientId ? { ...row, clientId } : undefined;
+    }
     const isTie = (value: string, field: string): boolean =>
       outward.has(`${entity}.${field}`)
         ? value !== userId
@@ -59,8 +65,8 @@ export async function planRestore(
     return severed(entity, row, isTie);
   }
 
-  const tables: ArchiveTable[] = [];
-  for (const { kind, entity, rows } of rest) {
+  const lacked: ArchiveTable[] = [];
+  for (const { kind, entity, rows } of tables) {
     const states = await readStates(
       db,
       OWN_SCOPES[kind](userId),
@@ -68,14 +74,21 @@ export async function planRestore(
       rows.map(({ value }) => value.id),
     );
     const fresh = rows.flatMap(({ value, place }) => {
-      const isHere = states.get(value.id)?.kind === 'live';
+      const isHere = entity !== 'profiles' && states.get(value.id)?.kind === 'live';
       const row = isHere ? undefined : untied(entity, value);
       if (!row) skipped.push({ ...place, reason: isHere ? 'duplicate' : 'otherPerson' });
       return row ? { value: row, place } : [];
     });
-    tables.push({ kind, entity, rows: fresh });
+    lacked.push({ kind, entity, rows: fresh });
   }
+  return lacked;
+}
 
+function restorePreview(
+  { tables, clients }: ArchivePlan,
+  files: number,
+  skipped: readonly SkippedRow[],
+): ImportPreview {
   const { counts, dates } = countReadings(readingsIn(tables));
   const rowsOf = (...names: EntityName[]): number =>
     sumBy(tables, ({ entity, rows }) => (names.includes(entity) ? rows.length : 0));
@@ -86,66 +99,51 @@ export async function planRestore(
     'dailyActivities',
     'programs',
   );
-  const [first] = own?.rows ?? [];
-  return {
-    plan: {
-      kind: 'archive',
-      profile: first && untied('profiles', first.value),
-      tables,
-      media: archive.media,
+  return previewOf({
+    sources: ['coached'],
+    counts: {
+      ...counts,
+      clients: clients.length,
+      programs: rowsOf('programs'),
+      files,
+      otherRecords: rowsOf(...ENTITY_NAMES) - counted,
     },
-    preview: previewOf({
-      sources: ['coached'],
-      counts: {
-        ...counts,
-        programs: rowsOf('programs'),
-        files: (await missingMedia(db, archive.media)).length,
-        otherRecords: rowsOf(...ENTITY_NAMES) - counted,
-      },
-      dates,
-      skipped,
-    }),
-  };
+    dates,
+    skipped,
+  });
 }
 
-/** Sets only what a user may edit, and so grants no role. Gives the change that puts it back. */
-async function restoreProfile(writer: Writer, userId: string, exported: AnyRow): Promise<Change> {
-  const profile = validate(profiles.schema, exported);
-  const editable = profiles.writes?.edit ?? [];
-  const before = await profileOf(writer.db, userId);
-  await commitChanges(writer, clientScope(userId), [
-    editRow('profiles', userId, pick(profile, editable)),
-  ]);
-  return editRow('profiles', userId, pick(before, editable));
-}
-
-/** The effects of a coach's content reach their clients' rows, which an import must not. */
-export function withoutEffects(writer: Writer): Writer {
-  return { ...writer, effects: {} };
-}
-
-export async function storeRestore(
-  writer: Writer,
+export async function planRestore(
+  { db, clock, settings }: ImportServices,
   userId: string,
-  plan: ArchivePlan,
-): Promise<Undoing> {
-  const undoing: Record<OwnKind, Change[]> = { account: [], client: [] };
-  if (plan.profile) undoing.client.push(await restoreProfile(writer, userId, plan.profile));
-  for (const { kind, entity, rows } of sortBy(plan.tables, [
-    (table) => !RESTORED_FIRST.has(table.entity),
-  ])) {
-    const creates = rows.map(({ value }): Change => ({
-      kind: 'create',
-      entity,
-      id: value.id,
-      row: value,
-    }));
-    await commitChanges(
-      kind === 'account' ? withoutEffects(writer) : writer,
-      OWN_SCOPES[kind](userId),
-      creates,
-    );
-    for (const { id } of creates) undoing[kind].push(deleteRow(entity, id));
-  }
-  return undoing;
+  archive: Archive,
+): Promise<Planned<ArchivePlan>> {
+  const { skipped, media } = archive;
+  const [own, address] = [await profileOf(db, userId), await emailOf(db, userId)];
+  const wanted = archivedRows(archive.tables, 'profiles').flatMap((each) => each.roles);
+  const roles = union(
+    wanted.filter((role) => !coachProblem(settings, address, role)),
+    own.roles,
+  );
+
+  const [clients, barred] = partition(archive.clients, () => roles.includes('coach'));
+  for (const { place } of barred) skipped.push({ ...place, reason: 'notCoach' });
+  const { invited, idsHere } = await planClients(db, userId, { clients, skipped });
+
+  const lacked = await lackedRows(db, userId, archive, idsHere);
+  const [exported] = archivedRows(lacked, 'profiles');
+  const tables = lacked.filter(({ entity }) => entity !== 'profiles');
+  const plan: ArchivePlan = {
+    kind: 'archive',
+    profile: exported && { ...exported, roles },
+    tables: await endMealPlans(
+      db,
+      clientScope(userId),
+      { tables, skipped },
+      dayIn(own.timezone, clock()),
+    ),
+    clients: invited,
+    media,
+  };
+  return { plan, preview: restorePreview(plan, (await missingMedia(db, media)).length, skipped) };
 }
