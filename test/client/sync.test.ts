@@ -173,11 +173,15 @@ test('the later edit wins even from a device whose clock is a day behind', async
   assert.equal((await profileOf(db, client.userId)).displayName, 'Second');
 });
 
-test('after the server is restored from a backup, acknowledged writes go again', async () => {
+test('after the server is restored from a backup, acknowledged writes go again, and an unsent edit of one holds', async () => {
   const client = await newPerson(server, 'client');
   const device = await openDevice(server, client);
   await finishOn(device, client);
   await device.sync();
+  const [{ id }] = device.rows(client.scope, 'workoutLogs');
+  await device.command((command) =>
+    command.edit(client.scope, 'workoutLogs', id, { note: 'Sore' }),
+  );
   for (const table of ['exercise_records', 'workout_logs'])
     await query(db, `delete from ${table} where scope = $1`, [client.scope]);
   await query(db, 'delete from writes where user_id = $1', [client.userId]);
@@ -186,8 +190,8 @@ test('after the server is restored from a backup, acknowledged writes go again',
   ]);
   await device.sync();
   assert.deepEqual(
-    [await logsOnServer(client), device.rows(client.scope, 'workoutLogs').length, device.outbox()],
-    [1, 1, []],
+    [await logsOnServer(client), device.rows(client.scope, 'workoutLogs')[0].note, device.outbox()],
+    [1, 'Sore', []],
   );
 });
 

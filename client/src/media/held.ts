@@ -1,4 +1,4 @@
-import { MEGABYTE } from '@coached/domain/media/limits';
+import { type MediaKind, MEGABYTE } from '@coached/domain/media/limits';
 import type { Instant } from '@coached/domain/time/instant';
 import { defineDraft } from '../store/drafts.ts';
 import { defineTable } from '../store/table.ts';
@@ -12,6 +12,8 @@ export interface HeldFile {
   key: string;
   bytes: number;
   since: Instant;
+  /** Only for a file that this device uploaded. */
+  sentAs?: MediaKind;
 }
 
 export const heldFiles = defineTable<HeldFile>('media', ({ since }) => since);

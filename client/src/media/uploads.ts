@@ -5,7 +5,7 @@ import { sortBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { NoAnswer } from '../api.ts';
 import { StorageFailure } from '../storage/failure.ts';
-import type { Operation } from '../storage/storage.ts';
+import type { Operation, Reader } from '../storage/storage.ts';
 import { defineTable } from '../store/table.ts';
 import { afterFailure, onlyWaits } from '../sync/failures.ts';
 import { type Delivery, UNTRIED } from '../sync/outbox.ts';
@@ -20,6 +20,13 @@ export interface Upload extends Outgoing {
 }
 
 export const uploads = defineTable<Upload>('uploads');
+
+/** For a server that has gone back in time. It asks only for the files that it lacks. */
+export async function resendUploaded(reader: Reader): Promise<Operation[]> {
+  return (await heldFiles.list(reader)).flatMap(({ key, bytes, sentAs: kind }) =>
+    kind ? uploads.put(key, { key, kind, bytes, delivery: UNTRIED }) : [],
+  );
+}
 
 export interface UploadQueue {
   /** Works offline. When it gives the file's key, the file is on disk and will reach the server. */
@@ -56,7 +63,10 @@ export function createUploadQueue(parts: MediaParts, onProgress: () => void): Up
           onProgress();
         },
       });
-      return [uploads.delete(key), heldFiles.put(key, { key, bytes, since: clock() })];
+      return [
+        uploads.delete(key),
+        heldFiles.put(key, { key, bytes, since: clock(), sentAs: file.kind }),
+      ];
     } catch (error) {
       if (!(error instanceof Refusal || error instanceof NoAnswer)) throw error;
       if (signal.aborted || onlyWaits(parts, error)) return [];

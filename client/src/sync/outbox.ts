@@ -53,10 +53,23 @@ export function settle(entry: Entry, cursor: Cursor | null | undefined): Operati
 }
 
 /** The server has gone back in time, so everything that it acknowledged goes again. */
-export async function resendAcknowledged(reader: Reader): Promise<Operation[]> {
-  const entries = [...(await settled.list(reader)), ...(await outbox.list(reader))];
-  const acknowledged = entries.filter(({ delivery }) => delivery.state === 'sent');
-  return [settled.clear(), ...acknowledged.map((entry) => withDelivery(entry, UNTRIED))];
+export async function resendAcknowledged(
+  reader: Reader,
+  newId: () => string,
+): Promise<Operation[]> {
+  const older = (await settled.list(reader)).map((entry) => withDelivery(entry, UNTRIED));
+  const latest = (await outbox.list(reader)).flatMap(({ write, delivery, ...entry }) => {
+    if (delivery.state !== 'sent') return [];
+    // This may have reached the restored server ahead of its row, and must not pass for a repeat.
+    // A stamp makes a change safe to repeat, but not an action.
+    const writeId = write.intent.kind === 'action' ? write.writeId : newId();
+    const again = { ...write, writeId, stamp: delivery.receipt.stamp };
+    return [
+      outbox.delete(write.writeId),
+      outbox.put(writeId, { ...entry, write: again, delivery: UNTRIED }),
+    ];
+  });
+  return [settled.clear(), ...older, ...latest];
 }
 
 export async function forgetOldSettled(reader: Reader, now: Instant): Promise<Operation[]> {

@@ -2,6 +2,7 @@ import { type FeedPage, pullChanges } from '@coached/domain/sync/feed';
 import type { ThreadEvent } from '@coached/domain/sync/live';
 import type { Scope } from '@coached/domain/sync/scope';
 import { isEqual, uniq } from 'es-toolkit';
+import { resendUploaded } from '../media/uploads.ts';
 import type { Operation, Reader } from '../storage/storage.ts';
 import type { Store } from '../store/store.ts';
 import type { Device } from './device.ts';
@@ -45,7 +46,7 @@ function forgetLost(lost: readonly Scope[], entries: readonly Entry[]): Operatio
 
 /** Fetches one page of each scope that has moved, and stores them with their cursors, all at once. */
 export async function pull(
-  { api, store, clock }: Device,
+  { api, store, clock, newId }: Device,
   wanted: readonly Scope[],
 ): Promise<Pulled> {
   const asked = await store.read((reader) => cursorsFor(reader, wanted));
@@ -64,7 +65,7 @@ export async function pull(
       steps.push(storePage(page, held, entries));
       wasReset ||= page.reset;
     }
-    if (wasReset) steps.push(await resendAcknowledged(reader));
+    if (wasReset) steps.push(await resendAcknowledged(reader, newId), await resendUploaded(reader));
     return [...steps.flat(), await learnServerTime(reader, now, deviceNow)];
   });
   return { more: pages.some((page) => page.more), lost };
