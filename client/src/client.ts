@@ -8,6 +8,7 @@ import { createMediaCache, type MediaCache } from './media/cache.ts';
 import type { Files } from './media/files.ts';
 import { createUploadQueue, type UploadQueue, uploads } from './media/uploads.ts';
 import type { Storage } from './storage/storage.ts';
+import { upgradeStore } from './storage/upgrade.ts';
 import { type Draft, DRAFTS } from './store/drafts.ts';
 import { createDeviceStore, type Tabs } from './store/store.ts';
 import { runCommand, type Work } from './sync/command.ts';
@@ -71,6 +72,7 @@ export async function openClient(parts: ClientParts): Promise<Client> {
 
   // If this read fails, so will the next round of sync, which shows it.
   parts.tabs?.listen((operations) => void store.refresh(operations).catch(() => {}));
+  await upgradeStore(store);
   await store.load(
     [outbox.name, uploads.name, heldScopes.name, DRAFTS].map((table) => ({ table })),
   );
