@@ -11,7 +11,9 @@ create table sessions (
   name text not null,
   token_hash bytea not null unique,
   created_at timestamptz not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  -- When its holder last gave a code or a passkey.
+  proved_at timestamptz
 );
 create index on sessions (user_id);
 

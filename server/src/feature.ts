@@ -10,6 +10,8 @@ import type { Effects } from './sync/writer.ts';
 export interface Feature {
   handlers?: Handler[];
   jobs?: Job<never>[];
+  /** They can wait long on another service or a large file, so they run apart from mail and reminders. */
+  hasSlowJobs?: boolean;
   effects?: Effects;
   /** Its tables that are not synced. A synced table is declared by its entity. */
   tables?: TableDeclarations;

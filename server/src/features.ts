@@ -9,6 +9,7 @@ import { exercises } from './exercises/feature.ts';
 import type { Feature } from './feature.ts';
 import { habits } from './habits/feature.ts';
 import { http } from './http/feature.ts';
+import { jobs } from './jobs/feature.ts';
 import { media } from './media/feature.ts';
 import { monitoring } from './monitoring/feature.ts';
 import { notifications } from './notifications/feature.ts';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   exercises,
   habits,
   http,
+  jobs,
   media,
   monitoring,
   notifications,

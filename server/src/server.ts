@@ -50,11 +50,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     effects: effectsOf(features),
     signals: starting.use(await connectSignals(pool, http.log)),
     mailer: createMailer(settings),
-    limiter: createLimiter(pool, settings.secret),
+    limiter: createLimiter(pool, settings),
   };
   await loadLibrary(services);
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  starting.use(await startJobs(jobs, pool, services));
+  starting.use(await startJobs(pool, services));
 
   for (const feature of features) {
     for (const handler of feature.handlers ?? []) mountHandler(http, handler, services);

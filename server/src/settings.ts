@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { MonitoringSettings } from '@coached/domain/monitoring/routes';
 import { cleanEnv, makeValidator, num, port, str, url } from 'envalid';
-import { type DeviceSettings, readDeviceSettings } from './devices/settings.ts';
+import { type DeviceSettings, deviceVariables, readDeviceSettings } from './devices/settings.ts';
 
 /** Where users' data is kept and what an account may hold, which is all that an import needs to know. */
 export interface StorageSettings {
@@ -25,6 +25,8 @@ export interface Settings extends StorageSettings {
   logLevel: string;
   /** The addresses whose word is taken for who is calling. */
   trustedProxies: string[];
+  callsPerMinute: number;
+  maxConnections: number;
   signUpEmails: string[];
   sentry: MonitoringSettings | null;
   metricsToken: string | null;
@@ -42,6 +44,11 @@ export interface Settings extends StorageSettings {
 const MIN_SECRET_LENGTH = 32;
 
 const commaList = makeValidator((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const positive = makeValidator((text) => {
+  if (/^[1-9]\d*$/.test(text)) return Number(text);
+  throw new Error('Use a whole number above 0');
+});
 
 const secret = makeValidator((text) => {
   if (text.length >= MIN_SECRET_LENGTH) return text;
@@ -84,6 +91,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     : str({ default: '' });
   const env = cleanEnv(environment, {
     ...STORAGE,
+    ...deviceVariables(environment),
     PUBLIC_URL: passkeyOrigin({ desc: 'Where people reach this server' }),
     SECRET: secret({ desc: 'Random text that keys hashes and signatures' }),
     SMTP_URL: url({ desc: "The mail server's address" }),
@@ -92,6 +100,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     PORT: port({ default: 3000 }),
     LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info'], default: 'info' }),
     TRUSTED_PROXIES: commaList({ default: ['loopback'] }),
+    CALLS_PER_MINUTE: positive({ default: 12_000 }),
+    MAX_CONNECTIONS: positive({ default: 20_000 }),
     SIGN_UP_EMAILS: commaList({ default: [] }),
     SENTRY_DSN: url({ default: undefined }),
     SENTRY_TRACES_RATE: num({ default: 0.1 }),
@@ -115,6 +125,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mailFrom: env.MAIL_FROM,
     logLevel: env.LOG_LEVEL,
     trustedProxies: env.TRUSTED_PROXIES,
+    callsPerMinute: env.CALLS_PER_MINUTE,
+    maxConnections: env.MAX_CONNECTIONS,
     signUpEmails: env.SIGN_UP_EMAILS,
     sentry: env.SENTRY_DSN
       ? { dsn: env.SENTRY_DSN, tracesSampleRate: env.SENTRY_TRACES_RATE }

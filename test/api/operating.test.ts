@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { codeIn } from '@coached/dev/mail/mailbox';
 import type { Role } from '@coached/domain/accounts/profile';
 import { addRole, requestCode, signInWithCode } from '@coached/domain/accounts/routes';
+import { listThreads } from '@coached/domain/chat/routes';
 import { VERSION_HEADER } from '@coached/domain/contract/route';
+import { startSession } from '@coached/server/accounts/sessions';
 import { issueInvite } from '@coached/server/coaching/invites';
+import { listAccounts } from '@coached/server/operating/accounts';
 import { execaNode } from 'execa';
-import { apiOf } from '../harness/people.ts';
+import { apiOf, newEmail, newPerson } from '../harness/people.ts';
+import { admin } from '../harness/process.ts';
+import { reservePort } from '../harness/server.ts';
 import { refusalOf, serverForFile } from '../harness/suite.ts';
 
 const server = await serverForFile({
@@ -21,7 +25,7 @@ const server = await serverForFile({
 async function signUpAs(email: string, role: Role) {
   const api = apiOf(server);
   await api.call(requestCode, { email });
-  const code = codeIn(await server.mailbox.take(email));
+  const code = await server.mailbox.takeCode(email);
   return api.call(signInWithCode, {
     email,
     code,
@@ -76,12 +80,42 @@ test('metrics need their token, and an app that is too old is told to update', a
 });
 
 test('a server with bad settings names them all, and does not start', async () => {
-  const env = { PUBLIC_URL: 'https://203.0.113.7', SECRET: 'short' };
+  const env = { PUBLIC_URL: 'https://203.0.113.7', SECRET: 'short', FITBIT_CLIENT_ID: 'a' };
   const { exitCode, stderr } = await execaNode(
     new URL('../../server/src/main.ts', import.meta.url),
     { env, extendEnv: false, reject: false },
   );
   assert.equal(exitCode, 1);
-  for (const fault of [/PUBLIC_URL.*Passkeys need/, /SECRET.*at least 32/, /DATABASE_URL/])
+  for (const fault of [
+    /PUBLIC_URL.*Passkeys need/,
+    /SECRET.*at least 32/,
+    /DATABASE_URL/,
+    /FITBIT_CLIENT_SECRET/,
+  ])
     assert.match(stderr, fault);
+});
+
+test('a suspended account is signed out, and cannot sign in until that is lifted', async () => {
+  const { api, email, userId } = await newPerson(server, 'client');
+  await admin(server, ['suspend', email.toUpperCase()]);
+  assert.partialDeepStrictEqual(await listAccounts(server.services.db), [
+    { email, suspended: true },
+  ]);
+  assert.equal((await refusalOf(api.call(listThreads, {}))).code, 'signed-out');
+  assert.equal((await refusalOf(startSession(server.services, userId))).code, 'suspended');
+
+  await admin(server, ['unsuspend', email]);
+  await startSession(server.services, userId);
+});
+
+test('a test mail arrives, or the operator is told why not', async () => {
+  const address = newEmail();
+  await admin(server, ['test-mail', address]);
+  assert.equal((await server.mailbox.take(address)).subject, 'Coached');
+
+  const smtpUrl = `smtp://127.0.0.1:${await reservePort()}`;
+  await assert.rejects(
+    admin(server, ['test-mail', address], { smtpUrl }),
+    /not sent .*ECONNREFUSED.*Check SMTP_URL/,
+  );
 });

@@ -1,4 +1,3 @@
-import { codeIn } from '@coached/dev/mail/mailbox';
 import { deleteAccountWithCode } from '@coached/domain/accounts/deletion-routes';
 import { requestCode } from '@coached/domain/accounts/routes';
 import type { TestPerson } from './people.ts';
@@ -9,7 +8,6 @@ export async function deleteAccount(
   { api, email }: Pick<TestPerson, 'api' | 'email'>,
 ) {
   await api.call(requestCode, { email });
-  let code;
-  while (!code) code = codeIn(await mailbox.take(email));
+  const code = await mailbox.takeCode(email);
   await api.call(deleteAccountWithCode, { code });
 }

@@ -8,8 +8,8 @@ import { newFiles } from './media.ts';
 import type { Host } from './people.ts';
 
 /** SQLite in memory. It outlives the storages opened on it, as a phone's disk outlives its app. */
-export function newDisk(): SqliteFile {
-  const db = new DatabaseSync(':memory:');
+export function newDisk(path = ':memory:'): SqliteFile {
+  const db = new DatabaseSync(path);
   return {
     run: async (statement, values = []) =>
       db

@@ -15,6 +15,7 @@ export function environmentOf(settings: Settings) {
     SMTP_URL: settings.smtpUrl,
     MAIL_FROM: settings.mailFrom,
     MEDIA_FOLDER: settings.mediaFolder,
+    CALLS_PER_MINUTE: String(settings.callsPerMinute),
   };
 }
 
@@ -33,6 +34,10 @@ export async function spawnServer(
   const logged: Buffer[] = [];
   child.stdout.on('data', (bytes: Buffer) => logged.push(bytes));
   await pRetry(() => fetch(`${url}/api/health`), { retries: 300, minTimeout: 200, factor: 1 });
+  function stop(signal: 'SIGTERM' | 'SIGKILL') {
+    child.kill(signal);
+    return child;
+  }
   return {
     url,
     pid: child.pid,
@@ -42,9 +47,21 @@ export async function spawnServer(
       return Number(new RegExp(`${measure}:\\s+(\\d+)`).exec(status)?.[1]) / 1024;
     },
     log: () => Buffer.concat(logged).toString(),
+    stop,
     async [Symbol.asyncDispose]() {
-      child.kill('SIGKILL');
-      await child;
+      await stop('SIGKILL');
     },
   };
+}
+
+/** Runs `npm run admin` with a server's settings, and gives what it printed. */
+export async function admin(
+  { services }: Pick<Host, 'services'>,
+  args: string[],
+  elsewhere: Partial<Settings> = {},
+) {
+  const { stdout } = await execaNode(new URL('admin.ts', SERVER_ENTRY), args, {
+    env: environmentOf({ ...services.settings, ...elsewhere }),
+  });
+  return stdout && JSON.parse(stdout);
 }

@@ -15,6 +15,8 @@ export interface Mailbox extends AsyncDisposable {
   mails: Mail[];
   /** Waits for the first mail to this address that has not been taken. */
   take(to: string): Promise<Mail>;
+  /** Takes mails to this address until one holds a sign-in code. */
+  takeCode(to: string): Promise<string>;
 }
 
 export function codeIn(mail: Mail): string | undefined {
@@ -49,10 +51,13 @@ export async function startMailbox(): Promise<Mailbox> {
     return mail;
   }
 
+  const takeCode = async (to: string): Promise<string> => codeIn(await take(to)) ?? takeCode(to);
+
   return {
     url: `smtp://127.0.0.1:${port}`,
     mails,
     take,
+    takeCode,
     [Symbol.asyncDispose]: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 }

@@ -1,6 +1,7 @@
-import { nothing, opaque, record, uuid } from '../contract/fields.ts';
+import { nothing, record } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
+import { passkeyAnswer } from './routes.ts';
 import { signInCode } from './sign-in-code.ts';
 
 export const accountDeleted = defineProblem(401, 'account-deleted', 'accounts.deletion.done');
@@ -18,7 +19,7 @@ export const deleteAccountWithPasskey = defineRoute({
   summary: 'Erase the account, with a WebAuthn assertion as for signing in',
   method: 'POST',
   path: '/api/account/deletion/passkey',
-  input: record({ challengeId: uuid, response: opaque<{ id: string }>() }),
+  input: passkeyAnswer,
   output: nothing,
   access: { role: 'any' },
 });

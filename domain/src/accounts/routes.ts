@@ -32,6 +32,7 @@ export type Account = Infer<typeof account>;
 
 const challenge = record({ challengeId: uuid, options: opaque() });
 const credential = opaque<{ id: string }>();
+export const passkeyAnswer = record({ challengeId: uuid, response: credential });
 
 export const requestCode = definePublicRoute({
   summary: 'Mail a sign-in code. The reply is the same whether or not the address has an account',
@@ -100,7 +101,7 @@ export const addPasskey = defineRoute({
   summary: 'Register a passkey',
   method: 'POST',
   path: '/api/passkeys',
-  input: record({ challengeId: uuid, response: credential }),
+  input: passkeyAnswer,
   output: nothing,
   access: { role: 'any' },
 });

@@ -13,8 +13,10 @@ import {
 } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
+import { passkeyAnswer } from './routes.ts';
 import { signInCode } from './sign-in-code.ts';
 
+export const proofNeeded = defineProblem(403, 'proof-needed', 'accounts.proof.needed');
 export const emailTaken = defineProblem(409, 'email-taken', 'accounts.changeEmail.taken');
 
 const name = requiredText(60);
@@ -35,9 +37,30 @@ export const listWaysIn = defineRoute({
   path: '/api/ways-in',
   input: nothing,
   output: record({
+    /** Whether they can be changed without giving a code or a passkey first. */
+    isProved: flag,
     passkeys: list(passkey, Infinity),
     sessions: list(record({ ...wayIn, isCurrent: flag }), Infinity),
   }),
+  access: { role: 'any' },
+});
+
+export const proveWithCode = defineRoute({
+  summary:
+    'Allow changes to the ways in for a while, with a code that was just mailed to the account',
+  method: 'POST',
+  path: '/api/session/proof/code',
+  input: record({ code: signInCode }),
+  output: nothing,
+  access: { role: 'any' },
+});
+
+export const proveWithPasskey = defineRoute({
+  summary: 'Allow changes to the ways in for a while, with a WebAuthn assertion as for signing in',
+  method: 'POST',
+  path: '/api/session/proof/passkey',
+  input: passkeyAnswer,
+  output: nothing,
   access: { role: 'any' },
 });
 

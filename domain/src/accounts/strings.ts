@@ -39,6 +39,17 @@ export const accounts = {
     create: 'Create a passkey',
     refused: 'No passkey was used. Try again, or go on without one.',
     rejected: "That passkey isn't known here. Sign in with a mailed code instead.",
+    notice: {
+      added: 'A passkey was added to your Coached account',
+      removed: 'A passkey was removed from your Coached account',
+      text: "{{what}}.\n\nIf that wasn't you, sign in, open Settings, and remove any passkey or device that you don't know.",
+    },
+  },
+  proof: {
+    title: "Confirm that it's you",
+    why: 'Then you can change your e-mail, passkeys and devices.',
+    withPasskey: 'Use a passkey',
+    needed: "Confirm that it's you first: open Signing in from Settings again.",
   },
   picture: {
     add: 'Add a picture',
@@ -112,7 +123,6 @@ export const accounts = {
       'Connected apps are disconnected. Your other devices wipe their copies when they next connect.',
     coach:
       'Your communities close and your videos go. Your clients keep their own history, plan and cues.',
-    prove: "Confirm that it's you",
     withPasskey: 'Delete with a passkey',
     withCode: 'Delete with an e-mailed code',
     forGood: 'Delete for good',

@@ -37,3 +37,5 @@ export const tooLarge = defineProblem(413, 'too-large', 'problems.tooLarge');
 export const updateRequired = defineProblem(426, 'update-required', 'sync.advice.updateRequired');
 export const tooManyRequests = defineProblem(429, 'too-many-requests', 'problems.tooManyRequests');
 export const serverError = defineProblem(500, 'server-error', 'problems.serverError');
+export const notReady = defineProblem(503, 'not-ready', 'problems.serverError');
+export const serverFull = defineProblem(507, 'server-full', 'problems.serverFull');

@@ -26,6 +26,7 @@ export const problems = {
   tooLarge: 'This is too large to send.',
   tooManyRequests: 'Too many tries. Wait a few minutes, then try again.',
   serverError: 'Something went wrong on the server. Try again.',
+  serverFull: 'The server has run out of space. Tell whoever runs it.',
   unreachable: 'This needs a connection. Check yours and try again.',
   deviceError: "This couldn't be saved on your device. Free some space and try again.",
   unexpected: 'Something went wrong. Try again.',

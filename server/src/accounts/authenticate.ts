@@ -6,26 +6,42 @@ import { SECOND_MS } from '@coached/domain/time/instant';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
 import type { PublicCall } from '../http/handler.ts';
+import { logSecurityEvent } from '../http/logging.ts';
 import type { Services } from '../services.ts';
 import { wasDeleted } from './deletion/deleted.ts';
 import { deviceName } from './device-name.ts';
-import { findSession, renewSession, type Session, SESSION_MS, startSession } from './sessions.ts';
+import {
+  endSession,
+  findSession,
+  renewSession,
+  type Session,
+  SESSION_MS,
+  startSession,
+} from './sessions.ts';
 import { emailOf } from './users.ts';
 
 export const SESSION_COOKIE = 'coached-session';
 
-function cookieOptions({ settings }: Services): CookieSerializeOptions {
-  const secure = settings.publicUrl.startsWith('https:');
-  return { path: '/', httpOnly: true, sameSite: 'lax', secure };
+function isSecure({ settings }: Services): boolean {
+  return settings.publicUrl.startsWith('https:');
+}
+
+/** With the prefix, a browser lets no neighbouring subdomain set it. */
+function cookieName(services: Services): string {
+  return isSecure(services) ? `__Host-${SESSION_COOKIE}` : SESSION_COOKIE;
+}
+
+function cookieOptions(services: Services): CookieSerializeOptions {
+  return { path: '/', httpOnly: true, sameSite: 'lax', secure: isSecure(services) };
 }
 
 function setSessionCookie({ reply, services }: PublicCall, token: string): void {
   const maxAge = SESSION_MS / SECOND_MS;
-  void reply.setCookie(SESSION_COOKIE, token, { ...cookieOptions(services), maxAge });
+  void reply.setCookie(cookieName(services), token, { ...cookieOptions(services), maxAge });
 }
 
 export function clearSessionCookie({ reply, services }: PublicCall): void {
-  void reply.clearCookie(SESSION_COOKIE, cookieOptions(services));
+  void reply.clearCookie(cookieName(services), cookieOptions(services));
 }
 
 export async function sessionOf(
@@ -33,7 +49,7 @@ export async function sessionOf(
   services: Services,
 ): Promise<Session | undefined> {
   const { authorization } = request.headers;
-  const token = authorization?.replace(/^Bearer /i, '') ?? request.cookies[SESSION_COOKIE];
+  const token = authorization?.replace(/^Bearer /i, '') ?? request.cookies[cookieName(services)];
   return token ? findSession(services, token) : undefined;
 }
 
@@ -44,7 +60,7 @@ export async function requireSession(call: PublicCall): Promise<Session> {
   const claimed = String(request.headers[ACCOUNT_HEADER]);
   if (session?.userId !== claimed)
     throw new Refusal((await wasDeleted(services.db, claimed)) ? accountDeleted : signedOut);
-  const cookie = !request.headers.authorization && request.cookies[SESSION_COOKIE];
+  const cookie = !request.headers.authorization && request.cookies[cookieName(services)];
   if ((await renewSession(services, session)) && cookie) setSessionCookie(call, cookie);
   return session;
 }
@@ -56,7 +72,11 @@ export async function signIn(
 ): Promise<Account> {
   const token = await startSession(call.services, userId, deviceName(call));
   const email = await emailOf(call.services.db, userId);
+  logSecurityEvent(call.request, 'signed-in', { userId });
   if (transport === 'token') return { userId, email, token };
+  // The new cookie takes the old one's place, after which nobody could sign that out.
+  const replaced = await sessionOf(call.request, call.services);
+  if (replaced) await endSession(call.services, replaced);
   setSessionCookie(call, token);
   return { userId, email };
 }

@@ -25,7 +25,8 @@ function hashOf({ settings }: Services, email: string, code: string): Buffer {
 /** The code is made here, so that it never rests in the queue. */
 export const mailCode: Job<{ email: string }> = {
   name: 'mail-code',
-  maxAttempts: 5,
+  // About ten minutes, after which nobody is waiting for it.
+  maxAttempts: 7,
   async run({ email }, services) {
     const { db, clock, mailer, t } = services;
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');

@@ -3,17 +3,20 @@ import { normalizeEmail } from '@coached/domain/accounts/sign-in-code';
 import { Refusal } from '@coached/domain/contract/problem';
 import { handle, handlePublic } from '../http/handler.ts';
 import type { Limit } from '../http/limiter.ts';
+import { logSecurityEvent } from '../http/logging.ts';
 import { writeAs } from '../sync/writer.ts';
 import { coachProblem } from './admission.ts';
 import { clearSessionCookie, sessionOf, signIn } from './authenticate.ts';
 import { redeemCode, sendCode } from './codes.ts';
 import { deviceName } from './device-name.ts';
+import { reportPasskey } from './passkey-notice.ts';
 import {
   beginAuthentication,
   beginRegistration,
   finishAuthentication,
   finishRegistration,
 } from './passkeys.ts';
+import { requireProof } from './proof.ts';
 import { grantRole } from './roles.ts';
 import { endSession } from './sessions.ts';
 import { emailOf } from './users.ts';
@@ -47,11 +50,14 @@ export const handlers = [
 
   handle(routes.signOut, async (_, call) => {
     await endSession(call.services, call.session);
+    logSecurityEvent(call.request, 'signed-out');
     clearSessionCookie(call);
     return {};
   }),
 
-  handle(routes.beginPasskey, async (_, { services, request, actor }) => {
+  handle(routes.beginPasskey, async (_, call) => {
+    const { services, request, actor } = call;
+    await requireProof(call);
     await services.limiter.spend(CHALLENGES_PER_NETWORK, request.ip);
     return beginRegistration(services, actor.userId);
   }),
@@ -61,6 +67,7 @@ export const handlers = [
       ...answer,
       name: deviceName(call),
     });
+    await reportPasskey(call, 'added');
     return {};
   }),
 

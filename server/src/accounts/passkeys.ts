@@ -13,7 +13,7 @@ import { type Challenge, expectationsFor, storeChallenge } from './passkey-chall
 import { relyingPartyId } from './relying-party.ts';
 import { emailOf } from './users.ts';
 
-interface Answer {
+export interface PasskeyAnswer {
   challengeId: string;
   response: object;
 }
@@ -43,7 +43,7 @@ export async function beginRegistration(services: Services, userId: string): Pro
 export async function finishRegistration(
   services: Services,
   userId: string,
-  { challengeId, response, name }: Answer & { name: string },
+  { challengeId, response, name }: PasskeyAnswer & { name: string },
 ): Promise<void> {
   const { registrationInfo } = await verifyRegistrationResponse({
     ...(await expectationsFor(services, userId, challengeId)),
@@ -76,7 +76,10 @@ export async function beginAuthentication(services: Services): Promise<Challenge
 }
 
 /** Gives the id of the passkey's owner. */
-export async function finishAuthentication(services: Services, answer: Answer): Promise<string> {
+export async function finishAuthentication(
+  services: Services,
+  answer: PasskeyAnswer,
+): Promise<string> {
   const { db } = services;
   const expectations = await expectationsFor(services, null, answer.challengeId);
   // The id is checked here, and the rest of the response's form by the library.

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { suspended } from '@coached/domain/accounts/routes';
 import { Refusal } from '@coached/domain/contract/problem';
-import { addMs, DAY_MS, type Instant, msBetween } from '@coached/domain/time/instant';
+import { addMs, DAY_MS, earlier, type Instant, msBetween } from '@coached/domain/time/instant';
 import { v7 as newId } from 'uuid';
 import { query } from '../database/query.ts';
 import type { Services } from '../services.ts';
@@ -9,10 +9,13 @@ import { sendSignal } from '../sync/announce.ts';
 
 /** A session lapses after this long without use. */
 export const SESSION_MS = 90 * DAY_MS;
+/** And after this long in any case. */
+const MAX_SESSION_MS = 365 * DAY_MS;
 
 export interface Session {
   id: string;
   userId: string;
+  createdAt: Instant;
   expiresAt: Instant;
 }
 
@@ -39,7 +42,15 @@ export async function startSession(
   const expiresAt = addMs(createdAt, SESSION_MS);
   await db
     .insertInto('sessions')
-    .values({ id: newId(), userId, name, tokenHash: hashOf(token), createdAt, expiresAt })
+    .values({
+      id: newId(),
+      userId,
+      name,
+      tokenHash: hashOf(token),
+      createdAt,
+      provedAt: createdAt,
+      expiresAt,
+    })
     .execute();
   return token;
 }
@@ -50,7 +61,7 @@ export async function findSession(
 ): Promise<Session | undefined> {
   const [session] = await query<Session>(
     db,
-    'select id, user_id, expires_at from sessions where token_hash = $1',
+    'select id, user_id, created_at, expires_at from sessions where token_hash = $1',
     [hashOf(token)],
   );
   return session && session.expiresAt > clock() ? session : undefined;
@@ -61,7 +72,7 @@ export async function renewSession(
   { db, clock }: SessionServices,
   session: Session,
 ): Promise<boolean> {
-  const expiresAt = addMs(clock(), SESSION_MS);
+  const expiresAt = earlier(addMs(clock(), SESSION_MS), addMs(session.createdAt, MAX_SESSION_MS));
   if (msBetween(session.expiresAt, expiresAt) < DAY_MS) return false;
   await db.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
   return true;

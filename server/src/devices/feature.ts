@@ -25,6 +25,7 @@ export const devices: Feature = {
   tables: { consents: { holder: { user: ['userId'] } }, grants: { holder: { user: ['userId'] } } },
   jobs: [syncProvider, backfill, subscribeToProvider, pollProviders, revokeGrant],
   mount: mountProviders,
+  hasSlowJobs: true,
   handlers: [
     handle(routes.listProviders, async (_, { services }) => ({
       offered: offeredProviders(services.settings),

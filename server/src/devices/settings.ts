@@ -1,5 +1,5 @@
 import { type Provider, PROVIDERS } from '@coached/domain/devices/connection';
-import { bool, cleanEnv, makeValidator, str, url } from 'envalid';
+import { bool, cleanEnv, makeValidator, str, url, type ValidatorSpec } from 'envalid';
 import { trimEnd } from 'es-toolkit';
 
 export interface Credentials {
@@ -15,39 +15,56 @@ export interface DeviceSettings {
   garminEnterprise: boolean;
 }
 
+const GARMIN = { GARMIN_ENTERPRISE: bool({ default: false }) };
+
 const pathSecret = makeValidator((text) => {
   if (/^[\w-]{32,100}$/.test(text)) return text;
   throw new Error('Use 32 to 100 random letters and digits');
 });
 
-function credentialsOf(
+function credentialVariables(
   environment: NodeJS.ProcessEnv,
-  provider: Provider,
-): Credentials | undefined {
-  const name = provider.toUpperCase();
-  const clientId = environment[`${name}_CLIENT_ID`];
-  if (!clientId) return undefined;
-  const [secret, base] = [`${name}_CLIENT_SECRET`, `${name}_URL`];
-  const { [secret]: clientSecret = '', [base]: baseUrl = '' } = cleanEnv(environment, {
-    [secret]: str({ desc: `${name}_CLIENT_ID needs it` }),
-    [base]: url({ default: '' }),
-  });
-  return { clientId, clientSecret, baseUrl: trimEnd(baseUrl, '/') };
+  name: string,
+): Record<string, ValidatorSpec<string>> {
+  if (!environment[`${name}_CLIENT_ID`]) return {};
+  return {
+    [`${name}_CLIENT_SECRET`]: str({ desc: `${name}_CLIENT_ID needs it` }),
+    [`${name}_URL`]: url({ default: '' }),
+  };
+}
+
+/** They are checked with all the other settings, so that every problem is named at once. */
+export function deviceVariables(
+  environment: NodeJS.ProcessEnv,
+): Record<string, ValidatorSpec<unknown>> {
+  const credentials = PROVIDERS.flatMap((provider) =>
+    Object.entries(credentialVariables(environment, provider.toUpperCase())),
+  );
+  return {
+    ...Object.fromEntries(credentials),
+    WEBHOOK_SECRET:
+      credentials.length > 0
+        ? pathSecret({ desc: "It guards the address of the providers' notifications" })
+        : str({ default: '' }),
+    ...GARMIN,
+  };
+}
+
+function credentialsOf(environment: NodeJS.ProcessEnv, name: string): Credentials | undefined {
+  const {
+    [`${name}_CLIENT_ID`]: clientId,
+    [`${name}_CLIENT_SECRET`]: clientSecret = '',
+    [`${name}_URL`]: baseUrl = '',
+  } = environment;
+  return clientId ? { clientId, clientSecret, baseUrl: trimEnd(baseUrl, '/') } : undefined;
 }
 
 export function readDeviceSettings(environment: NodeJS.ProcessEnv): DeviceSettings {
-  const given = PROVIDERS.map(
-    (provider) => [provider, credentialsOf(environment, provider)] as const,
-  );
-  const env = cleanEnv(environment, {
-    WEBHOOK_SECRET: given.some(([, credentials]) => credentials)
-      ? pathSecret({ desc: "It guards the address of the providers' notifications" })
-      : str({ default: '' }),
-    GARMIN_ENTERPRISE: bool({ default: false }),
-  });
   return {
-    credentials: Object.fromEntries(given),
-    webhookSecret: env.WEBHOOK_SECRET,
-    garminEnterprise: env.GARMIN_ENTERPRISE,
+    credentials: Object.fromEntries(
+      PROVIDERS.map((provider) => [provider, credentialsOf(environment, provider.toUpperCase())]),
+    ),
+    webhookSecret: environment.WEBHOOK_SECRET ?? '',
+    garminEnterprise: cleanEnv(environment, GARMIN).GARMIN_ENTERPRISE,
   };
 }

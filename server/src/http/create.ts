@@ -1,19 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
-import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { i18n } from 'i18next';
 import type { Monitor } from '../monitoring/sentry.ts';
 import type { Settings } from '../settings.ts';
+import { addHeaders } from './headers.ts';
 import { loggerOptions, routeName } from './logging.ts';
 import { serveOpenApi } from './openapi.ts';
 import { problemSender } from './problems.ts';
+import { acceptSockets } from './sockets.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
-const MAX_FRAME_BYTES = 4096;
 const MAX_PATH_PART_LENGTH = 800;
+const MAX_SILENCE_MS = 2 * MINUTE_MS;
+/** Enough for the largest video on a poor connection. */
+const MAX_REQUEST_MS = 3 * HOUR_MS;
+
+/** Node closes the connections that are idle when it is told to stop, and none that fall idle later. */
+function hangUpWhileClosing(http: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  http.addHook('preClose', async () => {
+    timer = setInterval(() => http.server.closeIdleConnections(), 100);
+  });
+  http.addHook('onClose', async () => clearInterval(timer));
+}
 
 export async function createHttp(
   settings: Settings,
@@ -26,9 +38,13 @@ export async function createHttp(
     genReqId: () => randomUUID(),
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: MAX_SILENCE_MS,
+    requestTimeout: MAX_REQUEST_MS,
     routerOptions: { maxParamLength: MAX_PATH_PART_LENGTH },
     frameworkErrors: sendProblem,
   });
+  http.server.maxConnections = settings.maxConnections;
+  hangUpWhileClosing(http);
   http.setErrorHandler(sendProblem);
   if (monitor)
     http.addHook('onResponse', async (request, reply) =>
@@ -36,25 +52,10 @@ export async function createHttp(
     );
   // Another site's form can post plain text without asking first, but not JSON.
   http.removeContentTypeParser('text/plain');
-  await http.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        // Files that are kept on the device are read through blob: URLs.
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        mediaSrc: ["'self'", 'blob:'],
-        connectSrc: [
-          "'self'",
-          'blob:',
-          settings.publicUrl.replace(/^http/, 'ws'),
-          ...(settings.sentry ? [new URL(settings.sentry.dsn).origin] : []),
-        ],
-      },
-    },
-  });
+  await addHeaders(http, settings);
   await http.register(cookie);
   await http.register(compress, { encodings: ['zstd', 'gzip'], globalDecompression: false });
-  await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await acceptSockets(http);
   await serveOpenApi(http);
   return http;
 }

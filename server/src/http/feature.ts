@@ -1,4 +1,5 @@
 import { getHealth } from '@coached/domain/contract/health';
+import { notReady, Refusal } from '@coached/domain/contract/problem';
 import { sql } from 'kysely';
 import type { Feature } from '../feature.ts';
 import { handlePublic } from './handler.ts';
@@ -7,7 +8,9 @@ export const http: Feature = {
   tables: { rateLimits: { holder: 'nobody' } },
   handlers: [
     handlePublic(getHealth, async (_, { services }) => {
-      await sql`select 1`.execute(services.db);
+      await sql`select 1`.execute(services.db).catch(() => {
+        throw new Refusal(notReady);
+      });
       return { status: 'ok' } as const;
     }),
   ],

@@ -43,3 +43,12 @@ export function loggerOptions(
     },
   };
 }
+
+/** Only these lines name the caller's network address. A signed-in request's log names its user. */
+export function logSecurityEvent(
+  request: FastifyRequest,
+  event: string,
+  details?: { userId?: string; code?: string },
+): void {
+  request.log.info({ event, ip: request.ip, ...details }, 'Security event');
+}

@@ -6,10 +6,12 @@ import { requireSession } from '../accounts/authenticate.ts';
 import { requireRole } from '../accounts/roles.ts';
 import type { Services } from '../services.ts';
 import { requireClaims } from '../sync/access.ts';
+import { requireModestShape, requireOwnOrigin } from './guards.ts';
 import { type Call, type Handler, JsonText, type PublicCall } from './handler.ts';
 
 function inputOf(request: FastifyRequest, { route }: Handler): object {
   const carried = hasBody(route) ? request.body : request.query;
+  requireModestShape(carried);
   return validate(route.input, Object.assign({}, carried, request.params));
 }
 
@@ -18,10 +20,12 @@ async function answer(handler: Handler, publicCall: PublicCall): Promise<unknown
   const { services, request } = publicCall;
   if (Number(request.headers[VERSION_HEADER]) < OLDEST_API_VERSION)
     throw new Refusal(updateRequired);
+  requireOwnOrigin(request, services.settings);
   if (access === 'public') return handler.answer(inputOf(request, handler), publicCall);
 
   const session = await requireSession(publicCall);
   request.log = request.log.child({ userId: session.userId });
+  await services.limiter.spendCall(session.userId);
   if (access.role !== 'any') await requireRole(services.db, session.userId, access.role);
   const input = inputOf(request, handler);
   const actor = { userId: session.userId, claims: access.claims?.(input, session.userId) ?? [] };

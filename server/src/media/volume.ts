@@ -4,9 +4,11 @@ import { thumbnailOf } from '@coached/domain/media/key';
 import type { Instant } from '@coached/domain/time/instant';
 import type { StorageSettings } from '../settings.ts';
 
+export const INCOMING = 'incoming';
+
 /** It is on the media volume, so that a finished file takes its place in one step. */
 async function incomingFolder({ mediaFolder }: StorageSettings): Promise<string> {
-  const folder = join(mediaFolder, 'incoming');
+  const folder = join(mediaFolder, INCOMING);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
 }

@@ -4,8 +4,10 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { addMs, DAY_MS, type Instant } from '@coached/domain/time/instant';
 import { sql } from 'kysely';
+import { DELETED_FOLDER } from '../accounts/deletion/deleted.ts';
 import { eraseAccount } from '../accounts/deletion/erase.ts';
 import { migrate } from '../database/migrate.ts';
+import { INCOMING } from '../media/volume.ts';
 import type { AdminServices } from './connect.ts';
 import { AdminError } from './error.ts';
 
@@ -53,7 +55,12 @@ export async function backUp(
     `--file=${join(partial, DUMP)}`,
   ]);
   await mkdir(settings.mediaFolder, { recursive: true });
-  await cp(settings.mediaFolder, join(partial, MEDIA), { recursive: true, dereference: true });
+  await cp(settings.mediaFolder, join(partial, MEDIA), {
+    recursive: true,
+    dereference: true,
+    // Uploads under way come and go while it is being copied.
+    filter: (path) => path !== join(settings.mediaFolder, INCOMING),
+  });
   const deleted = await db.selectFrom('deletedAccounts').select('idHash').execute();
   await writeFile(
     join(partial, DELETED),
@@ -67,14 +74,17 @@ export async function backUp(
   return target;
 }
 
-/** Erases whoever any backup in a folder knows to have been deleted. */
+/** Erases whoever the media folder, or any backup in a folder, knows to have been deleted. */
 async function eraseAgain(services: AdminServices, folder: string): Promise<void> {
   const lists = await Array.fromAsync(glob(join(ANY_BACKUP, DELETED), { cwd: folder }), (file) =>
     readFile(join(folder, file), 'utf8'),
   );
+  const marked = await Array.fromAsync(
+    glob('*', { cwd: join(services.settings.mediaFolder, DELETED_FOLDER) }),
+  );
   const { rows } = await sql<{ id: string }>`
     select id from users
-    where encode(sha256(id::text::bytea), 'hex') = any(${lists.join('\n').split('\n')})`.execute(
+    where encode(sha256(id::text::bytea), 'hex') = any(${[...marked, ...lists.join('\n').split('\n')]})`.execute(
     services.db,
   );
   for (const { id } of rows) await eraseAccount(services, id);
@@ -92,6 +102,6 @@ export async function restore(services: AdminServices, backup: string): Promise<
     .updateTable('scopes')
     .set({ epoch: sql`gen_random_uuid()` })
     .execute();
-  await db.deleteFrom('sessions').execute();
+  for (const table of ['sessions', 'signInCodes'] as const) await db.deleteFrom(table).execute();
   await eraseAgain(services, dirname(backup));
 }

@@ -8,6 +8,7 @@ import { readSettings } from '../settings.ts';
 import { accountAt, listAccounts, setSuspended } from './accounts.ts';
 import { backUp, restore } from './backup.ts';
 import { type AdminServices, connectAdmin } from './connect.ts';
+import { AdminError } from './error.ts';
 
 /** All of the operator's commands but `import`. Paths are taken from `folder`. */
 export function adminCommands(
@@ -56,11 +57,17 @@ export function adminCommands(
     .description('send a mail, to check the settings')
     .action((to: string) => {
       const { t } = createTranslator('en');
-      return createMailer(readSettings(environment)).send({
-        to,
-        subject: t('app.name'),
-        text: t('app.testMail'),
-      });
+      return createMailer(readSettings(environment))
+        .send({
+          to,
+          subject: t('app.name'),
+          text: t('app.testMail'),
+        })
+        .catch((error: Error) => {
+          throw new AdminError(
+            `The mail was not sent (${error.message}). Check SMTP_URL and MAIL_FROM.`,
+          );
+        });
     });
   admin
     .command('import <file>')

@@ -8,6 +8,7 @@ export const transfer: Feature = {
   tables: { imports: { holder: { user: ['userId'] } } },
   jobs: [readImportJob, storeImportJob, dropAbandonedImports],
   handlers: [...importHandlers, ...exportHandlers],
+  hasSlowJobs: true,
   async mount(app, services) {
     await mountImportFiles(app, services);
     mountExports(app, services);

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { codeIn } from '@coached/dev/mail/mailbox';
 import { getSession, requestCode } from '@coached/domain/accounts/routes';
 import { changeEmail } from '@coached/domain/accounts/security-routes';
 import { newEmail, newPerson, type TestPerson } from '../../harness/people.ts';
@@ -12,7 +11,7 @@ async function moveTo({ api }: TestPerson, email: string) {
   await api.call(requestCode, { email });
   return api.call(changeEmail, {
     email,
-    code: codeIn(await server.mailbox.take(email.toLowerCase())),
+    code: await server.mailbox.takeCode(email.toLowerCase()),
   });
 }
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { codeIn } from '@coached/dev/mail/mailbox';
 import { requestCode, signInWithCode, signOut } from '@coached/domain/accounts/routes';
 import { getCoach } from '@coached/domain/coaching/routes';
 import { DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
@@ -17,7 +16,7 @@ const signUp = { role: 'client', timezone: 'UTC' } as const;
 
 async function mailedCode(email: string) {
   await api.call(requestCode, { email });
-  return codeIn(await server.mailbox.take(email.toLowerCase())) ?? '';
+  return server.mailbox.takeCode(email.toLowerCase());
 }
 
 function enter(email: string, code: string) {

@@ -3,27 +3,19 @@ import { on, once } from 'node:events';
 import { test } from 'node:test';
 import { signOut } from '@coached/domain/accounts/routes';
 import { SESSION_COOKIE } from '@coached/server/accounts/authenticate';
-import { WebSocket } from 'ws';
-import { coachAndClient, type Host, newPerson, type TestPerson } from '../../harness/people.ts';
+import { coachAndClient, newPerson } from '../../harness/people.ts';
 import { startServer } from '../../harness/server.ts';
+import { openSocket } from '../../harness/socket.ts';
 import { serverForFile } from '../../harness/suite.ts';
 import { saveLog, squatLog } from '../../harness/training.ts';
 
 const server = await serverForFile();
 
-function connect(
-  { url }: Host,
-  { userId, token }: TestPerson,
-  headers: Record<string, string> = { authorization: `Bearer ${token}` },
-) {
-  return new WebSocket(`${url}/api/socket?account=${userId}`, { headers });
-}
-
 test("a coach hears of a client's write on another server, and of nobody else's", async () => {
   const { coach, client } = await coachAndClient(server);
   const stranger = await newPerson(server, 'client');
   await using other = await startServer({ beside: server, now: server.clock() });
-  const messages = on(connect(other, coach), 'message');
+  const messages = on(openSocket(other, coach), 'message');
   const next = async () => JSON.parse((await messages.next()).value[0]);
   assert.deepEqual(await next(), { type: 'connected' });
 
@@ -34,15 +26,15 @@ test("a coach hears of a client's write on another server, and of nobody else's"
 
 test('signing out closes the socket', async () => {
   const client = await newPerson(server, 'client');
-  const socket = connect(server, client);
+  const socket = openSocket(server, client);
   await once(socket, 'message');
   await Promise.all([once(socket, 'close'), client.api.call(signOut, {})]);
-  assert.match((await once(connect(server, client), 'error'))[0].message, /401/);
+  assert.match((await once(openSocket(server, client), 'error'))[0].message, /401/);
 });
 
 test("another site cannot open a socket with the user's cookie", async () => {
   const client = await newPerson(server, 'client');
-  const socket = connect(server, client, {
+  const socket = openSocket(server, client, {
     cookie: `${SESSION_COOKIE}=${client.token}`,
     origin: 'https://elsewhere.example',
   });

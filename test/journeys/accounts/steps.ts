@@ -1,4 +1,3 @@
-import { codeIn } from '@coached/dev/mail/mailbox';
 import { expect, type Page } from '@playwright/test';
 import { newEmail } from '../../harness/people.ts';
 import type { TestServer } from '../../harness/server.ts';
@@ -24,7 +23,7 @@ export async function addAuthenticator(page: Page) {
 }
 
 export async function enterMailedCode(page: Page, server: TestServer, email: string) {
-  await field(page, 'Code').fill(codeIn(await server.mailbox.take(email)) ?? '');
+  await field(page, 'Code').fill(await server.mailbox.takeCode(email));
   await button(page, 'Continue').click();
 }
 
@@ -72,4 +71,13 @@ export async function signUp(page: Page, server: TestServer, newcomer: Newcomer)
 export async function signOut(page: Page) {
   await button(page, 'Account and settings').click();
   await button(page, 'Sign out').click();
+}
+
+/** As if they had signed in long ago. */
+export function forgetProof({ services }: TestServer, { userId }: { userId: string }) {
+  return services.db
+    .updateTable('sessions')
+    .set({ provedAt: null })
+    .where('userId', '=', userId)
+    .execute();
 }

@@ -6,7 +6,7 @@ import { expect, test } from '../../harness/browser.ts';
 import { plainImage } from '../../harness/media.ts';
 import { apiOf, newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, text, untilSynced } from '../../harness/steps.ts';
-import { addAuthenticator, enterMailedCode } from '../accounts/steps.ts';
+import { addAuthenticator, enterMailedCode, forgetProof } from '../accounts/steps.ts';
 import { chooseFromLibrary } from '../progress/steps.ts';
 
 test('profile, preferences, passkeys, devices and the address can all be changed', async ({
@@ -26,8 +26,15 @@ test('profile, preferences, passkeys, devices and the address can all be changed
   for (const option of ['Endurance', 'Advanced', 'Sunday', 'Dark']) await choose(page, option);
 
   await addAuthenticator(page);
+  await forgetProof(server, client);
   await button(page, /^Signing in/).click();
+  await button(page, 'E-mail me a code').click();
+  await enterMailedCode(page, server, client.email);
   await button(page, 'Create a passkey').click();
+  expect((await server.mailbox.take(client.email)).subject).toMatch(/^A passkey was added/);
+  await forgetProof(server, client);
+  await page.reload();
+  await button(page, 'Use a passkey').click();
   await button(page, /^Options for the passkey .*Chrome on /).click();
   await button(page, 'Rename').click();
   await field(page, 'Name').fill('Laptop');

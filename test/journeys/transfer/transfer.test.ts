@@ -1,4 +1,3 @@
-import { codeIn } from '@coached/dev/mail/mailbox';
 import { startSession } from '@coached/server/accounts/sessions';
 import { expect, test } from '../../harness/browser.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
@@ -55,7 +54,7 @@ test('a client leaves with everything, is erased from each device, and moves in 
 
   await button(page, /^Delete account/).click();
   await button(page, 'Delete with an e-mailed code').click();
-  await field(page, 'Code').fill(codeIn(await server.mailbox.take(client.email)));
+  await field(page, 'Code').fill(await server.mailbox.takeCode(client.email));
   await button(page, 'Delete for good').click();
   for (const device of [page, tablet]) {
     await expect(button(device, 'Create an account')).toBeVisible();

@@ -1,4 +1,8 @@
-import { listWaysIn } from '@coached/domain/accounts/security-routes';
+import {
+  listWaysIn,
+  proveWithCode,
+  proveWithPasskey,
+} from '@coached/domain/accounts/security-routes';
 import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -16,6 +20,7 @@ import { Stack } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { PromptRefused, registerPasskey } from '../sign-in/use-door.ts';
 import { EmailCard } from './email-card.tsx';
+import { ProofCard } from './proof-card.tsx';
 import { WayInRow } from './way-in-row.tsx';
 
 function AddPasskey({ onAdded }: { onAdded: () => void }): ReactNode {
@@ -48,10 +53,25 @@ function AddPasskey({ onAdded }: { onAdded: () => void }): ReactNode {
 
 function WaysIn(): ReactNode {
   const { t } = useTranslation();
+  const { api } = useClient();
   const { data, error, refetch } = useAnswer(listWaysIn, {});
   if (!data) return error ? <Failure error={error} onRetry={refetch} /> : <Loading />;
+  if (!data.isProved)
+    return (
+      <ProofCard
+        text={t('accounts.proof.why')}
+        labels={{
+          withPasskey: t('accounts.proof.withPasskey'),
+          withCode: t('accounts.code.send'),
+          confirm: t('app.continue'),
+        }}
+        onPasskey={(answer) => api.call(proveWithPasskey, answer).then(refetch)}
+        onCode={(code) => api.call(proveWithCode, { code }).then(refetch)}
+      />
+    );
   return (
     <>
+      <EmailCard />
       <Card flush title={t('accounts.security.passkeys')}>
         {data.passkeys.map((each) => (
           <WayInRow key={each.id} {...each} kind="passkey" onChanged={refetch} />
@@ -71,7 +91,6 @@ export function SecurityScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <DetailScreen title={t('accounts.security.title')} width="form">
-      <EmailCard />
       <WaysIn />
     </DetailScreen>
   );

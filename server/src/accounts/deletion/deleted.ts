@@ -1,5 +1,8 @@
 import { hash } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Database } from '../../database/schema.ts';
+import type { StorageSettings } from '../../settings.ts';
 
 function idHashOf(userId: string): Buffer {
   return hash('sha256', userId, 'buffer');
@@ -20,4 +23,12 @@ export async function wasDeleted(db: Database, userId: string): Promise<boolean>
     .where('idHash', '=', idHashOf(userId))
     .execute();
   return rows.length > 0;
+}
+
+/** The media folder keeps the same list, so that it outlives the loss of the database. */
+export const DELETED_FOLDER = 'deleted-accounts';
+
+export async function markDeleted({ mediaFolder }: StorageSettings, userId: string): Promise<void> {
+  await mkdir(join(mediaFolder, DELETED_FOLDER), { recursive: true, mode: 0o700 });
+  await writeFile(join(mediaFolder, DELETED_FOLDER, idHashOf(userId).toString('hex')), '');
 }

@@ -12,15 +12,17 @@ import type { Services } from '../../services.ts';
 import { sendSignal } from '../../sync/announce.ts';
 import { type WriterServices, writeScopes } from '../../sync/writer.ts';
 import { emailOf } from '../users.ts';
-import { noteDeleted } from './deleted.ts';
+import { markDeleted, noteDeleted } from './deleted.ts';
 import { removeMentions } from './mentions.ts';
 
 export const eraseFiles: Job<{ userId: string }> = {
   name: 'erase-files',
   // They end up six hours apart, which makes 30 days.
   maxAttempts: 125,
-  run: ({ userId }, { settings }) =>
-    rm(join(settings.mediaFolder, userId), { recursive: true, force: true }),
+  async run({ userId }, { settings }) {
+    await rm(join(settings.mediaFolder, userId), { recursive: true, force: true });
+    await markDeleted(settings, userId);
+  },
 };
 
 function linksOf(

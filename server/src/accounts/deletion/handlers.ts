@@ -2,31 +2,24 @@ import {
   deleteAccountWithCode,
   deleteAccountWithPasskey,
 } from '@coached/domain/accounts/deletion-routes';
-import { passkeyRejected } from '@coached/domain/accounts/routes';
-import { Refusal } from '@coached/domain/contract/problem';
 import { type Call, handle } from '../../http/handler.ts';
+import { logSecurityEvent } from '../../http/logging.ts';
 import { clearSessionCookie } from '../authenticate.ts';
-import { spendCode } from '../codes.ts';
-import { finishAuthentication } from '../passkeys.ts';
-import { emailOf } from '../users.ts';
+import { requireOwnCode, requireOwnPasskey } from '../proof.ts';
 import { eraseAccount } from './erase.ts';
 
 async function erase(call: Call): Promise<object> {
   await eraseAccount(call.services, call.actor.userId);
+  logSecurityEvent(call.request, 'account-deleted');
   clearSessionCookie(call);
   return {};
 }
 
 export const deletionHandlers = [
-  handle(deleteAccountWithCode, async ({ code }, call) => {
-    const { services, actor } = call;
-    await spendCode(services, await emailOf(services.db, actor.userId), code);
-    return erase(call);
-  }),
-
-  handle(deleteAccountWithPasskey, async (answer, call) => {
-    if ((await finishAuthentication(call.services, answer)) !== call.actor.userId)
-      throw new Refusal(passkeyRejected);
-    return erase(call);
-  }),
+  handle(deleteAccountWithCode, ({ code }, call) =>
+    requireOwnCode(call, code).then(() => erase(call)),
+  ),
+  handle(deleteAccountWithPasskey, (answer, call) =>
+    requireOwnPasskey(call, answer).then(() => erase(call)),
+  ),
 ];

@@ -30,6 +30,18 @@ async function ownersSession({ server: { services }, owner }: Cast) {
 export const cases: AccessCase[] = [
   { route: routes.listWaysIn, allowed: SIGNED_IN, input: () => ({}) },
   {
+    route: routes.proveWithCode,
+    allowed: SIGNED_IN,
+    input: () => ({ code: '123456' }),
+    refusedAs: 'wrong-code',
+  },
+  {
+    route: routes.proveWithPasskey,
+    allowed: SIGNED_IN,
+    input: () => ({ challengeId: randomUUID(), response: { id: 'key' } }),
+    refusedAs: 'passkey-rejected',
+  },
+  {
     route: routes.renamePasskey,
     allowed: ['owner'],
     input: async (cast) => ({ ...(await ownersPasskey(cast)), name: 'Key' }),
