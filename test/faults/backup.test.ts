@@ -4,73 +4,81 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { createThrowawayDatabase } from '@coached/dev/databases';
-import { listThreads } from '@coached/domain/chat/routes';
+import { DELETED_FOLDER } from '@coached/server/accounts/deletion/deleted';
 import { startSession } from '@coached/server/accounts/sessions';
 import { findUserId } from '@coached/server/accounts/users';
-import type { Settings } from '@coached/server/settings';
-import { readRows } from '@coached/server/sync/read';
-import { execaNode } from 'execa';
-import { newDisk, openDevice } from '../harness/device.ts';
+import { deleteAccount } from '../harness/deletion.ts';
+import { until } from '../harness/device.ts';
 import { download } from '../harness/media.ts';
 import { apiOf, newPerson } from '../harness/people.ts';
-import { environmentOf } from '../harness/process.ts';
-import { savePhoto } from '../harness/progress.ts';
+import { admin } from '../harness/process.ts';
+import { savePhoto, takePhoto } from '../harness/progress.ts';
+import { eventually } from '../harness/providers.ts';
 import { startServer } from '../harness/server.ts';
-import { refusalOf, serverForFile } from '../harness/suite.ts';
-import { squatLog } from '../harness/training.ts';
+import { startFleet } from './fleet.ts';
+import { startLoad } from './load.ts';
 
-const server = await serverForFile({ now: undefined });
+const newFolder = () => mkdtempDisposable(join(tmpdir(), 'coached-backups-'));
 
-async function admin(args: string[], elsewhere: Partial<Settings> = {}) {
-  const { stdout } = await execaNode(new URL('../../server/src/admin.ts', import.meta.url), args, {
-    env: environmentOf({ ...server.services.settings, ...elsewhere }),
-  });
-  return stdout && JSON.parse(stdout);
-}
-
-test('a suspended account is signed out, and cannot sign in until that is lifted', async () => {
-  const { api, email, userId } = await newPerson(server, 'client');
-  await admin(['suspend', email.toUpperCase()]);
-  assert.partialDeepStrictEqual(await admin(['accounts']), [{ email, suspended: true }]);
-  assert.equal((await refusalOf(api.call(listThreads, {}))).code, 'signed-out');
-  assert.equal((await refusalOf(startSession(server.services, userId))).code, 'suspended');
-
-  await admin(['unsuspend', email]);
-  await startSession(server.services, userId);
-});
-
-test('a restored backup has its photos, regains later writes from devices, and revives no deleted account', async () => {
-  await using folder = await mkdtempDisposable(join(tmpdir(), 'coached-backups-'));
+test("after yesterday's backup is restored, live devices sign in and bring back all that they wrote since", async () => {
+  await using folder = await newFolder();
+  await using fleet = await startFleet();
+  await using load = await startLoad(fleet);
+  const [{ person, phone, acknowledged, stored }] = load.lifters;
+  const leaver = await newPerson(fleet, 'client');
+  const early = (await savePhoto(fleet, person)).storageKey;
   await mkdir(join(folder.path, 'coached-2020-01-01T00-00-00-000Z'));
-  const [lifter, leaver] = [await newPerson(server, 'client'), await newPerson(server, 'client')];
-  const { storageKey } = await savePhoto(server, lifter);
-  const { backup } = await admin(['backup', folder.path]);
+  const { backup } = await admin(fleet, ['backup', folder.path]);
   assert.equal((await readdir(folder.path)).length, 1);
 
-  const disk = newDisk();
-  const log = squatLog(server.clock(), [[60, 5]]);
-  const phone = await openDevice(server, lifter, { disk });
-  await phone.command((command) => command.create(lifter.scope, 'workoutLogs', log));
-  await phone.sync();
-  await admin(['delete', leaver.email]);
-  await admin(['backup', folder.path]);
+  const late = await takePhoto(phone, person.today());
+  await load.flowing();
+  const corrected = acknowledged.at(-1);
+  await until(phone, () => phone.uploads.waiting().length === 0);
+  const photos = () => Promise.all([early, late].map((key) => download(fleet, person, key)));
+  const before = await photos();
+  await admin(fleet, ['delete', leaver.email]);
+  await admin(fleet, ['backup', folder.path]);
+  await assert.rejects(admin(fleet, ['restore', backup]), /That database is in use/);
 
-  await assert.rejects(admin(['restore', backup]), /That database is in use/);
+  await fleet.loseEverything();
+  await phone.command((command) =>
+    command.edit(person.scope, 'workoutLogs', corrected, { note: 'Sore' }),
+  );
+  await admin(fleet, ['restore', backup]);
+  await fleet.spawnBoth();
+
+  assert.equal(await findUserId(fleet.services.db, leaver.email), undefined);
+  for (const lifter of load.lifters) {
+    for (const device of lifter.devices) {
+      await until(device, () => device.status().contact === 'signedOut');
+      await device.stop();
+    }
+    lifter.person.token = await startSession(fleet.services, lifter.person.userId);
+    lifter.person.api = apiOf(fleet, lifter.person);
+    for (const device of lifter.devices) device.start();
+  }
+  await load.flowing();
+  await load.converged();
+  assert.equal((await stored('workoutLogs')).find(({ id }) => id === corrected).note, 'Sore');
+  assert.deepEqual(await photos(), before);
+});
+
+test('an account deleted after the last backup stays deleted, if the media folder has survived', async () => {
+  await using folder = await newFolder();
+  await using server = await startServer();
+  const [stayer, leaver] = [await newPerson(server, 'client'), await newPerson(server, 'client')];
+  const { backup } = await admin(server, ['backup', folder.path]);
+  await deleteAccount(server, leaver);
+  const marks = join(server.services.settings.mediaFolder, DELETED_FOLDER);
+  await eventually(async () => assert.equal((await readdir(marks)).length, 1));
+
   await using empty = await createThrowawayDatabase();
-  const storage = { databaseUrl: empty.url, mediaFolder: join(folder.path, 'restored') };
-  await admin(['restore', backup], storage);
-  await using restored = await startServer({
-    beside: storage,
-    environment: { MEDIA_FOLDER: storage.mediaFolder },
-  });
+  await admin(server, ['restore', backup], { databaseUrl: empty.url });
 
-  assert.equal(await findUserId(restored.services.db, leaver.email), undefined);
-  assert.equal((await refusalOf(apiOf(restored, lifter).call(listThreads, {}))).code, 'signed-out');
-  const account = { ...lifter, token: await startSession(restored.services, lifter.userId) };
-  await (await openDevice(restored, account, { disk })).sync();
-  assert.deepEqual(await readRows(restored.services.db, lifter.scope, 'workoutLogs'), [log]);
+  const accounts = await admin(server, ['accounts'], { databaseUrl: empty.url });
   assert.deepEqual(
-    await download(restored, { ...account, api: apiOf(restored, account) }, storageKey),
-    await download(server, lifter, storageKey),
+    accounts.map(({ email }) => email),
+    [stayer.email],
   );
 });

@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { isRefusal, serverError } from '@coached/domain/contract/problem';
-import { uniqBy } from 'es-toolkit';
+import { statusOf } from '@coached/client/sync/failures';
+import { catalogueOf } from '@coached/server/database/catalogue';
+import { query } from '@coached/server/database/query';
+import { features } from '@coached/server/features';
+import { attemptAsync, flattenObject, pick, snakeCase, uniq, uniqBy } from 'es-toolkit';
+import { type AccessCase, SIGNED_IN } from '../api/access/case.ts';
 import { allCases, newCast } from '../api/access/cast.ts';
-import type { TestPerson } from '../harness/people.ts';
+import { eventually } from '../harness/providers.ts';
 import { serverForFile } from '../harness/suite.ts';
 
 const server = await serverForFile();
+const { db } = server.services;
 
 const BAD_VALUES = [
   undefined,
@@ -29,38 +34,87 @@ const BAD_VALUES = [
   [null],
   {},
 ];
+/** What holds a UUID, or is an invite's code. */
+const ID = /[\da-f]{8}-[\da-f]{4}-|^[A-Z\d]{8}$/;
 
 /** Every copy of a value in which one part has been replaced. */
-function* spoiled(value: object, replacements: unknown[]): Generator<object> {
+function* spoiled(value: object, replacementsFor: (part: unknown) => unknown[]): Generator<object> {
   for (const [key, part] of Object.entries(Array.isArray(value) ? value.slice(0, 1) : value)) {
-    const deeper = typeof part === 'object' && part !== null ? spoiled(part, replacements) : [];
-    for (const bad of [...replacements, ...deeper])
+    const deeper = typeof part === 'object' && part !== null ? spoiled(part, replacementsFor) : [];
+    for (const bad of [...replacementsFor(part), ...deeper])
       yield Object.assign(structuredClone(value), { [key]: bad });
   }
 }
 
-async function versionsOf({ userId }: TestPerson) {
-  return server.services.db
-    .selectFrom('scopes')
-    .select(['id', 'version'])
-    .where('ownerId', '=', userId)
-    .orderBy('id')
-    .execute();
+const THEIR_SCOPES = `select id from scopes where owner_id = any($1) union select 'thread:' || id from coach_links where client_id = any($1)`;
+const THEIR_ROWS = [...catalogueOf(features)]
+  .flatMap(([table, { holder }]) => {
+    if (holder === 'nobody' || 'email' in holder) return [];
+    const isTheirs =
+      'user' in holder
+        ? `array[${holder.user.map(snakeCase).join()}] && $1::uuid[]`
+        : `${snakeCase(holder.scope)} in (${THEIR_SCOPES})`;
+    return `select '${table}' || held::text as row from ${snakeCase(table)} held where ${isTheirs}`;
+  })
+  .join(' union all ');
+
+/** Another practice, in which the same call has been made, with every id that this involved. */
+async function bystandersOf({ route, allowed: [caller], input }: AccessCase) {
+  const cast = await newCast(server);
+  const used = await input(cast, caller);
+  const output = await cast[caller].api.call(route, used).catch(() => ({}));
+  // Some cases can be set up only once.
+  const [, unused] = await attemptAsync(async () => input(cast, caller));
+  const people = [cast.owner, cast.coach].map(({ userId, scope, account }) => [
+    userId,
+    scope,
+    account,
+  ]);
+  const values = Object.values(
+    flattenObject({ people, used, unused, made: pick(output, ['id', 'code']) }),
+  );
+  return {
+    inputs: [used, unused ?? used],
+    ids: uniq(values.filter((value) => typeof value === 'string' && ID.test(value))),
+    rows: () => query(db, `${THEIR_ROWS} order by 1`, [SIGNED_IN.map((each) => cast[each].userId)]),
+  };
 }
 
+const jobsDone = () =>
+  eventually(async () =>
+    assert.deepEqual(
+      await query(
+        db,
+        'select from graphile_worker.jobs where run_at <= now() and last_error is null',
+        [],
+      ),
+      [],
+    ),
+  );
+
 const callable = allCases.filter(({ allowed }) => allowed.length > 0);
-for (const {
-  route,
-  allowed: [caller],
-  input,
-} of uniqBy(callable, (each) => each.route)) {
-  test(`no malformed ${route.method} ${route.path} is a server error, or changes a stranger's rows`, async () => {
-    const cast = await newCast(server);
+for (const accessCase of uniqBy(callable, (each) => each.route)) {
+  const {
+    route,
+    allowed: [caller],
+    input,
+  } = accessCase;
+  test(`no malformed ${route.method} ${route.path} is a server error, or changes another's rows`, async () => {
+    const [cast, bystanders] = await Promise.all([newCast(server), bystandersOf(accessCase)]);
     const valid = await input(cast, caller);
-    const before = await versionsOf(cast.stranger);
+    await jobsDone();
+    const before = await bystanders.rows();
+    const theirIds = (part: unknown) => {
+      if (Array.isArray(part)) return part.length === 0 ? bystanders.ids.map((id) => [id]) : [];
+      return part === null || typeof part === 'string' ? bystanders.ids : [];
+    };
     const failures: string[] = [];
-    for (const bad of spoiled(valid, [...BAD_VALUES, cast.stranger.userId, cast.stranger.scope])) {
-      await server.services.db.deleteFrom('rateLimits').execute();
+    for (const bad of [
+      ...bystanders.inputs,
+      ...spoiled(valid, theirIds),
+      ...spoiled(valid, () => BAD_VALUES),
+    ]) {
+      await db.deleteFrom('rateLimits').execute();
       const fresh =
         'writeId' in valid && bad.writeId === valid.writeId
           ? { ...bad, writeId: randomUUID() }
@@ -68,10 +122,12 @@ for (const {
       await cast[caller].api
         .call(route, fresh)
         .catch(
-          (error: unknown) => isRefusal(error, serverError) && failures.push(JSON.stringify(fresh)),
+          (error: unknown) =>
+            (statusOf(error) ?? 500) >= 500 && failures.push(JSON.stringify(fresh)),
         );
     }
+    await jobsDone();
     assert.deepEqual(failures.slice(0, 3), []);
-    assert.deepEqual(await versionsOf(cast.stranger), before);
+    assert.deepEqual(await bystanders.rows(), before);
   });
 }
