@@ -15,9 +15,9 @@ import { SearchField } from '../ui/search-field.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { Tile } from '../ui/tile.tsx';
 import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
-import { useExerciseScope } from './use-coach-exercises.ts';
 import { useExerciseFacts } from './use-exercise-facts.ts';
 import { useExercises } from './use-exercises.ts';
+import { useExerciseScope } from './use-own-exercises.ts';
 
 /** The library's exercises and the viewer's own, as pictures. */
 export function ExerciseBrowser(): ReactNode {

@@ -3,7 +3,7 @@ import { type ProgramDay, trainingDays } from '@coached/domain/programs/program'
 import type { Sheet } from '@coached/domain/programs/sheet';
 import { escape } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useCoachExercises } from '../exercises/use-coach-exercises.ts';
+import { useOwnExercises } from '../exercises/use-own-exercises.ts';
 import { printPage } from '../platform/print';
 import { facts } from '../strings/facts.ts';
 import { usePrescriptionText } from './use-prescription-text.ts';
@@ -22,7 +22,7 @@ function tag(name: string, words = ''): string {
 export function usePrint(): (sheet: Sheet) => Promise<void> {
   const { t } = useTranslation();
   const textOf = usePrescriptionText();
-  const known = useCoachExercises();
+  const known = useOwnExercises();
   const rowOf = (item: Prescription): string =>
     `<tr>${tag('td', known.get(item.exerciseId)?.name)}${tag('td', facts(textOf(item, 'full'), item.notes))}${tag('td')}</tr>`;
   const sectionOf = (day: ProgramDay): string =>

@@ -21,7 +21,7 @@ export type Routine = Infer<typeof schema>;
 export const routines = defineEntity({
   schema,
   scopes: ['client'],
-  writes: { by: ['owner'], create: 'lastWriteWins', edit: [], delete: true },
+  writes: { by: ['owner'], create: 'lastWriteWins', edit: ['title', 'items'], delete: true },
 });
 
 export const routineForm = record({ title: title.trim() });

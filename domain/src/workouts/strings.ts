@@ -69,6 +69,10 @@ export const workouts = {
   },
   routines: {
     hint: 'Afterwards, you can save it as a routine.',
+    new: 'New routine',
+    untitled: 'My routine',
+    edit: 'Edit routine',
+    reorder: 'Reorder',
     save: 'Save as a routine',
     saved: 'Saved under Train, in My plan',
     replaces: 'This replaces your routine of the same name.',

@@ -15,9 +15,10 @@ import {
   untilSynced,
 } from '../../harness/steps.ts';
 import { saveLog, squatLog } from '../../harness/training.ts';
+import { expectExercises, retype } from '../programs/steps.ts';
 import { chooseFromMenu, enrolledClient, finishEarly, logSet, setRow } from './steps.ts';
 
-test('offline, a workout is built from nothing, saved as a routine and started again', async ({
+test('offline, a workout is built from nothing, saved as a routine, edited and started again', async ({
   open,
   server,
 }) => {
@@ -59,6 +60,21 @@ test('offline, a workout is built from nothing, saved as a routine and started a
   await goOnline(page);
   await page.goto('/train');
   await button(page, /^Strongman/).click();
+  await button(page, 'Edit').click();
+  const editor = page.getByRole('dialog');
+  await field(editor, 'Name').fill('Yard work');
+  await retype(editor, 'Add an exercise', 'plank 2x30s');
+  await button(editor, 'Reorder').click();
+  await button(editor, 'Drag Plank').hover();
+  await page.mouse.down();
+  const { x, y } = await button(editor, 'Drag Goblet squat').boundingBox();
+  await page.mouse.move(x + 22, y + 14, { steps: 30 });
+  await page.mouse.up();
+  await expect(editor).toContainText(/Plank.*Goblet squat/);
+  await button(editor, 'Done').click();
+  await expectExercises(editor, ['Keg toss', 'Plank', 'Goblet squat']);
+  await button(editor, 'Done').click();
+  await button(page, /^Yard work/).click();
   await button(page, 'Start workout').click();
   await expect(text(page, 'The blue keg')).toBeVisible();
   await expect(field(setRow(page, 1), 'Weight (kg)')).toHaveValue('15');

@@ -44,6 +44,7 @@ function customise(turn: Turn) {
   command.create(account, 'trainingSettings', { ...DEFAULT_SETTINGS, id: userId });
   command.edit(account, 'trainingSettings', userId, { logsRpe: random.chance(0.5) });
   command.create(scope, 'routines', { id: `r${random.integer(1, 3)}`, title: words, items: [] });
+  command.edit(scope, 'routines', `r${random.integer(1, 3)}`, { title: `${words}!` });
   command.delete(scope, 'routines', `r${random.integer(1, 3)}`);
   command.act(scope, 'saveOwnExercise', { ...OWN_EXERCISE, name: words });
   command.act(scope, 'deleteOwnExercise', { id: `own-${random.integer(1, 3)}` });

@@ -2,9 +2,10 @@ import type { ProgramDay } from '@coached/domain/programs/program';
 import { reorderDays } from '@coached/domain/programs/sheet';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCoachExercises } from '../../exercises/use-coach-exercises.ts';
+import { useOwnExercises } from '../../exercises/use-own-exercises.ts';
 import { facts } from '../../strings/facts.ts';
 import { useOptions } from '../../strings/use-say.ts';
+import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Loading } from '../../ui/empty.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
@@ -28,7 +29,7 @@ export function ArrangeDialog({
   const revise = useRevise();
   const move = useMoveItem();
   const [sorting, setSorting] = useState<'exercises' | 'days'>('exercises');
-  const known = useCoachExercises();
+  const known = useOwnExercises();
   const rows = days.flatMap((day): SortableRow[] => [
     {
       id: day.id,
@@ -55,7 +56,13 @@ export function ArrangeDialog({
   }
 
   return (
-    <Dialog title={t('programs.arrange.title')} tall fill onClose={onClose}>
+    <Dialog
+      title={t('programs.arrange.title')}
+      tall
+      fill
+      onClose={onClose}
+      actions={<Button label={t('app.done')} kind="primary" grow onPress={onClose} />}
+    >
       <Segmented
         label={t('app.sections')}
         options={useOptions(['exercises', 'days'], (each) => `programs.arrange.${each}`)}

@@ -15,7 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCoachExercises } from '../../exercises/use-coach-exercises.ts';
+import { useOwnExercises } from '../../exercises/use-own-exercises.ts';
 import { facts } from '../../strings/facts.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
@@ -52,7 +52,7 @@ function WeeklySets({ days }: { days: ProgramDay[] }): ReactNode {
   const { t } = useTranslation();
   const muscles = shareAmongMuscles(
     days.flatMap(({ items }) => items),
-    useCoachExercises(),
+    useOwnExercises(),
   );
   const value = facts(
     ...muscles.map(({ muscle, sets }) =>

@@ -1,20 +1,23 @@
 import type { Routine } from '@coached/domain/workouts/routine';
 import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ItemLines } from '../../programs/item-lines.tsx';
 import { useClient } from '../../sync/use-client.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { useUndoable } from '../../ui/use-attempt.ts';
 import { useStart } from '../use-start.ts';
 
 export function RoutineDialog({
   routine,
+  onEdit,
   onClose,
 }: {
   routine: Routine;
+  onEdit: () => void;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +46,8 @@ export function RoutineDialog({
       onClose={onClose}
       actions={
         <>
-          <Button label={t('app.delete')} kind="danger" onPress={remove} />
+          <IconButton label={t('app.delete')} kind="danger" icon={Trash} onPress={remove} />
+          <Button label={t('app.edit')} onPress={onEdit} />
           <Button label={t('workouts.start')} kind="primary" icon={Play} grow onPress={begin} />
         </>
       }

@@ -20,6 +20,10 @@ export const cases: AccessCase[] = [
     owner.scope,
     createRow('routines', { id: 'a', title: 'Legs', items: [] }),
   ]),
+  writeCase('edit routines', ['owner'], ({ owner }) => [
+    owner.scope,
+    editRow('routines', 'a', { title: 'Arms' }),
+  ]),
   writeCase('delete routines', ['owner'], ({ owner }) => [owner.scope, deleteRow('routines', 'a')]),
   writeCase('create trainingMaxes', ['owner', 'coach'], ({ owner }) => [
     owner.scope,

@@ -4,7 +4,7 @@ import { message } from '@coached/domain/strings/message';
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCoachSearch } from '../../../exercises/use-coach-exercises.ts';
+import { useOwnSearch } from '../../../exercises/use-own-exercises.ts';
 import { useClient } from '../../../sync/use-client.ts';
 import { FieldError } from '../../../ui/field.tsx';
 import { Input } from '../../../ui/input.tsx';
@@ -40,7 +40,7 @@ export function AddBox({
   const styles = useStyles();
   const { newId } = useClient();
   const attempt = useAttempt();
-  const search = useCoachSearch();
+  const search = useOwnSearch();
   const { system } = useAmounts();
   const [{ written, marked, wasTried }, setState] = useState({
     written: '',

@@ -4,7 +4,6 @@ import {
   type Prescription,
   withJoin,
 } from '@coached/domain/programs/prescription';
-import { accountScope } from '@coached/domain/sync/scope';
 import { exerciseNote } from '@coached/domain/workouts/log';
 import { range } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -14,6 +13,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseListField } from '../../../exercises/exercise-list-field.tsx';
 import { ExercisePicker } from '../../../exercises/exercise-picker.tsx';
+import { useOwnScope } from '../../../exercises/use-own-exercises.ts';
 import { useClient } from '../../../sync/use-client.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
@@ -47,7 +47,8 @@ export function ItemDialog({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { newId, userId } = useClient();
+  const { newId } = useClient();
+  const scope = useOwnScope();
   const attempt = useAttempt();
   const index = items.indexOf(item);
   const next = items[index + 1];
@@ -120,12 +121,12 @@ export function ItemDialog({
       />
       <ExerciseListField
         label={t('programs.item.alternatives')}
-        scope={accountScope(userId)}
+        scope={scope}
         ids={item.alternativeIds ?? []}
         onChange={(alternativeIds) => edit({ alternativeIds })}
       />
       <ExercisePicker
-        scope={accountScope(userId)}
+        scope={scope}
         label={t('programs.item.replace')}
         onPick={({ id }) => edit({ exerciseId: id })}
       />

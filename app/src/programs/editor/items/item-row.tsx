@@ -3,7 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCoachExercises } from '../../../exercises/use-coach-exercises.ts';
+import { useOwnExercises } from '../../../exercises/use-own-exercises.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -34,7 +34,7 @@ export function ItemRow(props: ItemProps): ReactNode {
   const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
   const { item, items, changeItems } = props;
-  const name = useCoachExercises().get(item.exerciseId)?.name ?? t('workouts.exercise.title');
+  const name = useOwnExercises().get(item.exerciseId)?.name ?? t('workouts.exercise.title');
   const mark = useBlockTags(items).get(item.id)?.mark;
   const changeItem = (change: (item: Prescription) => Prescription): Promise<void> =>
     changeItems((all) => all.map((each) => (each.id === item.id ? change(each) : each)));

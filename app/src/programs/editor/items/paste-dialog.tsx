@@ -7,7 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCoachSearch } from '../../../exercises/use-coach-exercises.ts';
+import { useOwnSearch } from '../../../exercises/use-own-exercises.ts';
 import { facts } from '../../../strings/facts.ts';
 import { useSay } from '../../../strings/use-say.ts';
 import { useClient } from '../../../sync/use-client.ts';
@@ -57,7 +57,7 @@ export function PasteDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const search = useCoachSearch();
+  const search = useOwnSearch();
   const { system } = useAmounts();
   const [pasteId] = useState(useClient().newId);
   const [pasted, setPasted] = useDraftText('pasted workout');

@@ -1,21 +1,27 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
 import { createExerciseSearch } from '@coached/domain/exercises/search';
-import { accountScope, type Scope } from '@coached/domain/sync/scope';
+import { accountScope, clientScope, type Scope } from '@coached/domain/sync/scope';
 import { usePerson } from '../accounts/person.tsx';
 import { useRole } from '../navigation/use-role.ts';
 import { useClient } from '../sync/use-client.ts';
 import { useExercises } from './use-exercises.ts';
 
-/** The library's exercises under the coach's own. */
-export function useCoachExercises(): ReadonlyMap<string, Exercise> {
-  return useExercises(accountScope(useClient().userId));
+/** Where the viewer's own exercises are, in the role that they are in. */
+export function useOwnScope(): Scope {
+  const { userId } = useClient();
+  return useRole() === 'coach' ? accountScope(userId) : clientScope(userId);
+}
+
+/** The library's exercises under the viewer's own. */
+export function useOwnExercises(): ReadonlyMap<string, Exercise> {
+  return useExercises(useOwnScope());
 }
 
 const searches = new WeakMap<object, ReturnType<typeof createExerciseSearch>>();
 
 /** Every day of a program may ask: they share one index. */
-export function useCoachSearch(): (name: string) => Exercise[] {
-  const all = useCoachExercises();
+export function useOwnSearch(): (name: string) => Exercise[] {
+  const all = useOwnExercises();
   return (name) => {
     if (name.trim() === '') return [];
     const search = searches.get(all) ?? createExerciseSearch([...all.values()]);
