@@ -26,11 +26,14 @@ test('a coach builds a check-in, the client answers it offline, and the coach re
   await button(coach, 'Undo').click();
   await expect(field(coach, 'Question 1')).toHaveValue('How was your energy?');
   await button(coach, 'Text').click();
-  await field(coach, 'Question 9').fill('How is the knee?');
+  await field(coach, 'Question 9').fill('How is the hip?');
   await button(coach, 'Assign').click();
   await coach.getByRole('checkbox', { name: /Robin Client/ }).click();
   await button(coach, 'Assign to 1 client').click();
   await expect(text(coach, 'Assigned to 1 client')).toBeVisible();
+  await field(coach, 'Question 9').fill('How is the knee?');
+  await button(coach, 'Publish to 1 client').click();
+  await expect(text(coach, 'Published to 1 client')).toBeVisible();
   await coach.goto('/clients');
 
   const client = await open(people.client);

@@ -1,17 +1,21 @@
 import { link } from '@coached/dev/accounts/demo';
 import { inviteCodeIn } from '@coached/domain/coaching/invite';
+import { editRow } from '@coached/domain/sync/change';
 import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
 import { DESKTOP } from '../../harness/chromium.ts';
+import { dailyBreakfast, ownTemplate } from '../../harness/nutrition.ts';
 import { coachAndClient, newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, goToTab, group, heading, text } from '../../harness/steps.ts';
 import { assignDay, saveLog, squatLog } from '../../harness/training.ts';
 
-test('a program, a habit and an intake that are assigned to an invite are on Today at joining', async ({
+test('a program, a meal plan, a habit and an intake that are assigned to an invite are on Today at joining', async ({
   open,
   server,
 }) => {
-  const coach = await open(await newPerson(server, 'coach'));
+  const author = await newPerson(server, 'coach');
+  await ownTemplate(server, author, dailyBreakfast('banana'));
+  const coach = await open(author);
   await goToTab(coach, 'Library', 'Habits');
   await button(coach, 'New habit').click();
   for (const title of ['Drink water', 'Drink wine']) {
@@ -21,17 +25,28 @@ test('a program, a habit and an intake that are assigned to an invite are on Tod
   await button(coach, 'Undo').click();
   await expect(field(coach, 'Name')).toHaveValue('Drink water');
   await coach.getByRole('switch').click();
+  const stored = () => readRows(server.services.db, author.account, 'habitTemplates');
+  await expect.poll(stored).toMatchObject([{ reminderTime: '08:00' }]);
+  await author.write(
+    author.account,
+    editRow('habitTemplates', (await stored())[0].id, { reminderTime: '08:30' }),
+  );
+  await expect(coach.locator('input[type=time]')).toHaveValue('08:30');
   await button(coach, 'Back').click();
-  await expect(button(coach, /^Drink water/)).toContainText('8:00');
+  await expect(button(coach, /^Drink water/)).toContainText('8:30');
 
   const address = newEmail();
   await goToTab(coach, 'Clients');
   await button(coach, 'Invite a client').click();
   await field(coach, 'Name (optional)').fill('Robin');
-  await field(coach, 'E-mail (optional)').fill(address);
+  await field(coach, 'E-mail (optional)').fill(`mistyped-${address}`);
   await button(coach, 'Create an invite').click();
+  await button(coach, 'Edit name and e-mail').click();
+  await field(coach, 'E-mail (optional)').fill(address);
+  await button(coach, 'Save').click();
   for (const [kind, name] of [
     ['program', /Foundations of Strength/],
+    ['meal plan', /^Plan/],
     ['habit', /^Drink water/],
     ['check-in', /^Intake/],
   ] as const) {
@@ -48,7 +63,7 @@ test('a program, a habit and an intake that are assigned to an invite are on Tod
   await button(client, 'Link coach').click();
   await expect(text(coach, 'This invite has been used.')).toBeVisible();
   await button(client, 'Back').click();
-  for (const title of ['Squat and bench', 'Drink water', 'Intake'])
+  for (const title of ['Squat and bench', 'Banana', 'Drink water', 'Intake'])
     await expect(text(client, title)).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
 import { coachAndClient } from '../../harness/people.ts';
-import { button, choose, field, text } from '../../harness/steps.ts';
+import { button, field, text } from '../../harness/steps.ts';
 import { assignedSince } from '../../harness/training.ts';
 import { chooseFromMenu } from '../workouts/steps.ts';
 import { retype } from './steps.ts';
@@ -34,9 +34,8 @@ test("a coach gives a day a video, prints, duplicates and archives, then swaps i
 
   await page.goto(`/clients/${client.userId}/plan`);
   await chooseFromMenu(page, 'Own program', 'Swap an exercise');
-  await button(page, /^Take out/).click();
-  await choose(page, 'Back squat');
-  await retype(page.getByRole('dialog'), 'Put in its place', 'leg press');
+  await button(page.getByRole('dialog'), /^Back squat/).click();
+  await retype(page.getByRole('dialog'), 'Search exercises', 'leg press');
   await expect
     .poll(() => readRows(server.services.db, client.scope, 'scheduledWorkouts'))
     .toMatchObject([

@@ -109,7 +109,9 @@ export function AssignTemplateScreen({
   if (kind === 'mealPlan')
     return (
       <DetailScreen title={t('coaching.assign.titles.mealPlan')} width="form" fill>
-        <TemplateList onPick={(picked) => go.to('AssignMealPlan', { to, templateId: picked })} />
+        <TemplateList
+          onPick={(picked) => go.instead('AssignMealPlan', { to, templateId: picked })}
+        />
       </DetailScreen>
     );
   if (!TEMPLATE_KINDS.includes(kind)) return <DeadEnd problem={notFound} />;

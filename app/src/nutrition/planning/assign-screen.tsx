@@ -74,7 +74,7 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
       earliest={clients.map((client) => client.today).reduce(later, today)}
       onDone={() => {
         toast.success(t('programs.assign.done', { count }));
-        go.toTab('Clients');
+        go.back();
       }}
     >
       {(card) => <ClientChooser header={card} {...chooser} />}

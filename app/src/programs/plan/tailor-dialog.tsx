@@ -13,8 +13,7 @@ import { Caption } from '../../ui/text.tsx';
 import { UndoButton, useUndo } from '../../ui/undo.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import type { ChangeItems } from '../editor/builder.ts';
-import { AddBox } from '../editor/items/add-box.tsx';
-import { ItemRow } from '../editor/items/item-row.tsx';
+import { ItemList } from '../editor/items/item-list.tsx';
 
 export function TailorDialog({
   workout,
@@ -56,10 +55,7 @@ export function TailorDialog({
         value={before.title}
         onSave={(typed) => attempt(tailor({ title: typed }))}
       />
-      {before.items.map((item) => (
-        <ItemRow key={item.id} item={item} items={before.items} changeItems={changeItems} />
-      ))}
-      <AddBox changeItems={changeItems} />
+      <ItemList items={before.items} changeItems={changeItems} />
       <SavedText
         label={t('programs.editor.notes')}
         multiline
