@@ -1,9 +1,9 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
 import { PersonThread } from '../chat/thread/thread-view.tsx';
 import { AnswersSection } from '../checkins/answers/answers-section.tsx';
-import { EndCoaching } from '../coaching/end-coaching.tsx';
 import { ForPerson } from '../coaching/for-person.tsx';
 import { HabitsSection } from '../habits/habits-section.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
@@ -21,8 +21,8 @@ import { useIsWide } from '../ui/theme.ts';
 import { HistoryList } from '../workouts/history-list.tsx';
 import { ClientList } from './client-list.tsx';
 import { AssignedSection } from './detail/assigned-section.tsx';
+import { ClientMenu } from './detail/client-menu.tsx';
 import { NotesSection } from './detail/notes-section.tsx';
-import { TagsButton } from './detail/tags-button.tsx';
 import { useStepper } from './detail/use-stepper.tsx';
 import type { OpenClient } from './roster/compact-row.tsx';
 import { useArrangement } from './use-arrangement.ts';
@@ -67,15 +67,14 @@ function ClientDetail({
       actions={
         <Row gap={2}>
           {stepper}
-          <TagsButton clientId={id} />
-          <EndCoaching />
-          {isWide && (
-            <Button
-              label={t('programs.assign.action')}
-              kind="primary"
-              onPress={() => go.to('Assign', { to: id })}
-            />
-          )}
+          <Button
+            label={t('programs.assign.action')}
+            kind="primary"
+            icon={CalendarPlus}
+            iconOnly={!isWide}
+            onPress={() => go.to('Assign', { to: id })}
+          />
+          <ClientMenu />
         </Row>
       }
       {...useSections(SECTIONS, section)}

@@ -1,6 +1,7 @@
 import { expect, test } from '../../harness/browser.ts';
 import { coachAndClient } from '../../harness/people.ts';
 import { button, heading, text } from '../../harness/steps.ts';
+import { chooseFromMenu } from '../workouts/steps.ts';
 
 test('when a client ends the link, their coach loses the open page at once', async ({
   open,
@@ -22,7 +23,7 @@ test('a coach can end the link too', async ({ open, server }) => {
   const { coach } = await coachAndClient(server);
   const page = await open(coach);
   await button(page, /Robin Client/).click();
-  await button(page, 'End coaching').click();
+  await chooseFromMenu(page, 'Robin Client', 'End coaching');
   await button(page.getByRole('dialog'), 'End coaching').click();
   await expect(text(page, 'No clients yet')).toBeVisible();
 });

@@ -3,11 +3,12 @@ import { inviteCodeIn } from '@coached/domain/coaching/invite';
 import { editRow } from '@coached/domain/sync/change';
 import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
-import { DESKTOP } from '../../harness/chromium.ts';
+import { DESKTOP, PHONE } from '../../harness/chromium.ts';
 import { dailyBreakfast, ownTemplate } from '../../harness/nutrition.ts';
 import { coachAndClient, newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, goToTab, group, heading, text } from '../../harness/steps.ts';
 import { assignDay, saveLog, squatLog } from '../../harness/training.ts';
+import { chooseFromMenu } from '../workouts/steps.ts';
 
 test('a program, a meal plan, a habit and an intake that are assigned to an invite are on Today at joining', async ({
   open,
@@ -104,7 +105,7 @@ test('a coach works through their clients: needs, order, the week, tags and note
   await rows.first().click();
   await expect(group(page, 'Squats')).toContainText(/Knee sore.*5 reps60\skg × 5.*60\skg × 3/);
   await expect(page.getByRole('img', { name: 'Short of the plan' })).toHaveCount(2);
-  await button(page, 'Tags').click();
+  await chooseFromMenu(page, 'Robin Client', 'Tags');
   await field(page, 'New tag').fill('Rehab');
   await button(page, 'Done').click();
   await page.getByRole('tab', { name: 'Notes' }).click();
@@ -118,6 +119,10 @@ test('a coach works through their clients: needs, order, the week, tags and note
   await expect(note).toBeHidden();
   await page.keyboard.press('k');
   await expect(note).toBeVisible();
+  await page.setViewportSize(PHONE);
+  await button(page, /^Next client/).click();
+  await expect(heading(page, 'Alex Other')).toBeVisible();
+  await page.setViewportSize(DESKTOP);
 
   await goToTab(page, 'Clients');
   await choose(page, 'Rehab');

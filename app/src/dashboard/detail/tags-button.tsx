@@ -13,7 +13,7 @@ import { TextField } from '../../ui/input.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { useTags } from '../use-tags.ts';
 
-function TagsDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+export function TagsDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
   const attempt = useAttempt();
