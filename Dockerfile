@@ -11,4 +11,4 @@ ENV HOST=0.0.0.0 MEDIA_FOLDER=/media/coached
 VOLUME /media/coached
 USER node
 EXPOSE 3000
-CMD ["node", "server/src/main.ts"]
+CMD ["node", "--max-semi-space-size=8", "server/src/main.ts"]

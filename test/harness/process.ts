@@ -2,10 +2,14 @@ import { readFile } from 'node:fs/promises';
 import type { Settings } from '@coached/server/settings';
 import { execaNode } from 'execa';
 import pRetry from 'p-retry';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Host } from './people.ts';
 import { reservePort } from './server.ts';
 
 const SERVER_ENTRY = new URL('../../server/src/main.ts', import.meta.url);
+
+/** Those of `npm start`. */
+const nodeOptions = manifest.scripts.start.match(/--\S+/g) ?? [];
 
 export function environmentOf(settings: Settings) {
   return {
@@ -30,7 +34,13 @@ export async function spawnServer(
   const port = environment.PORT ?? (await reservePort());
   const url = `http://localhost:${port}`;
   const env = { ...environmentOf(settings), PUBLIC_URL: url, PORT: String(port), ...environment };
-  const child = execaNode(entry, { env, buffer: false, stderr: 'inherit', reject: false });
+  const child = execaNode(entry, {
+    env,
+    nodeOptions,
+    buffer: false,
+    stderr: 'inherit',
+    reject: false,
+  });
   const logged: Buffer[] = [];
   child.stdout.on('data', (bytes: Buffer) => logged.push(bytes));
   await pRetry(() => fetch(`${url}/api/health`), { retries: 300, minTimeout: 200, factor: 1 });

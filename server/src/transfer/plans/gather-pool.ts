@@ -14,8 +14,6 @@ const readers = once(
       minThreads: 0,
       maxThreads: 2,
       idleTimeout: MINUTE_MS,
-      // Left alone, V8 lets 128 MB of garbage gather between collections.
-      resourceLimits: { maxYoungGenerationSizeMb: 12 },
     }),
 );
 
