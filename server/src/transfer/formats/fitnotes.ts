@@ -48,9 +48,11 @@ function rejoiningNames({ columns }: SheetHeader): (cells: string[]) => string[]
 export const fitNotesWorkouts: TableFormat = (header) => {
   const exercise = header.take('exercise');
   if (!exercise || !header.has('date', 'category', 'reps')) return undefined;
-  const [date, weight, weightUnit, reps, distance, distanceUnit, time] = [
+  // On an iPhone it gives each weight in both units, rounded.
+  const weights = header.takeAll('weight');
+  const weight = weights.find(({ unit }) => unit === 'kg') ?? weights[0];
+  const [date, weightUnit, reps, distance, distanceUnit, time] = [
     'date',
-    'weight',
     'weightunit',
     'reps',
     'distance',
