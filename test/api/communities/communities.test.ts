@@ -188,3 +188,16 @@ test('a post counts characters as a person does, comes back as typed, and a floo
   for (const _ of range(38)) await publish(author, communityId);
   assert.equal((await refusalOf(publish(author, communityId))).status, 429);
 });
+
+test("members see each other's name and picture, and nothing else", async () => {
+  const {
+    author,
+    readers: [reader],
+    communityId,
+  } = await busyCommunity(server);
+  await publish(author, communityId);
+
+  const { items } = await reader.api.call(listPosts, { communityId });
+
+  assert.deepEqual(items[0].author, { id: author.userId, displayName: 'Avery', pictureKey: null });
+});

@@ -37,17 +37,17 @@ async function badgesOf({ scope }: TestPerson) {
 
 test('a streak longer than the history that a device loads is whole, and each badge comes once', async () => {
   const person = await newPerson(server, 'client');
-  const from = addDays(person.today(), -99);
-  const { id } = await saveHabit(server, person, sampleHabit(from), daysFrom(from, 99));
-  assert.deepEqual(await badgesOf(person), [7, 30]);
+  const from = addDays(person.today(), -364);
+  const { id } = await saveHabit(server, person, sampleHabit(from), daysFrom(from, 364));
+  assert.deepEqual(await badgesOf(person), [7, 30, 100]);
   for (const done of [true, false, true, false]) {
     await person.write(
       person.scope,
       createRow('habitChecks', habitCheck(id, person.today(), done)),
     );
   }
-  assert.deepEqual(await streakOnNewDevice(person), { current: 99, longest: 99 });
-  assert.deepEqual(await badgesOf(person), [7, 30, 100]);
+  assert.deepEqual(await streakOnNewDevice(person), { current: 364, longest: 364 });
+  assert.deepEqual(await badgesOf(person), [7, 30, 100, 365]);
 });
 
 test('a check made offline counts however late it arrives, but none can be made two days on', async () => {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { validate } from '@coached/domain/contract/validate';
 import { deleteRow } from '@coached/domain/sync/change';
 import { getImport, listImports, undoImport } from '@coached/domain/transfer/routes';
-import { workoutLogs } from '@coached/domain/workouts/log';
+import { setCount, workoutLogs } from '@coached/domain/workouts/log';
 import { readRow, readRows } from '@coached/server/sync/read';
 import { sortBy } from 'es-toolkit';
 import { execaNode } from 'execa';
@@ -71,6 +71,20 @@ test('an overlapping file adds only what is new, and undoing it takes back only 
     assert.deepEqual(await readRows(db, person.scope, entity), []);
   await importFile(server, person, STRONG_CSV, KG);
   assert.deepEqual(await titles(), ['Chest, back', 'Legs']);
+});
+
+test('one workout is stored once, with commas, with semicolons and beside a bad row, which is named', async () => {
+  const person = await newPerson(server, 'client');
+  const row = (reps: string) =>
+    `2024-05-06 18:00:00,Legs,47m,Squat (Barbell),1,60,${reps},0,0,,,\n`;
+  const sheet = `${STRONG_CSV.split('\n')[0]}\n${row('8.0')}${row('7.0')}`;
+
+  await importFile(server, person, sheet, KG);
+  await importFile(server, person, sheet.replaceAll(',', ';'), KG);
+  const { preview } = await importFile(server, person, sheet + row('many'), KG);
+
+  assert.partialDeepStrictEqual(preview?.skipped, [{ reason: 'number', lines: [4] }]);
+  assert.deepEqual((await readRows(db, person.scope, 'workoutLogs')).map(setCount), [2]);
 });
 
 test('a file restores a deleted weigh-in, and undoing a correction puts the old value back', async () => {

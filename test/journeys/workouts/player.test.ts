@@ -1,7 +1,18 @@
+import { commit } from '@coached/dev/demo/step';
+import { editRow } from '@coached/domain/sync/change';
 import { readRows } from '@coached/server/sync/read';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../../harness/browser.ts';
-import { button, choose, field, group, heading, text, untilSynced } from '../../harness/steps.ts';
+import {
+  button,
+  choose,
+  field,
+  goOnline,
+  group,
+  heading,
+  text,
+  untilSynced,
+} from '../../harness/steps.ts';
 import {
   chooseFromMenu,
   clientWith,
@@ -25,7 +36,8 @@ test('two taps log the first set, and a killed app reopens there with its video,
   open,
   server,
 }) => {
-  const first = await open(await clientWith({})({ server }), '/', { locale: 'de-DE' });
+  const client = await clientWith({})({ server });
+  const first = await open(client, '/', { locale: 'de-DE' });
   await withVideos(first);
   await first.evaluate(() => addEventListener('pointerdown', () => performance.mark('tap'), true));
   await button(first, 'Start workout').click();
@@ -35,6 +47,17 @@ test('two taps log the first set, and a killed app reopens there with its video,
   await logSet(first, 2, { 'Weight (kg)': '62.5' });
 
   await first.close();
+  // A workout that has begun is not changed by an edit of its day.
+  const planned = await readRows(server.services.db, client.scope, 'scheduledWorkouts');
+  await commit(
+    server.services,
+    client.scope,
+    planned.map(({ id, items }) =>
+      editRow('scheduledWorkouts', id, {
+        items: [{ ...items[0], exerciseId: 'leg-press', sets: 1 }],
+      }),
+    ),
+  );
   const page = await first.context().newPage();
   await page.goto('/');
   await expect(setRow(page, 2).getByRole('checkbox')).toBeChecked();
@@ -49,7 +72,10 @@ test('two taps log the first set, and a killed app reopens there with its video,
   await chooseFromMenu(page, 'Back squat', 'History and training max');
   await button(page, 'Return').click();
   await button(page, 'Minimise workout').click();
-  await expect(button(page, 'Continue workout')).toBeVisible();
+  await goOnline(page);
+  await expect(text(page, 'Leg press')).toBeVisible();
+  await button(page, 'Continue workout').click();
+  await expect(field(setRow(page, 3), 'Weight (kg)')).toHaveValue('62,5');
 });
 
 test('with no video the cues stay, a wild weight is asked about, and a best shows at once', async ({

@@ -13,6 +13,15 @@ import {
 } from './steps.ts';
 
 export const scenes: Record<string, Scene> = {
+  'routine-editor': {
+    as: 'demoClient',
+    path: '/train',
+    async act(page) {
+      await button(page, /^Hotel room/).click();
+      await button(page, 'Edit').click();
+    },
+    shows: 'Reorder',
+  },
   player: {
     as: 'demoClient',
     path: '/',

@@ -100,6 +100,14 @@ describe('logging', () => {
     assert.equal(setsOf(type(begin({ perSet }), 'a:1', 65)), '65×5 70×5 80×5');
   });
 
+  test("correcting a done set's weight keeps its reps, and the sets before it", () => {
+    const done = ['a:1', 'a:2', 'a:3'].reduce(
+      (each, id) => toggleSet(each, id, start),
+      type(plain(), 'a:3', 4, 'reps'),
+    );
+    assert.equal(setsOf(type(done, 'a:3', 62.5)), '60×5 60×5 62.5×4');
+  });
+
   test('warm-ups and drops follow the working weight, and only drops work a muscle', () => {
     const workout = type(begin({ sets: 1, warmupSets: 3, dropSets: 1 }), 'a:1', 100);
     assert.equal(setsOf(workout), '40×5 60×5 80×3 100×5 80×5');
