@@ -28,6 +28,7 @@ export const app = {
   edit: 'Edit',
   delete: 'Delete',
   discard: 'Discard',
+  leave: 'Leave without saving?',
   unsaved: "This isn't saved yet.",
   keepEditing: 'Keep editing',
   remove: 'Remove {{name}}',

@@ -14,7 +14,7 @@ import { IconButton } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
-import { QuantityInput } from '../../units/quantity-input.tsx';
+import { QuantityField } from '../../units/quantity-field.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 import { FoodFinder } from './food-finder.tsx';
 
@@ -44,11 +44,12 @@ export function IngredientsEditor({ ingredients, onChange }: Props): ReactNode {
               {grams > 0 && <Caption>{words.amount(ingredient)}</Caption>}
             </Row>
             <Row top>
-              <QuantityInput
+              <QuantityField
+                inForm
                 label={t('nutrition.compose.grams')}
                 quantity={AMOUNT}
                 value={grams}
-                onChange={(next) =>
+                onChange={(next = NaN) =>
                   onChange(
                     ingredients.map((each) => (each === ingredient ? { food, grams: next } : each)),
                   )

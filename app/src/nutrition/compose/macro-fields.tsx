@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../ui/layout.tsx';
-import { FormQuantity } from '../../units/quantity-input.tsx';
+import { FormQuantity } from '../../units/quantity-field.tsx';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;

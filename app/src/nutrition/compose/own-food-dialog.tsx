@@ -12,7 +12,7 @@ import { Row } from '../../ui/layout.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
-import { FormQuantity } from '../../units/quantity-input.tsx';
+import { FormQuantity } from '../../units/quantity-field.tsx';
 import { MacroFields } from './macro-fields.tsx';
 
 interface Props {

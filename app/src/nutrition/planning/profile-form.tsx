@@ -15,6 +15,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { UnsavedGuard } from '../../navigation/unsaved-guard.tsx';
 import { useOptions } from '../../strings/use-say.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { useHistory } from '../../sync/use-rows.ts';
@@ -26,7 +27,7 @@ import { FormChoice, useBound, useSchemaForm } from '../../ui/form.tsx';
 import { TextField } from '../../ui/input.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { toast } from '../../ui/toast';
-import { FormQuantity } from '../../units/quantity-input.tsx';
+import { FormQuantity } from '../../units/quantity-field.tsx';
 import { useAmounts } from '../../units/use-amounts.ts';
 import { useNutritionProfile } from '../use-diary.ts';
 import { NeedsFields } from './needs-fields.tsx';
@@ -60,6 +61,7 @@ export function ProfileForm({ action, onSaved }: Props): ReactNode {
     mutationFn: (profile: NutritionProfile) =>
       saveNutritionProfile(client, profile, before).then(() => onSaved(profile)),
   });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const submit = form.handleSubmit(
     (profile) => save.mutate(profile),
     () => toast.error(t('nutrition.profile.incomplete')),
@@ -133,6 +135,7 @@ export function ProfileForm({ action, onSaved }: Props): ReactNode {
           <NeedsFields />
         </FormProvider>
       </Card>
+      <UnsavedGuard when={isDirty && !isSubmitting && (!isSubmitSuccessful || save.isError)} />
     </DetailScreen>
   );
 }

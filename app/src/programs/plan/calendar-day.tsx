@@ -20,7 +20,6 @@ export const MARKS = {
 
 const useStyles = makeStyles((colors) => ({
   day: {
-    flex: 1,
     minHeight: TARGET,
     paddingTop: 4,
     alignItems: 'center',
@@ -34,7 +33,7 @@ interface Props {
   day: Day;
   mark: DayMark;
   isSelected: boolean;
-  isInMonth: boolean;
+
   onSelect: (day: Day) => void;
 }
 
@@ -42,14 +41,14 @@ export const CalendarDay = memo(function CalendarDay({
   day,
   mark,
   isSelected,
-  isInMonth,
+
   onSelect,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
   const isToday = usePerson().today === day;
-  const ink = isInMonth ? 'text' : 'muted';
+
   return (
     <Touchable
       role="button"
@@ -61,7 +60,7 @@ export const CalendarDay = memo(function CalendarDay({
       onPress={() => onSelect(day)}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
     >
-      <Text variant={isInMonth ? 'label' : 'body'} color={isSelected ? 'background' : ink}>
+      <Text variant="label" color={isSelected ? 'background' : 'text'}>
         {dates.day(day, 'dayOfMonth')}
       </Text>
       {mark !== 'rest' && (

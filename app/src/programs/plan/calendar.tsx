@@ -1,25 +1,17 @@
 import { distinctWorkouts } from '@coached/domain/devices/duplicates';
 import { dayMark } from '@coached/domain/programs/adherence';
-import {
-  addMonths,
-  type Day,
-  daysBetween,
-  daysFrom,
-  startOfMonth,
-  startOfWeek,
-} from '@coached/domain/time/day';
-import { chunk } from 'es-toolkit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { addMonths, startOfMonth } from '@coached/domain/time/day';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { useRows, useShelf } from '../../sync/use-rows.ts';
+import { MonthGrid } from '../../time/month-grid.tsx';
 import { useDates } from '../../time/use-dates.ts';
 import { Card } from '../../ui/card.tsx';
-import { Row, Stack } from '../../ui/layout.tsx';
+import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Pager } from '../../ui/pager.tsx';
-import { Caption } from '../../ui/text.tsx';
 import { LogRow } from '../../workouts/log/log-row.tsx';
 import { CalendarDay } from './calendar-day.tsx';
 import { usePlan } from './use-plan.ts';
@@ -27,21 +19,15 @@ import { WorkoutRow } from './workout-row.tsx';
 
 const styles = StyleSheet.create({ month: { padding: 8, paddingBottom: 0 } });
 
-function weeksOf(month: Day, firstWeekday: number): Day[][] {
-  const first = startOfWeek(month, firstWeekday);
-  return chunk(daysFrom(first, Math.ceil(daysBetween(first, addMonths(month, 1)) / 7) * 7), 7);
-}
-
 /** A month of planned, done and missed workouts, and below it those of the chosen day. */
 export function Calendar(): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { scope, today, firstWeekday } = usePerson();
+  const { scope, today } = usePerson();
   const [selected, setSelected] = useState(today);
   const [month, setMonth] = useState(startOfMonth(today));
-  const weeks = useMemo(() => weeksOf(month, firstWeekday), [month, firstWeekday]);
-  useShelf(scope, 'scheduledWorkouts', startOfWeek(month, firstWeekday));
-  useShelf(scope, 'workoutLogs', startOfWeek(month, firstWeekday));
+  useShelf(scope, 'scheduledWorkouts', month);
+  useShelf(scope, 'workoutLogs', month);
   const { workouts } = usePlan();
   const plannedLogIds = new Set(workouts.map(({ logId }) => logId));
   const extras = distinctWorkouts(useRows(scope, 'workoutLogs')).filter(
@@ -66,27 +52,16 @@ export function Calendar(): ReactNode {
           later={t('programs.calendar.later')}
           onStep={(step) => setMonth(addMonths(month, step))}
         />
-        <Row gap={0} aria-hidden>
-          {weeks[0]?.map((day) => (
-            <Caption key={day} grow centered>
-              {dates.day(day, 'weekdayLetter')}
-            </Caption>
-          ))}
-        </Row>
-        {weeks.map((week) => (
-          <Row key={week[0]} gap={0}>
-            {week.map((day) => (
-              <CalendarDay
-                key={day}
-                day={day}
-                mark={dayMark(marked, day, today)}
-                isSelected={day === selected}
-                isInMonth={startOfMonth(day) === month}
-                onSelect={setSelected}
-              />
-            ))}
-          </Row>
-        ))}
+        <MonthGrid month={month}>
+          {(day) => (
+            <CalendarDay
+              day={day}
+              mark={dayMark(marked, day, today)}
+              isSelected={day === selected}
+              onSelect={setSelected}
+            />
+          )}
+        </MonthGrid>
       </Stack>
       {rows.length > 0 ? (
         rows
