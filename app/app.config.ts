@@ -70,7 +70,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     // Health Connect needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
-    'expo-localization',
+    // English would otherwise be mirrored on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-image-picker',
       {
@@ -79,7 +80,8 @@ const config: ExpoConfig = {
         microphonePermission,
       },
     ],
-    'expo-notifications',
+    // Android draws only an icon's outline, and the app's own would be a blank square.
+    ['expo-notifications', { icon: mark, color: backgroundColor }],
     'expo-secure-store',
     ['expo-splash-screen', { image: mark, backgroundColor }],
     'expo-sqlite',

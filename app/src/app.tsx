@@ -10,7 +10,9 @@ import { Appearance } from './ui/appearance.tsx';
 import { Root } from './ui/root';
 
 export function App({ platform }: { platform: Platform }): ReactNode {
-  const [translator] = useState(() => createTranslator(getLocales()[0].languageTag));
+  const [translator] = useState(
+    () => platform.translator ?? createTranslator(getLocales()[0].languageTag),
+  );
   return (
     <PlatformContext value={platform}>
       <I18nextProvider i18n={translator}>

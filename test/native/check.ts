@@ -47,6 +47,8 @@ const EXPECTED = {
   ],
   'android/gradle.properties': ['android.minSdkVersion=26'],
   'android/app/src/main/AndroidManifest.xml': [
+    'android:supportsRtl="false"',
+    'default_notification_icon',
     'ACTION_SHOW_PERMISSIONS_RATIONALE',
     'health.READ_STEPS',
     'health.READ_EXERCISE',

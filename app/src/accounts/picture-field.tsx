@@ -2,7 +2,7 @@ import { editProfile } from '@coached/client/accounts/profile';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PictureSources } from '../media/picture-sources.tsx';
+import { PictureSources } from '../media/sources.tsx';
 import type { Picture } from '../platform/platform.ts';
 import { useClient } from '../sync/use-client.ts';
 import { Button, IconButton } from '../ui/button.tsx';

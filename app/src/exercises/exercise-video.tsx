@@ -52,6 +52,7 @@ function Clip({
   const player = useVideoPlayer(uri, (created) => {
     created.loop = true;
     created.muted = true;
+    created.keepScreenOnWhilePlaying = false;
     created.audioMixingMode = 'mixWithOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
@@ -80,6 +81,8 @@ function Clip({
       <VideoView
         player={player}
         nativeControls={false}
+        // Android's default surface ignores rounded corners, and lags behind scrolling.
+        surfaceType="textureView"
         playsInline
         contentFit="contain"
         style={styles.video}

@@ -9,9 +9,9 @@ import { useClient } from '../sync/use-client.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
 import { TextField } from '../ui/input.tsx';
+import { VideoSources } from './sources.tsx';
 import { UploadProgress } from './upload-state.tsx';
 import { VideoPlayer } from './video-player.tsx';
-import { VideoSources } from './video-sources.tsx';
 
 interface Props {
   label: string;

@@ -1,3 +1,4 @@
+import { APP_LINK } from '@coached/domain/contract/link';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
@@ -9,9 +10,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
-import { createURL } from 'expo-linking';
-import { type ReactNode, useMemo, useState } from 'react';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenOnTap } from '../notifications/open.ts';
 import { usePlatform } from '../platform/platform.ts';
 import { facts } from '../strings/facts.ts';
 import { useColors, useScheme } from '../ui/theme.ts';
@@ -31,6 +33,8 @@ function Tabs(): ReactNode {
   const { t } = useTranslation();
   const [home] = useState(HOME_TABS[useRole()]);
   useReopenPlayer();
+  // Not in the shell, which mounts before the navigator can be told where to go.
+  useOpenOnTap();
   return (
     <Tab.Navigator
       initialRouteName={home}
@@ -54,7 +58,9 @@ export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode 
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const linking = useMemo(
     (): LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> => ({
-      prefixes: [createURL('/'), serverUrl],
+      prefixes: [APP_LINK, serverUrl],
+      // The default misses a link opened at the sign-in screen, and gives up on a slow start.
+      getInitialURL: getLinkingURL,
       config: {
         initialRouteName: 'Tabs',
         screens: {
@@ -65,6 +71,9 @@ export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode 
     }),
     [serverUrl],
   );
+
+  // Otherwise the next person to sign in on this phone is offered the same invite.
+  useEffect(() => clearInitialURL, []);
 
   return (
     <NavigationContainer

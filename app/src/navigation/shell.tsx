@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { Wearables } from '../devices/wearables.tsx';
-import { useOpenOnTap } from '../notifications/open.ts';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
 import { useVisit } from '../sync/use-visit.ts';
@@ -35,7 +34,6 @@ export function Shell({
   const home = HOME_TABS[useRole()];
   const tab = (base && getFocusedRouteNameFromRoute(base)) ?? home;
   const isFramed = useIsWide() && !top?.immersive;
-  useOpenOnTap();
   // A client's messages are there to read offline, whether or not Chat has been opened.
   const { threadId } = useViewer();
   useVisit(threadId ? threadScope(threadId) : null);

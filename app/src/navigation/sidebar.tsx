@@ -60,13 +60,13 @@ export function Sidebar({ current }: { current: readonly string[] }): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const go = useGo();
-  const { top } = useSafeAreaInsets();
+  const { top, left } = useSafeAreaInsets();
   return (
     <Stack
       role="navigation"
       aria-label={t('app.navigation')}
       gap={2}
-      style={[styles.sidebar, { paddingTop: top }]}
+      style={[styles.sidebar, { paddingTop: top, marginLeft: left }]}
     >
       <View style={styles.logo}>
         <Logo />

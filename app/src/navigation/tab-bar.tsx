@@ -14,9 +14,10 @@ import { useOwnTabs } from './use-own-tabs.ts';
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   badge: { position: 'absolute', top: 3, left: '56%' },
+  label: { maxWidth: '100%', textAlign: 'center' },
   tab: {
     flexGrow: 1,
-    flexBasis: 'auto',
+    flexShrink: 1,
     minWidth: 56,
     minHeight: 58,
     paddingTop: 4,
@@ -31,7 +32,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
   const styles = useStyles();
   const go = useGo();
   const ownTabs = useOwnTabs();
-  const { bottom } = useSafeAreaInsets();
+  const { right, bottom, left } = useSafeAreaInsets();
   if (useIsWide()) return null;
   return (
     <>
@@ -40,7 +41,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
         role="navigation"
         aria-label={t('app.navigation')}
         gap={0}
-        style={[styles.bar, { paddingBottom: bottom }]}
+        style={[styles.bar, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}
       >
         {ownTabs.map(({ name, label, icon, badge: Badge }) => {
           const isCurrent = name === current;
@@ -59,6 +60,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
                 variant={isCurrent ? 'tag' : 'caption'}
                 color={color}
                 maxFontSizeMultiplier={1.3}
+                style={styles.label}
               >
                 {label}
               </Text>

@@ -9,6 +9,7 @@ import type { Account, Transport } from '@coached/domain/accounts/routes';
 import type { LocalNotification, Subject } from '@coached/domain/notifications/notification';
 import type { PushAddress } from '@coached/domain/notifications/routes';
 import type { Clock } from '@coached/domain/time/instant';
+import type { i18n } from 'i18next';
 import { createRequiredContext } from '../ui/required-context.ts';
 
 /** Who is signed in on this device. */
@@ -57,6 +58,13 @@ export interface Notifications {
   cancel(id: string): Promise<void>;
 }
 
+export interface Chime {
+  /** Call it from a tap: a browser lets nothing else start sound. */
+  ready(): void;
+  /** Sounds over whatever else is playing, and stops none of it. */
+  play(): Promise<void>;
+}
+
 export interface Updates {
   /** Resolves, with the function that switches to it, once a newer app has been downloaded. */
   ready: Promise<() => void>;
@@ -74,6 +82,7 @@ export interface Platform {
   openTabs?(userId: string): Tabs;
   passkeys?: Passkeys;
   pictures: Pictures;
+  chime: Chime;
   /** Gives the link that the page led back to. A browser gives none: it leaves the app, and comes back by itself. */
   openConsentPage(url: string, backLink: string): Promise<string | void>;
   notifications?: Notifications;
@@ -82,6 +91,8 @@ export interface Platform {
   /** This is Safari on an iPhone, where only an app on the Home Screen has notifications. */
   needsHomeScreen?: boolean;
   updates?: Updates;
+  /** In place of the one for the device's language. */
+  translator?: i18n;
 }
 
 export const [PlatformContext, usePlatform] = createRequiredContext<Platform>('Platform');

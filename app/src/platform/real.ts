@@ -1,12 +1,11 @@
-// Hermes has no plural rules of its own.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import './phone/intl.ts';
 import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { readUnseen } from '../devices/read-unseen.ts';
 import { passkeys } from './passkeys.ts';
 import { defineBackgroundTask } from './phone/background.ts';
+import { chime } from './phone/chime.ts';
 import { openFiles } from './phone/files.ts';
 import { network } from './phone/network.ts';
 import { notifications } from './phone/notifications.ts';
@@ -26,6 +25,7 @@ export const platform: Platform = {
   openFiles,
   passkeys,
   pictures,
+  chime,
   async openConsentPage(url, backLink) {
     const result = await openAuthSessionAsync(url, backLink);
     return result.type === 'success' ? result.url : undefined;

@@ -1,6 +1,7 @@
 import { toInstant } from '@coached/domain/time/instant';
 import { passkeys } from './passkeys.ts';
 import type { Platform } from './platform.ts';
+import { chime } from './web/chime.ts';
 import { openFiles } from './web/files.ts';
 import { carryInviteToHomeScreen, needsHomeScreen } from './web/home-screen.ts';
 import { network } from './web/network.ts';
@@ -23,6 +24,7 @@ export const platform: Platform = {
   openTabs,
   passkeys,
   pictures,
+  chime,
   openConsentPage: async (url) => location.assign(url),
   notifications,
   needsHomeScreen,

@@ -56,7 +56,7 @@ export function ProgramCover({
     <View style={[styles[size], { backgroundColor: surface }]}>
       {size !== 'thumbnail' && (
         <Row gap={4} style={styles.label}>
-          <Text variant="tag" numberOfLines={1} grow style={{ color: ink }}>
+          <Text variant="tag" grow style={{ color: ink }}>
             {t(`accounts.goals.${goal}`)}
           </Text>
           {outline?.followAlong && <CirclePlay aria-hidden color={ink} size={18} />}

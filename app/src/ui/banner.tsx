@@ -7,6 +7,7 @@ import { type Glyph, Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, type Tone, TONES, useColors } from './theme.ts';
+import { useAnnounced } from './use-announced.ts';
 
 interface Props {
   text: string;
@@ -29,6 +30,7 @@ export function Banner({
   const { t } = useTranslation();
   const { ink, surface } = TONES[tone];
   const backgroundColor = useColors()[surface];
+  useAnnounced(tone === 'red' && text);
   return (
     <Row
       role={tone === 'red' ? 'alert' : 'status'}

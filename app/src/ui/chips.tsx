@@ -30,7 +30,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: 6,
     gap: 2,
   },
-  even: { flex: 1, minWidth: 36, paddingHorizontal: 0 },
+  even: { flexGrow: 1, minWidth: 36, paddingHorizontal: 0 },
   evenChosen: { backgroundColor: colors.accent },
 }));
 
@@ -44,7 +44,7 @@ export interface Option<Value> {
 interface GroupProps<Value> {
   label: string;
   options: readonly Option<Value>[];
-  /** Short labels that share one row equally. */
+  /** Short labels that share out a row. */
   even?: boolean;
 }
 

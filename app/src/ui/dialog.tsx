@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button.tsx';
 import { ErrorBanner } from './failure.tsx';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, ShrinkingScroll } from './keyboard';
 import { Row, Stack } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, useIsWide } from './theme.ts';
@@ -51,16 +51,18 @@ export function Dialog({ title, onClose, children, actions, large, tall, fill }:
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
-  const size = { maxWidth: large ? 720 : 480, paddingBottom: useSafeAreaInsets().bottom };
+  const { top, bottom } = useSafeAreaInsets();
+  const size = { maxWidth: large ? 720 : 480, paddingBottom: bottom };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <AboveKeyboard style={[styles.scrim, isWide && styles.centered]}>
+      <AboveKeyboard style={[styles.scrim, isWide && styles.centered, { paddingTop: top }]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
@@ -79,9 +81,12 @@ export function Dialog({ title, onClose, children, actions, large, tall, fill }:
               {children}
             </Stack>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ShrinkingScroll
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
-            </ScrollView>
+            </ShrinkingScroll>
           )}
           {actions !== undefined && (
             <Row wrap style={styles.actions}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSay } from '../strings/use-say.ts';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
+import { useAnnounced } from './use-announced.ts';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +14,7 @@ export interface FieldProps {
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
   const say = useSay();
+  useAnnounced(error && say(error));
   return (
     error && (
       <Caption color="red" role="alert">

@@ -2,10 +2,15 @@ import type { KeyboardEvent, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 // A browser keeps the focused field in sight by itself.
-export { View as AboveKeyboard } from 'react-native';
+export { ScrollView as ShrinkingScroll, View as AboveKeyboard } from 'react-native';
 
 /** Safari scrolls a region by its arrow keys only if something in it can take the focus. */
 export const SCROLLS_BY_KEYBOARD = { tabIndex: 0 } as const;
+
+export const LIST_SCROLLING = {
+  ...SCROLLS_BY_KEYBOARD,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 export function FormScroll(props: ScrollViewProps): ReactNode {
   return <ScrollView {...SCROLLS_BY_KEYBOARD} {...props} />;

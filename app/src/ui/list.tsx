@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCROLLS_BY_KEYBOARD } from './keyboard';
+import { LIST_SCROLLING } from './keyboard';
 import { Stack } from './layout.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
 
@@ -73,8 +73,7 @@ export function List<Item extends { id: string }>({
       contentContainerStyle={{ paddingBottom: 12 + useSafeAreaInsets().bottom }}
       initialNumToRender={firstScreenItems}
       windowSize={5}
-      {...SCROLLS_BY_KEYBOARD}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_SCROLLING}
       onEndReached={onEndReached}
     />
   );

@@ -1,4 +1,5 @@
 import { choice, list, nothing, record, requiredText } from '../contract/fields.ts';
+import { APP_LINK } from '../contract/link.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineRoute } from '../contract/route.ts';
 import { connectable, PROVIDERS } from './connection.ts';
@@ -16,7 +17,7 @@ export const SETBACKS = ['denied', 'lapsed', 'noProfile', 'failed'] as const;
 export type Setback = (typeof SETBACKS)[number];
 
 export const DEVICES_PATH = 'settings/devices';
-export const DEVICES_LINK = `coached://${DEVICES_PATH}`;
+export const DEVICES_LINK = APP_LINK + DEVICES_PATH;
 
 const provider = choice(PROVIDERS);
 

@@ -4,6 +4,7 @@ import { inviteCodeIn } from '@coached/domain/coaching/invite';
 import { useLinkingURL } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
+import { useBackButton } from '../../ui/use-back-button';
 import { CodeStep } from './code-step.tsx';
 import { PasskeyStep } from './passkey-step.tsx';
 import { SignInStep } from './sign-in-step.tsx';
@@ -28,6 +29,14 @@ function Steps({ inviteCode, onSignedIn }: Props & { inviteCode: string | undefi
   const finish = (account: Account): void => onSignedIn(account, applicant.role !== undefined);
   const askForCode = (next: Applicant): void => setStep({ name: 'code', applicant: next });
 
+  const back = {
+    signIn: undefined,
+    signUp: (): void => setStep({ name: 'signIn', applicant: { email: applicant.email } }),
+    code: (): void => setStep({ name: applicant.role ? 'signUp' : 'signIn', applicant }),
+    passkey: undefined,
+  };
+  useBackButton(back[step.name]);
+
   switch (step.name) {
     case 'signIn':
       return (
@@ -50,7 +59,7 @@ function Steps({ inviteCode, onSignedIn }: Props & { inviteCode: string | undefi
       return (
         <CodeStep
           applicant={applicant}
-          onBack={() => setStep({ name: applicant.role ? 'signUp' : 'signIn', applicant })}
+          onBack={back.code}
           onVerified={(account) =>
             passkeys ? setStep({ name: 'passkey', applicant, account }) : finish(account)
           }

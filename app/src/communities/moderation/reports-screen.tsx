@@ -23,7 +23,7 @@ function Verdict({ shown: { id: postId, hidden, reportCount } }: { shown: Post }
   const [isRemoving, setRemoving] = useState(false);
   return (
     <Row wrap>
-      <Row grow>
+      <Row style={{ flexGrow: 1 }}>
         <Pill
           tone={hidden ? 'red' : 'gold'}
           label={facts(

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../accounts/person.tsx';
 import { Attached } from '../../media/attached.tsx';
-import { PictureSources } from '../../media/picture-sources.tsx';
+import { PictureSources } from '../../media/sources.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { ErrorBanner } from '../../ui/failure.tsx';

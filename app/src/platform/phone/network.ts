@@ -16,12 +16,19 @@ const NativeSocket = WebSocket as new (
 
 let isOnline = false;
 
-function note({ isConnected, isInternetReachable }: NetworkState): void {
-  isOnline = isInternetReachable ?? isConnected ?? false;
+// Not `isInternetReachable`: Android reports a network before it has tested it, and never again.
+function note({ isConnected = false }: NetworkState): void {
+  isOnline = isConnected;
+}
+
+function look(): void {
+  void getNetworkStateAsync().then(note);
 }
 
 addNetworkStateListener(note);
-void getNetworkStateAsync().then(note);
+// No change is reported while the app is suspended.
+AppState.addEventListener('change', look);
+look();
 
 export const network: Network = {
   serverUrl,

@@ -21,6 +21,12 @@ system.setNotificationHandler({
   },
 });
 
+// It is made at the start, since before Android 13 nobody is ever asked for permission.
+const channel = system.setNotificationChannelAsync(ANDROID_CHANNEL, {
+  name: 'Coached',
+  importance: system.AndroidImportance.HIGH,
+});
+
 async function schedule({ id, at, ...content }: LocalNotification): Promise<void> {
   if (!(await system.getPermissionsAsync()).granted) return;
   await system.scheduleNotificationAsync({
@@ -45,10 +51,7 @@ export const notifications: Notifications = {
   },
   async requestPermission() {
     // Android shows its prompt only to an app that has a channel.
-    await system.setNotificationChannelAsync(ANDROID_CHANNEL, {
-      name: 'Coached',
-      importance: system.AndroidImportance.HIGH,
-    });
+    await channel;
     return system.requestPermissionsAsync();
   },
   async pushAddress() {

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
-import { PictureSources } from '../../media/picture-sources.tsx';
+import { PictureSources } from '../../media/sources.tsx';
 import type { Picture } from '../../platform/platform.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { useRows } from '../../sync/use-rows.ts';

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/platform.ts';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { useWorkout } from '../player/use-workout.ts';
-import { playChime } from './chime';
 
 /** One id for every countdown, so that each replaces the last. */
 const ID = 'countdown';
@@ -15,7 +14,7 @@ const LATE_MS = 2 * SECOND_MS;
 /** Marks the end of a rest or a timed set, whichever screen is open. */
 export function Alarm(): ReactNode {
   const { t } = useTranslation();
-  const { clock, notifications } = usePlatform();
+  const { chime, clock, notifications } = usePlatform();
   const attempt = useAttempt();
   const countdown = useWorkout((workout) => workout.countdown);
 
@@ -25,7 +24,7 @@ export function Alarm(): ReactNode {
     const timer = setTimeout(
       () => {
         if (msBetween(endsAt, clock()) < LATE_MS)
-          attempt(Promise.all([playChime(), notificationAsync()]));
+          attempt(Promise.all([chime.play(), notificationAsync()]));
       },
       msBetween(clock(), endsAt),
     );
@@ -41,7 +40,7 @@ export function Alarm(): ReactNode {
       clearTimeout(timer);
       if (notifications) attempt(notifications.cancel(ID));
     };
-  }, [attempt, clock, countdown, notifications, t]);
+  }, [attempt, chime, clock, countdown, notifications, t]);
 
   return null;
 }

@@ -5,9 +5,9 @@ import { compact } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePlatform } from '../../platform/platform.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { readyChime } from '../alarm/chime';
 import { useChange, useSecondsLeft, useWorkout } from '../player/use-workout.ts';
 import { useSetText } from '../use-set-text.ts';
 import { useSpoken } from './use-spoken.ts';
@@ -31,7 +31,8 @@ export function Clock({
   const hasBegun = useWorkout((workout) => progressOf(workout).done > 0);
   const endedAt = left === 0 && !countdown.pausedAt && countdown.endsAt;
   useEffect(() => (endedAt ? change(catchUp) : undefined), [change, endedAt]);
-  useEffect(readyChime, []);
+  const { chime } = usePlatform();
+  useEffect(() => chime.ready(), [chime]);
 
   const { exercise, prescription } = owner;
   const isWork = countdown.phase === 'work';

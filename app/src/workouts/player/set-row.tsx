@@ -10,13 +10,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { usePlatform } from '../../platform/platform.ts';
 import { useTargetText } from '../../programs/use-prescription-text.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
-import { readyChime } from '../alarm/chime';
 import { useSetText } from '../use-set-text.ts';
 import { RpeCell } from './rpe-cell.tsx';
 import { SetInput } from './set-input.tsx';
@@ -42,6 +42,7 @@ export const SetRow = memo(function SetRow({
 }: Columns & { line: SetLine }): ReactNode {
   const { t } = useTranslation();
   const styles = useSetStyles();
+  const { chime } = usePlatform();
   const change = useChange();
   const setText = useSetText();
   const targetText = useTargetText();
@@ -54,7 +55,7 @@ export const SetRow = memo(function SetRow({
   function act(action: typeof toggleSet): void {
     Keyboard.dismiss();
     void impactAsync();
-    readyChime();
+    chime.ready();
     // Judged on what is stored, which may be a keystroke ahead of what this row has drawn.
     change((workout, now) => {
       const changed = action(workout, set.id, now);
@@ -82,7 +83,7 @@ export const SetRow = memo(function SetRow({
             )}
           </Stack>
           {line.isBest && (
-            <View role="img" aria-label={t('workouts.player.newBest')}>
+            <View accessible role="img" aria-label={t('workouts.player.newBest')}>
               <Icon glyph={Trophy} color="gold" size={16} />
             </View>
           )}

@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit';
+import type { Chime } from '../platform.ts';
 
 // Web Audio and not an audio element, which would stop a phone's music.
 
@@ -10,12 +11,11 @@ const AFTER_TAP_MS = 300;
 
 const audio = once(() => new AudioContext());
 
-/** Call it from a tap: a browser lets nothing else start sound. */
-export function readyChime(): void {
+function ready(): void {
   setTimeout(() => void audio().resume(), AFTER_TAP_MS);
 }
 
-export async function playChime(): Promise<void> {
+async function play(): Promise<void> {
   const context = audio();
   if (context.state !== 'running') return;
   for (const [index, frequency] of NOTES_HZ.entries()) {
@@ -30,3 +30,5 @@ export async function playChime(): Promise<void> {
     tone.stop(start + RING_SECONDS);
   }
 }
+
+export const chime: Chime = { ready, play };

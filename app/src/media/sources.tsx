@@ -1,25 +1,33 @@
+import type { Attachment } from '@coached/client/media/attachment';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import Settings from 'lucide-react-native/icons/settings';
+import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Picture, usePlatform } from '../platform/platform.ts';
 import { usePermission } from '../platform/use-permission.ts';
+import { videos } from '../platform/videos.ts';
 import { Banner } from '../ui/banner.tsx';
 import { Button } from '../ui/button.tsx';
 import { ErrorBanner } from '../ui/failure.tsx';
+import type { Glyph } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Steps } from '../ui/steps.tsx';
 import { useAttempt } from '../ui/use-attempt.ts';
 
+type Source = 'take' | 'choose';
+
+interface Props<Picked> extends Record<Source, { label: string; icon: Glyph }> {
+  pickers: Record<Source, () => Promise<Picked | null>>;
+  onPicked: (picked: Picked) => unknown;
+}
+
 /** The camera and the library. With the camera denied, it says how to allow it. */
-export function PictureSources({
-  onPicked,
-}: {
-  onPicked: (picture: Picture) => unknown;
-}): ReactNode {
+function Sources<Picked>({ pickers, take, choose, onPicked }: Props<Picked>): ReactNode {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const { pictures } = usePlatform();
@@ -31,9 +39,9 @@ export function PictureSources({
     variables: source,
     error,
   } = useMutation({
-    async mutationFn(from: 'take' | 'choose') {
-      const picture = await pictures[from]();
-      await (picture ? onPicked(picture) : refetch());
+    async mutationFn(from: Source) {
+      const picked = await pickers[from]();
+      await (picked ? onPicked(picked) : refetch());
     },
   });
   return (
@@ -51,16 +59,14 @@ export function PictureSources({
           />
         ) : (
           <Button
-            label={t('media.take')}
-            icon={Camera}
+            {...take}
             grow
             busy={isPending && source === 'take'}
             onPress={() => pick('take')}
           />
         )}
         <Button
-          label={t('media.choose')}
-          icon={Images}
+          {...choose}
           grow
           busy={isPending && source === 'choose'}
           onPress={() => pick('choose')}
@@ -69,5 +75,29 @@ export function PictureSources({
       {isDenied && showsSteps && <Steps steps={t('media.camera.steps', { returnObjects: true })} />}
       <ErrorBanner error={error} />
     </>
+  );
+}
+
+export function PictureSources({ onPicked }: Pick<Props<Picture>, 'onPicked'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sources
+      pickers={usePlatform().pictures}
+      take={{ label: t('media.take'), icon: Camera }}
+      choose={{ label: t('media.choose'), icon: Images }}
+      onPicked={onPicked}
+    />
+  );
+}
+
+export function VideoSources({ onPicked }: Pick<Props<Attachment>, 'onPicked'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sources
+      pickers={videos}
+      take={{ label: t('media.film'), icon: Video }}
+      choose={{ label: t('media.chooseVideo'), icon: Film }}
+      onPicked={onPicked}
+    />
   );
 }

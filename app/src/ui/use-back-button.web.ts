@@ -1,0 +1,2 @@
+/** A browser's Back is the browser's own. */
+export function useBackButton(): void {}

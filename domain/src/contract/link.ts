@@ -1,0 +1,2 @@
+/** How a link to the phone app begins. */
+export const APP_LINK = 'coached://';
