@@ -46,10 +46,15 @@ export async function newBrowserDevice(
   return { context, errors };
 }
 
-export const test = base.extend<{ open: Open }, { server: TestServer }>({
+export const test = base.extend<{ open: Open }, { server: TestServer; webRoot?: string }>({
+  webRoot: [undefined, { scope: 'worker', option: true }],
+
   server: [
-    async ({ browserName: _browserName }, provide) => {
-      await using server = await startServer({ withProviders: { timezone: middayZone() } });
+    async ({ webRoot }, provide) => {
+      await using server = await startServer({
+        webRoot,
+        withProviders: { timezone: middayZone() },
+      });
       await provide(server);
     },
     { scope: 'worker' },

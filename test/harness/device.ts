@@ -4,7 +4,7 @@ import { type Client, type ClientParts, openClient } from '@coached/client/clien
 import { openSqliteStorage, type SqliteFile } from '@coached/client/storage/sqlite';
 import type { StoredRecord } from '@coached/client/storage/storage';
 import type { Network } from '@coached/client/sync/keep-in-sync';
-import { newFiles } from './media.ts';
+import { newFiles } from './files.ts';
 import type { Host } from './people.ts';
 
 /** SQLite in memory. It outlives the storages opened on it, as a phone's disk outlives its app. */

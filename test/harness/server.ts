@@ -41,10 +41,18 @@ interface Options {
   environment?: Record<string, string>;
   /** Starts stand-ins for Garmin and the rest, whose users live in this zone. */
   withProviders?: { timezone: string };
+  /** Another build of the web app. */
+  webRoot?: string;
 }
 
 /** The real server on a throwaway database, sending its mail to a stand-in. */
-export async function startServer({ now, beside, environment, withProviders }: Options = {}) {
+export async function startServer({
+  now,
+  beside,
+  environment,
+  withProviders,
+  webRoot,
+}: Options = {}) {
   const stack = new AsyncDisposableStack();
   const databaseUrl = beside?.databaseUrl ?? stack.use(await createThrowawayDatabase()).url;
   const mailbox = stack.use(await startMailbox());
@@ -64,7 +72,11 @@ export async function startServer({ now, beside, environment, withProviders }: O
     ...environment,
   });
   const pushSender = createFakePushSender();
-  const { http, services } = await createServer({ settings, clock, pushSender });
+  const { http, services } = await createServer({
+    settings: { ...settings, webRoot: webRoot ?? settings.webRoot },
+    clock,
+    pushSender,
+  });
   stack.defer(async () => {
     const closing = http.close();
     http.server.closeAllConnections();

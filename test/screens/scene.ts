@@ -1,5 +1,6 @@
 import { loadDemo } from '@coached/dev/demo/demo';
 import type { Demo } from '@coached/dev/demo/step';
+import { clientScope } from '@coached/domain/sync/scope';
 import { startSession } from '@coached/server/accounts/sessions';
 import type { Page } from '@playwright/test';
 import {
@@ -29,12 +30,18 @@ export interface Scene {
     | 'newClient'
     | 'newCoach'
     | ((stage: Stage) => Promise<{ token: string }>);
-  path: string | ((stage: Stage) => string);
+  path: string | ((stage: Stage) => string | Promise<string>);
   /** Only then is the app installed, which is slow. */
   goesOffline?: boolean;
   act?: (page: Page, stage: Stage) => Promise<unknown>;
   /** Text that is there once the scene is. */
   shows: string | RegExp;
+}
+
+/** The id of the demo client's newest row in a table. */
+export async function demoRowId({ services: { db }, members: [client] }: Demo, table) {
+  const rows = db.selectFrom(table).select('id').where('scope', '=', clientScope(client.id));
+  return (await rows.orderBy('id', 'desc').executeTakeFirstOrThrow()).id;
 }
 
 async function cast({ as }: Scene, stage: Stage) {
@@ -76,7 +83,7 @@ export const test = base.extend<
     }
 
     await provide(async (scene) => {
-      const path = typeof scene.path === 'string' ? scene.path : scene.path(stage);
+      const path = typeof scene.path === 'string' ? scene.path : await scene.path(stage);
       const onlyLooks = !scene.act && (scene.as === 'demoClient' || scene.as === 'demoCoach');
       const page = await (onlyLooks
         ? openKept(scene, path)

@@ -132,7 +132,8 @@ export const accounts = {
     action: 'Sign out',
     title: 'Sign out before syncing?',
     unsent_one: "1 item exists only on this device. If you sign out now, it's lost.",
-    unsent_other: "{{count}} items exist only on this device. If you sign out now, they're lost.",
+    unsent_other:
+      "{{count, number}} items exist only on this device. If you sign out now, they're lost.",
     anyway: 'Sign out anyway',
   },
 };

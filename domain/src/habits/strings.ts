@@ -28,7 +28,7 @@ export const habits = {
   badSleep: 'Enter up to 24 hours, like 7.5 or 7:30.',
   tooLate: 'A habit can be ticked for today or yesterday.',
   leftYesterday_one: '1 habit was not ticked yesterday.',
-  leftYesterday_other: '{{count}} habits were not ticked yesterday.',
+  leftYesterday_other: '{{count, number}} habits were not ticked yesterday.',
   review: 'Review',
   yesterdayHint: 'You can tick these until midnight, and the streak carries on.',
   streak: '{{count, number}}-day streak',

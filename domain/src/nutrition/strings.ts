@@ -9,7 +9,7 @@ export const nutrition = {
   savesItself: 'Saves as you go',
   figure: '{{value, number}}',
   macroLine:
-    '{{kcal, number}}\u00a0kcal · P\u00a0{{proteinG}} · C\u00a0{{carbsG}} · F\u00a0{{fatG}}',
+    '{{kcal, number}}\u00a0kcal · P\u00a0{{proteinG, number}} · C\u00a0{{carbsG, number}} · F\u00a0{{fatG, number}}',
   kcalOf: '{{amount, number}} of {{target, number}} kcal',
   gramsOf: '{{amount, number}} / {{target, number}}\u00a0g',
   slots: {
@@ -199,7 +199,6 @@ export const nutrition = {
     targetsOnly: 'With no meals, the plan is its targets alone.',
     addMeal: 'Add a meal',
     whichMeal: 'Meal',
-    replace: 'Replace',
     removeMeal: 'Remove',
     copyDay: 'Copy {{day}}',
     copyTo: 'Copy to',
@@ -207,7 +206,6 @@ export const nutrition = {
     copy: 'Copy',
     assign: 'Assign a meal plan',
     start: 'Start this plan',
-    started: 'Your meal plan is set',
     repeats: 'The week repeats until another plan replaces it. Earlier days stay as they were.',
     editsHint: 'Changes take effect when you assign or start it again.',
     allergy: '{{name}} is allergic to {{allergens}}: {{dishes}}.',

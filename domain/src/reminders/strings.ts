@@ -27,7 +27,7 @@ export const reminders = {
   plannedFor: 'Planned for {{time}}',
   tickIt: "Tick it off when it's done.",
   habitsLeft_one: '1 habit is left for today.',
-  habitsLeft_other: '{{count}} habits are left for today.',
+  habitsLeft_other: '{{count, number}} habits are left for today.',
   measure: 'Time to measure',
   checkInDue: 'Your check-in is due today.',
   addMeasurements: "Add today's measurements.",

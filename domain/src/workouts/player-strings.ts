@@ -28,14 +28,14 @@ export const player = {
   advice: {
     moreLoad: 'Up {{weight}}: you made every rep last time.',
     lessHelp: '{{weight}} less help: you made every rep last time.',
-    moreReps: 'One more rep than last time. Work up to {{count}} in every set.',
-    repeat: 'The same again, until you make {{count}} in every set.',
+    moreReps: 'One more rep than last time. Work up to {{count, number}} in every set.',
+    repeat: 'The same again, until you make {{count, number}} in every set.',
     backOff: 'Eased off after missed reps. Build up again from here.',
     ofTrainingMax: 'From your training max of {{weight}}.',
     ofEstimatedMax: 'From your estimated max of {{weight}}.',
     noMax_one: 'No max yet. Choose a weight that you could lift only once.',
-    noMax_other: 'No max yet. Choose a weight that you could lift about {{count}} times.',
-    byRpe: "Scaled to today's effort from last time's {{weight}} × {{count}}.",
+    noMax_other: 'No max yet. Choose a weight that you could lift about {{count, number}} times.',
+    byRpe: "Scaled to today's effort from last time's {{weight}} × {{count, number}}.",
     firstTime: 'First time: start light, with a few reps to spare.',
   },
   menu: {
@@ -90,7 +90,7 @@ export const player = {
     unmute: 'Turn spoken cues on',
     switchSides: 'Switch sides',
     seconds_one: '1 second',
-    seconds_other: '{{count}} seconds',
+    seconds_other: '{{count, number}} seconds',
     end: 'That was the last set',
   },
 };

@@ -28,7 +28,7 @@ export const workouts = {
   unticked: {
     title: 'Finish now?',
     text_one: "1 set isn't ticked, and won't be logged.",
-    text_other: "{{count}} sets aren't ticked, and won't be logged.",
+    text_other: "{{count, number}} sets aren't ticked, and won't be logged.",
     confirm: 'Finish workout',
   },
   discard: {
@@ -78,7 +78,7 @@ export const workouts = {
     replaces: 'This replaces your routine of the same name.',
 
     exercises_one: '1 exercise',
-    exercises_other: '{{count}} exercises',
+    exercises_other: '{{count, number}} exercises',
   },
   muscles: {
     worked: 'Muscles worked',
@@ -149,7 +149,7 @@ export const workouts = {
     dumbbellStepKg: 'Dumbbell step ({{unit}})',
     machineStepKg: 'Machine step ({{unit}})',
     pairs_one: '1 pair',
-    pairs_other: '{{count}} pairs',
+    pairs_other: '{{count, number}} pairs',
     fewer: 'Fewer plates of {{weight}}',
     more: 'More plates of {{weight}}',
   },

@@ -1,5 +1,5 @@
 import { button, choose } from '../../harness/steps.ts';
-import type { Scene } from '../../screens/scene.ts';
+import { demoRowId, type Scene } from '../../screens/scene.ts';
 
 export const scenes: Record<string, Scene> = {
   builder: {
@@ -20,6 +20,11 @@ export const scenes: Record<string, Scene> = {
   answers: {
     as: 'demoCoach',
     path: ({ demo }) => `/clients/${demo.members[0].id}/check-ins`,
+    shows: 'How was your energy?',
+  },
+  answer: {
+    as: 'demoClient',
+    path: async ({ demo }) => `/check-in-answers/${await demoRowId(demo, 'checkInAnswers')}`,
     shows: 'How was your energy?',
   },
 };

@@ -1,5 +1,5 @@
 import { button, field } from '../../harness/steps.ts';
-import type { Scene } from '../../screens/scene.ts';
+import { demoRowId, type Scene } from '../../screens/scene.ts';
 
 export const scenes: Record<string, Scene> = {
   invite: { as: 'demoCoach', path: '/invite', shows: 'Recent invites' },
@@ -14,4 +14,9 @@ export const scenes: Record<string, Scene> = {
     shows: 'Starts when they join',
   },
   'join-failing': { as: 'newClient', path: '/join/AAAAAAAA', shows: /This code doesn't work/ },
+  'assign-template': {
+    as: 'demoCoach',
+    path: async ({ demo }) => `/assign-template/checkIn/${await demoRowId(demo, 'checkIns')}`,
+    shows: 'Ben Okafor',
+  },
 };

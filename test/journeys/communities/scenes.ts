@@ -33,4 +33,5 @@ export const scenes: Record<string, Scene> = {
   reports: { as: 'demoCoach', path: `${feed}/reports`, shows: 'Keep' },
   members: { as: 'demoCoach', path: `${feed}/members`, shows: 'Ben Okafor' },
   'no-access': { as: 'newClient', path: feed, shows: "You don't have access." },
+  'for-coach': { as: 'demoCoach', path: '/communities', shows: /members/ },
 };

@@ -1,6 +1,6 @@
 import { button, group } from '../../harness/steps.ts';
 import { FOUNDATIONS } from '../../harness/training.ts';
-import type { Scene } from '../../screens/scene.ts';
+import { demoRowId, type Scene } from '../../screens/scene.ts';
 import { chooseFromMenu } from '../workouts/steps.ts';
 
 const EDITOR = '/programs/back-from-a-break/edit';
@@ -47,5 +47,10 @@ export const scenes: Record<string, Scene> = {
     path: '/assign/back-from-a-break',
     act: (page) => page.getByRole('checkbox', { name: /Ben Okafor/ }).click(),
     shows: 'Assign to 1 client',
+  },
+  resume: {
+    as: 'demoClient',
+    path: async ({ demo }) => `/plans/${await demoRowId(demo, 'enrollments')}/resume`,
+    shows: 'Training days',
   },
 };

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { button, field } from '../../harness/steps.ts';
-import type { Scene } from '../../screens/scene.ts';
+import { demoRowId, type Scene } from '../../screens/scene.ts';
 import { compareFirstAndLast } from './steps.ts';
 
 export const scenes: Record<string, Scene> = {
@@ -25,6 +25,7 @@ export const scenes: Record<string, Scene> = {
     as: 'demoClient',
     path: '/progress/photos',
     async act(page) {
+      await expect(page.locator('img')).toHaveCount(9);
       await compareFirstAndLast(page);
       await expect(page.getByRole('group').locator('img')).toHaveCount(2);
     },
@@ -39,5 +40,10 @@ export const scenes: Record<string, Scene> = {
       await button(page, 'Open settings').click();
     },
     shows: 'Choose Allow, and come back here.',
+  },
+  photo: {
+    as: 'demoClient',
+    path: async ({ demo }) => `/photos/${await demoRowId(demo, 'progressPhotos')}`,
+    shows: /^(Front|Side|Back), /,
   },
 };
