@@ -1,5 +1,25 @@
-const ALREADY_COMMONJS =
-  '/node_modules/(@babel|@jest|@sinclair|@testing-library|jest-(?!expo)|convert-source-map|es-toolkit|lodash|.*/cjs/)';
+/** How the names begin of the packages that are not published as CommonJS. */
+const TO_COMPILE = [
+  '@?expo',
+  '@?react-native',
+  '@formatjs',
+  '@react-navigation',
+  '@tanstack',
+  'd3-',
+  'internmap',
+  'is-network-error',
+  'lucide',
+  'nano',
+  'ohash',
+  'p-(limit|retry)',
+  'sonner-native',
+  'standard-navigation',
+  'temporal-',
+  'tinybase',
+  'uqr',
+  'uuid',
+  'yocto-queue',
+];
 
 /** SWC takes a fraction of Babel's time over the few thousand files. */
 function swc(os, parser) {
@@ -27,7 +47,7 @@ function projectFor(os) {
       }),
       '\\.m?js$': swc(os, { syntax: 'ecmascript', jsx: true }),
     },
-    transformIgnorePatterns: [ALREADY_COMMONJS],
+    transformIgnorePatterns: [`/node_modules/(?!${TO_COMPILE.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup', './hermes.ts'],
     setupFilesAfterEnv: ['./setup.ts'],
   };
