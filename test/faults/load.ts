@@ -3,10 +3,9 @@ import { StorageFailure } from '@coached/client/storage/failure';
 import type { EntityName } from '@coached/domain/sync/entities';
 import { addMs, DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import { readRows } from '@coached/server/sync/read';
-import { delay, range, sortBy } from 'es-toolkit';
+import { delay, isEqual, range, sortBy } from 'es-toolkit';
 import { newDisk, openDevice, until } from '../harness/device.ts';
 import { newPerson } from '../harness/people.ts';
-import { eventually } from '../harness/providers.ts';
 import { squatLog } from '../harness/training.ts';
 import type { Fleet } from './fleet.ts';
 
@@ -63,9 +62,7 @@ async function startLifter(fleet: Fleet, index: number) {
       for (const entity of ['workoutLogs', 'personalBests'] as const) {
         const rows = sortBy(await stored(entity), ['id']);
         for (const device of devices)
-          await eventually(() =>
-            assert.deepEqual(sortBy(device.rows(scope, entity), ['id']), rows),
-          );
+          await until(device, () => isEqual(sortBy(device.rows(scope, entity), ['id']), rows));
       }
     },
     async [Symbol.asyncDispose]() {

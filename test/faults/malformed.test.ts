@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import type { Api } from '@coached/client/api';
 import { statusOf } from '@coached/client/sync/failures';
+import { acceptInvite } from '@coached/domain/coaching/routes';
+import { isRefusal, tooManyRequests } from '@coached/domain/contract/problem';
+import type { Route } from '@coached/domain/contract/route';
 import { catalogueOf } from '@coached/server/database/catalogue';
 import { query } from '@coached/server/database/query';
 import { features } from '@coached/server/features';
@@ -11,7 +15,7 @@ import { allCases, newCast } from '../api/access/cast.ts';
 import { eventually } from '../harness/providers.ts';
 import { serverForFile } from '../harness/suite.ts';
 
-const server = await serverForFile();
+const server = await serverForFile({ environment: { CALLS_PER_MINUTE: '1000000' } });
 const { db } = server.services;
 
 const BAD_VALUES = [
@@ -92,6 +96,15 @@ const jobsDone = () =>
     ),
   );
 
+async function statusFor(api: Api, route: Route, input: object): Promise<number> {
+  const [error] = await attemptAsync(() => api.call(route, input));
+  // Half of a surrogate pair cannot even be put in a path.
+  if (!error || error instanceof URIError) return 200;
+  if (!isRefusal(error, tooManyRequests)) return statusOf(error) ?? 500;
+  await db.deleteFrom('rateLimits').execute();
+  return statusFor(api, route, input);
+}
+
 const callable = allCases.filter(({ allowed }) => allowed.length > 0);
 for (const accessCase of uniqBy(callable, (each) => each.route)) {
   const {
@@ -114,20 +127,16 @@ for (const accessCase of uniqBy(callable, (each) => each.route)) {
       ...spoiled(valid, theirIds),
       ...spoiled(valid, () => BAD_VALUES),
     ]) {
-      await db.deleteFrom('rateLimits').execute();
       const fresh =
         'writeId' in valid && bad.writeId === valid.writeId
           ? { ...bad, writeId: randomUUID() }
           : bad;
-      await cast[caller].api
-        .call(route, fresh)
-        .catch(
-          (error: unknown) =>
-            (statusOf(error) ?? 500) >= 500 && failures.push(JSON.stringify(fresh)),
-        );
+      if ((await statusFor(cast[caller].api, route, fresh)) >= 500)
+        failures.push(JSON.stringify(fresh));
     }
     await jobsDone();
     assert.deepEqual(failures.slice(0, 3), []);
-    assert.deepEqual(await bystanders.rows(), before);
+    // An invite's code is its coach's permission to join them.
+    if (route !== acceptInvite) assert.deepEqual(await bystanders.rows(), before);
   });
 }

@@ -26,6 +26,8 @@ function optionsFor(jobs: readonly Job<never>[], services: Services): RunnerOpti
   return {
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
+    // Unbatched, a job's outcome that cannot be stored is an unhandled rejection, which ends the server.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // Its own lines quote errors' messages, which can hold personal data.
     logger: new Logger(() => () => {}),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
