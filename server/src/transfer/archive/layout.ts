@@ -17,8 +17,14 @@ import { kebabCase } from 'es-toolkit';
 
 export const MANIFEST_FILE = 'coached.json';
 
-/** Raise it when a released entity changes, and have reading bring older rows up to date. */
-export const ARCHIVE_VERSION = 1;
+/** Add one whenever a released row changes its form. The first leads from version 1 to 2. */
+const UPGRADES: ((row: unknown, file: string) => unknown)[] = [];
+
+export const ARCHIVE_VERSION = UPGRADES.length + 1;
+
+export function upgradedRow(written: unknown, file: string, version: number): unknown {
+  return UPGRADES.slice(version - 1).reduce((row, upgrade) => upgrade(row, file), written);
+}
 
 export const manifestSchema = record({
   format: choice(['coached-export']),

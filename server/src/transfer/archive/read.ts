@@ -22,6 +22,7 @@ import {
   OWN_KINDS,
   type OwnKind,
   recordsFile,
+  upgradedRow,
 } from './layout.ts';
 
 const ROWS_AT_A_TIME = 20;
@@ -89,7 +90,9 @@ export async function readArchive(
     for (const [index, written] of (Array.isArray(values) ? values : refuse()).entries()) {
       // Each row has a line to itself, under the opening bracket.
       const place = { file, line: index + 2 };
-      const [, value] = attempt(() => validate(schema, written));
+      const [, value] = attempt(() =>
+        validate(schema, upgradedRow(written, file, manifest.version)),
+      );
       if (value) rows.push({ place, value });
       else skipped.push({ ...place, reason: 'outsideLimits' });
       if (index % ROWS_AT_A_TIME === 0) await setImmediate();
