@@ -1,7 +1,8 @@
 FROM node:24-slim AS build
 WORKDIR /coached
 COPY . .
-RUN npm ci && npm run build && npm ci --omit=dev --ignore-scripts --workspace server
+# npm keeps TypeScript, as an optional peer of i18next's.
+RUN npm ci && npm run build && npm ci --omit=dev --ignore-scripts --workspace server && rm -r node_modules/typescript node_modules/@typescript
 
 FROM node:24-slim
 WORKDIR /coached
