@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { commit } from '@coached/dev/demo/step';
 import { seededRandom } from '@coached/dev/random';
+import { MESSAGES_PER_MINUTE } from '@coached/domain/chat/routes';
 import { thumbnailOf } from '@coached/domain/media/key';
 import { createRow } from '@coached/domain/sync/change';
 import { pullChanges } from '@coached/domain/sync/feed';
@@ -105,8 +106,10 @@ await cost('Save a workout', () => saveLog(client, randomLog(random, clock())));
 await cost('Log a food', () =>
   client.write(client.scope, createRow('foodEntries', diaryRows(randomUUID()).foodEntries)),
 );
-await cost('Send a message', () =>
-  say(coach, scope, 'Good work today. Add 2.5 kg to the squat next time.'),
+await cost(
+  'Send a message',
+  () => say(coach, scope, 'Good work today. Add 2.5 kg to the squat next time.'),
+  MESSAGES_PER_MINUTE / 2,
 );
 await cost('Sign up and start a program', async () => enroll(await newPerson(fleet, 'client')), 20);
 
