@@ -111,7 +111,11 @@ await cost(
   () => say(coach, scope, 'Good work today. Add 2.5 kg to the squat next time.'),
   MESSAGES_PER_MINUTE / 2,
 );
-await cost('Sign up and start a program', async () => enroll(await newPerson(fleet, 'client')), 20);
+await cost(
+  'Start a program, for a new account',
+  async () => enroll(await newPerson(fleet, 'client')),
+  20,
+);
 
 // Noise stands in for a photograph's detail, at the largest size that is kept.
 const noise = { type: 'gaussian', mean: 128, sigma: 7 } as const;
