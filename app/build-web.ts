@@ -21,6 +21,8 @@ const { count, warnings } = await generateSW({
   globDirectory: dist,
   globPatterns: ['**/*.{html,js,css,woff2,png,svg,webmanifest}'],
   globIgnores: [SENTRY],
+  // Chromium compiles a script ahead only if it is cached under the very address that it runs from.
+  dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
   swDest: join(dist, 'sw.js'),
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|\.well-known)\//],

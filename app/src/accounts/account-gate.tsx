@@ -5,7 +5,7 @@ import { Monitored } from '../monitoring/monitored.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { Queries } from '../sync/queries.tsx';
 import { useAttempt } from '../ui/use-attempt.ts';
-import { OpenAccount } from './open-account.tsx';
+import { loadSignedIn, OpenAccount } from './open-account.tsx';
 import { SignInScreen } from './sign-in/sign-in-screen.tsx';
 
 interface Who {
@@ -51,6 +51,9 @@ export function AccountGate(): ReactNode {
     attempt(showSaved().then(followCookie));
     return savedAccount.watch?.(() => attempt(showSaved()));
   }, [attempt, network, savedAccount, show, switchTo, transport]);
+
+  // It arrives while the user signs in. If it cannot, opening the account tries again and says so.
+  useEffect(() => void loadSignedIn().catch(() => {}), []);
 
   if (!who) return null;
   return (

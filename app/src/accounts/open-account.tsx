@@ -7,10 +7,14 @@ import { Failure } from '../ui/failure.tsx';
 import { Doorway } from './doorway.tsx';
 import type { Opened, SignedInProps } from './signed-in.tsx';
 
-/** Everything behind the sign-in screen is one download, fetched while the storage opens. */
+/** Everything behind the sign-in screen is one download. */
+export function loadSignedIn(): Promise<{ openApp: typeof openApp }> {
+  return import('./signed-in.tsx');
+}
+
 async function open(platform: Platform, account: Account): Promise<Opened> {
   const [signedIn, storage] = await Promise.all([
-    import('./signed-in.tsx'),
+    loadSignedIn(),
     platform.openStorage(account.userId).catch((cause: unknown) => {
       throw new StorageFailure(cause);
     }),

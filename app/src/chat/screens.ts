@@ -12,7 +12,7 @@ export const chatTab = defineTab({
   role: 'client',
   icon: MessageCircle,
   badge: ChatBadge,
-  component: ChatScreen,
+  getComponent: () => ChatScreen,
 });
 
 export const messagesTab = defineTab({
@@ -21,7 +21,7 @@ export const messagesTab = defineTab({
   role: 'coach',
   icon: MessageCircle,
   badge: InboxBadge,
-  component: InboxScreen,
+  getComponent: () => InboxScreen,
 });
 
 export const chatScreens = {
@@ -29,13 +29,13 @@ export const chatScreens = {
     path: 'messages/:threadId',
     title: 'chat.messages',
     under: ['Chat', 'Messages'],
-    component: ThreadScreen,
+    getComponent: () => ThreadScreen,
   }),
   Broadcast: defineScreen({
     path: 'messages/new',
     title: 'chat.schedule.title',
     role: 'coach',
     under: ['Messages'],
-    component: BroadcastScreen,
+    getComponent: () => BroadcastScreen,
   }),
 };

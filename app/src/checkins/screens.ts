@@ -9,19 +9,19 @@ export const checkInScreens = {
     title: 'checkIns.checkIn',
     role: 'coach',
     under: ['Programs'],
-    component: CheckInBuilderScreen,
+    getComponent: () => CheckInBuilderScreen,
   }),
   CheckIn: defineScreen({
     path: 'check-ins/:checkInId',
     title: 'checkIns.checkIn',
     role: 'client',
     under: ['Today'],
-    component: FillScreen,
+    getComponent: () => FillScreen,
   }),
   CheckInAnswer: defineScreen({
     path: 'check-in-answers/:answerId',
     title: 'checkIns.checkIn',
     under: ['Today', 'Clients'],
-    component: AnswerScreen,
+    getComponent: () => AnswerScreen,
   }),
 };

@@ -13,7 +13,7 @@ export const communitiesTab = defineTab({
   role: 'coach',
   icon: UsersRound,
   badge: RepliesBadge,
-  component: CommunitiesScreen,
+  getComponent: () => CommunitiesScreen,
 });
 
 const under = ['Chat', 'Communities'];
@@ -23,26 +23,26 @@ export const communityScreens = {
     path: 'communities/:communityId',
     title: 'communities.community',
     under,
-    component: CommunityScreen,
+    getComponent: () => CommunityScreen,
   }),
   Post: defineScreen({
     path: 'posts/:postId',
     title: 'communities.post',
     under,
-    component: PostScreen,
+    getComponent: () => PostScreen,
   }),
   Reports: defineScreen({
     path: 'communities/:communityId/reports',
     title: 'communities.review.title',
     role: 'coach',
     under,
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
   }),
   Members: defineScreen({
     path: 'communities/:communityId/members',
     title: 'communities.members.title',
     role: 'coach',
     under,
-    component: MembersScreen,
+    getComponent: () => MembersScreen,
   }),
 };

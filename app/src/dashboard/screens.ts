@@ -8,7 +8,7 @@ export const clientsTab = defineTab({
   title: 'dashboard.title',
   role: 'coach',
   icon: Users,
-  component: DashboardScreen,
+  getComponent: () => DashboardScreen,
 });
 
 export const dashboardScreens = {
@@ -17,6 +17,6 @@ export const dashboardScreens = {
     title: 'dashboard.client',
     role: 'coach',
     under: ['Clients'],
-    component: ClientScreen,
+    getComponent: () => ClientScreen,
   }),
 };

@@ -8,6 +8,6 @@ export const deviceScreens = {
     title: 'devices.title',
     role: 'client',
     under: ['Settings'],
-    component: DevicesScreen,
+    getComponent: () => DevicesScreen,
   }),
 };

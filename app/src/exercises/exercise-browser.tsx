@@ -1,9 +1,8 @@
 import { EQUIPMENT, MUSCLES } from '@coached/domain/exercises/exercise';
 import { type ExerciseFilter, matchesFilter } from '@coached/domain/exercises/filter';
-import { createExerciseSearch } from '@coached/domain/exercises/search';
 import { LIBRARY } from '@coached/domain/sync/scope';
 import { partition } from 'es-toolkit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '../navigation/use-go.ts';
 import { useOptions } from '../strings/use-say.ts';
@@ -16,7 +15,7 @@ import { useIsWide } from '../ui/theme.ts';
 import { Tile } from '../ui/tile.tsx';
 import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
 import { useExerciseFacts } from './use-exercise-facts.ts';
-import { useExercises } from './use-exercises.ts';
+import { searchAmong, useExercises } from './use-exercises.ts';
 import { useExerciseScope } from './use-own-exercises.ts';
 
 /** The library's exercises and the viewer's own, as pictures. */
@@ -25,7 +24,7 @@ export function ExerciseBrowser(): ReactNode {
   const go = useGo();
   const factsOf = useExerciseFacts();
   const exercises = useExercises(useExerciseScope());
-  const search = useMemo(() => createExerciseSearch([...exercises.values()]), [exercises]);
+  const search = searchAmong(exercises);
   const [filter, setFilter] = useState<ExerciseFilter & { query?: string }>({});
   const { query = '' } = filter;
   const found = search(query).filter((exercise) => matchesFilter(exercise, filter));

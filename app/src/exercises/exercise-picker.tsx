@@ -1,8 +1,7 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
-import { createExerciseSearch } from '@coached/domain/exercises/search';
 import { LIBRARY, type Scope } from '@coached/domain/sync/scope';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/button.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -10,7 +9,7 @@ import { Stack } from '../ui/layout.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { Caption } from '../ui/text.tsx';
 import { type ExerciseGroup, ExerciseRows } from './exercise-rows.tsx';
-import { useExercises } from './use-exercises.ts';
+import { searchAmong, useExercises } from './use-exercises.ts';
 
 interface Props {
   /** Whose exercises are offered beside the library's. */
@@ -35,7 +34,7 @@ export function ExercisePicker({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const exercises = useExercises(scope);
-  const search = useMemo(() => createExerciseSearch([...exercises.values()]), [exercises]);
+  const search = searchAmong(exercises);
   const [query, setQuery] = useState('');
   const isBlank = query.trim() === '';
   const matches = isBlank ? [] : search(query).slice(0, mostMatches);

@@ -1,10 +1,9 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
-import { createExerciseSearch } from '@coached/domain/exercises/search';
 import { accountScope, clientScope, type Scope } from '@coached/domain/sync/scope';
 import { usePerson } from '../accounts/person.tsx';
 import { useRole } from '../navigation/use-role.ts';
 import { useClient } from '../sync/use-client.ts';
-import { useExercises } from './use-exercises.ts';
+import { searchAmong, useExercises } from './use-exercises.ts';
 
 /** Where the viewer's own exercises are, in the role that they are in. */
 export function useOwnScope(): Scope {
@@ -17,17 +16,9 @@ export function useOwnExercises(): ReadonlyMap<string, Exercise> {
   return useExercises(useOwnScope());
 }
 
-const searches = new WeakMap<object, ReturnType<typeof createExerciseSearch>>();
-
-/** Every day of a program may ask: they share one index. */
 export function useOwnSearch(): (name: string) => Exercise[] {
   const all = useOwnExercises();
-  return (name) => {
-    if (name.trim() === '') return [];
-    const search = searches.get(all) ?? createExerciseSearch([...all.values()]);
-    searches.set(all, search);
-    return search(name);
-  };
+  return (name) => (name.trim() === '' ? [] : searchAmong(all)(name));
 }
 
 /** Whose exercises are on screen: the person's, unless that is a coach at work on their own. */

@@ -11,6 +11,7 @@ import { CheckMark } from '../ui/check-mark.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { Touchable } from '../ui/touchable.tsx';
+import { useFirstScreen } from '../ui/use-first-screen.ts';
 import { StreakCount } from './streak.tsx';
 import { useTicking } from './use-ticking.tsx';
 
@@ -32,7 +33,7 @@ export function CheckList({
   const { toggle, celebration } = useTicking();
   return (
     <Stack gap={0}>
-      {habits.map((habit) => {
+      {useFirstScreen(habits, 6).map((habit) => {
         const { id, title, goal, doneDays, streak } = habit;
         const reported = goal && activityOn(activity, day, goal.metric);
         return (

@@ -9,19 +9,19 @@ export const habitScreens = {
     title: 'habits.title',
     role: 'client',
     under: ['Today'],
-    component: HabitsScreen,
+    getComponent: () => HabitsScreen,
   }),
   HabitBuilder: defineScreen({
     path: 'habit-templates/:templateId',
     title: 'habits.habit',
     role: 'coach',
     under: ['Programs'],
-    component: HabitBuilderScreen,
+    getComponent: () => HabitBuilderScreen,
   }),
   Habit: defineScreen({
     path: 'habits/:habitId',
     title: 'habits.habit',
     under: ['Today', 'Clients'],
-    component: HabitScreen,
+    getComponent: () => HabitScreen,
   }),
 };

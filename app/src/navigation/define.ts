@@ -7,7 +7,8 @@ import type { Glyph } from '../ui/icon.tsx';
 export interface ScreenDefinition<Params = object> {
   path: string;
   title: MessageKey;
-  component(params: Params): ReactNode;
+  /** A function, so that the screen's modules run only when it is opened. */
+  getComponent(): { render(params: Params): ReactNode }['render'];
   /** Anyone without this role is told that they have no access. */
   role?: Role;
   /** The tabs that it belongs to, one for each role. The sidebar marks the one that it has. */

@@ -1,6 +1,6 @@
 import { noAccess } from '@coached/domain/contract/problem';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { createElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { CrashGuard } from '../monitoring/crash-guard.tsx';
@@ -16,10 +16,7 @@ interface Props {
 }
 
 /** Shows a screen to those with its role, and notes that they are now acting in that role. */
-export function Guarded({
-  screen: { component: Component, role, path },
-  params,
-}: Props): ReactNode {
+export function Guarded({ screen: { getComponent, role, path }, params }: Props): ReactNode {
   const { roles } = useViewer();
   const isAllowed = !role || roles.includes(role);
   const isFocused = useIsFocused();
@@ -30,7 +27,7 @@ export function Guarded({
   useEffect(() => {
     if (role && isAllowed && isFocused) rememberRole(role);
   }, [role, isAllowed, isFocused, rememberRole]);
-  const content = useMemo(() => <Component {...params} />, [Component, params]);
+  const content = useMemo(() => createElement(getComponent(), params), [getComponent, params]);
 
   // In a browser a covered tab would otherwise still take the keyboard's focus.
   const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';

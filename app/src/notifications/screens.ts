@@ -7,7 +7,11 @@ export const notificationScreens = {
     path: 'settings/notifications',
     title: 'notifications.settings.title',
     under: ['Settings'],
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
   }),
-  Open: defineScreen({ path: 'open/:kind/:id', title: 'app.loading', component: OpenScreen }),
+  Open: defineScreen({
+    path: 'open/:kind/:id',
+    title: 'app.loading',
+    getComponent: () => OpenScreen,
+  }),
 };

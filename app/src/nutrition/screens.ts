@@ -12,7 +12,7 @@ export const mealsTab = defineTab({
   title: 'nutrition.meals',
   role: 'client',
   icon: Utensils,
-  component: MealsScreen,
+  getComponent: () => MealsScreen,
 });
 
 export const mealPlansTab = defineTab({
@@ -20,7 +20,7 @@ export const mealPlansTab = defineTab({
   title: 'nutrition.mealPlans',
   role: 'coach',
   icon: Utensils,
-  component: MealPlansScreen,
+  getComponent: () => MealPlansScreen,
 });
 
 const planning = ['Meals', 'MealPlans'];
@@ -32,36 +32,36 @@ export const nutritionScreens = {
     title: 'nutrition.meals',
     role: 'coach',
     under: personal,
-    component: ClientDayScreen,
+    getComponent: () => ClientDayScreen,
   }),
   NutritionProfile: defineScreen({
     path: 'nutrition-profile',
     title: 'nutrition.profile.title',
     under: personal,
-    component: ProfileScreen,
+    getComponent: () => ProfileScreen,
   }),
   DraftMealPlan: defineScreen({
     path: 'draft-meal-plan',
     title: 'nutrition.diary.draftFor',
     under: personal,
-    component: DraftScreen,
+    getComponent: () => DraftScreen,
   }),
   MealPlanBuilder: defineScreen({
     path: 'meal-plans/:templateId',
     title: 'nutrition.plan.title',
     under: planning,
-    component: BuilderScreen,
+    getComponent: () => BuilderScreen,
   }),
   AssignMealPlan: defineScreen({
     path: 'meal-plans/:templateId/assign',
     title: 'nutrition.plan.title',
     under: planning,
-    component: AssignMealPlanScreen,
+    getComponent: () => AssignMealPlanScreen,
   }),
   Recipe: defineScreen({
     path: 'recipes/:recipeId',
     title: 'nutrition.recipe.title',
     under: planning,
-    component: RecipeScreen,
+    getComponent: () => RecipeScreen,
   }),
 };

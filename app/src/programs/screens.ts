@@ -14,7 +14,7 @@ export const programsTab = defineTab({
   title: 'programs.library',
   role: 'coach',
   icon: CalendarDays,
-  component: ProgramsScreen,
+  getComponent: () => ProgramsScreen,
 });
 
 export const programScreens = {
@@ -22,45 +22,45 @@ export const programScreens = {
     path: 'programs/:programId',
     title: 'programs.program',
     under: ['Train', 'Programs'],
-    component: ProgramScreen,
+    getComponent: () => ProgramScreen,
   }),
   ProgramEditor: defineScreen({
     path: 'programs/:programId/edit',
     title: 'programs.editor.title',
     role: 'coach',
     under: ['Programs'],
-    component: EditorScreen,
+    getComponent: () => EditorScreen,
   }),
   ExerciseEditor: defineScreen({
     path: 'exercises/:exerciseId/edit',
     title: 'exercises.editor.title',
     role: 'coach',
     under: ['Programs'],
-    component: ExerciseEditorScreen,
+    getComponent: () => ExerciseEditorScreen,
   }),
   StartProgram: defineScreen({
     path: 'programs/:programId/start',
     title: 'programs.startProgram',
     role: 'client',
     under: ['Train'],
-    component: StartScreen,
+    getComponent: () => StartScreen,
   }),
   Assign: defineScreen({
     path: 'assign/:programId?',
     title: 'programs.assign.title',
     role: 'coach',
-    component: AssignScreen,
+    getComponent: () => AssignScreen,
   }),
   ResumeProgram: defineScreen({
     path: 'plans/:enrollmentId/resume',
     title: 'programs.resumeProgram',
     under: ['Train', 'Clients'],
-    component: ResumeScreen,
+    getComponent: () => ResumeScreen,
   }),
   PlannedWorkout: defineScreen({
     path: 'planned/:workoutId',
     title: 'workouts.workout',
     under: ['Train', 'Clients'],
-    component: PlannedScreen,
+    getComponent: () => PlannedScreen,
   }),
 };

@@ -9,7 +9,7 @@ export const progressTab = defineTab({
   title: 'progress.title',
   role: 'client',
   icon: ChartLine,
-  component: ProgressScreen,
+  getComponent: () => ProgressScreen,
 });
 
 export const progressScreens = {
@@ -17,12 +17,12 @@ export const progressScreens = {
     path: 'photos/:photoId',
     title: 'progress.photos.photo',
     under: ['Progress', 'Clients'],
-    component: PhotoScreen,
+    getComponent: () => PhotoScreen,
   }),
   ComparePhotos: defineScreen({
     path: 'photos/:photoId/beside/:otherId',
     title: 'progress.photos.compare',
     under: ['Progress', 'Clients'],
-    component: CompareScreen,
+    getComponent: () => CompareScreen,
   }),
 };

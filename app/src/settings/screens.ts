@@ -9,24 +9,24 @@ export const settingsScreens = {
     path: 'settings',
     title: 'settings.title',
     under: ['Settings'],
-    component: SettingsScreen,
+    getComponent: () => SettingsScreen,
   }),
   Reminders: defineScreen({
     path: 'settings/reminders',
     title: 'reminders.title',
     under: ['Settings'],
-    component: RemindersScreen,
+    getComponent: () => RemindersScreen,
   }),
   Deletion: defineScreen({
     path: 'settings/delete',
     title: 'accounts.deletion.title',
     under: ['Settings'],
-    component: DeletionScreen,
+    getComponent: () => DeletionScreen,
   }),
   Security: defineScreen({
     path: 'settings/sign-in',
     title: 'accounts.security.title',
     under: ['Settings'],
-    component: SecurityScreen,
+    getComponent: () => SecurityScreen,
   }),
 };

@@ -7,5 +7,5 @@ export const todayTab = defineTab({
   title: 'today.title',
   role: 'client',
   icon: House,
-  component: TodayScreen,
+  getComponent: () => TodayScreen,
 });

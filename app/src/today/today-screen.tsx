@@ -13,6 +13,7 @@ import { DayTraining } from '../programs/plan/day-training.tsx';
 import { usePlan } from '../programs/plan/use-plan.ts';
 import { useDates } from '../time/use-dates.ts';
 import { WeekStrip } from '../time/week-strip.tsx';
+import { useHasPainted } from '../ui/use-first-screen.ts';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ export function TodayScreen(): ReactNode {
       <DayActivity day={day} />
       <DayCheckIns day={day} />
       <DayHabits day={day} />
-      <DayMeals day={day} />
+      {useHasPainted() && <DayMeals day={day} />}
     </TabScreen>
   );
 }

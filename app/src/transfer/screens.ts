@@ -7,12 +7,12 @@ export const transferScreens = {
     path: 'settings/import',
     title: 'transfer.title',
     under: ['Settings'],
-    component: ImportsScreen,
+    getComponent: () => ImportsScreen,
   }),
   Import: defineScreen({
     path: 'settings/import/:id',
     title: 'transfer.title',
     under: ['Settings'],
-    component: ImportScreen,
+    getComponent: () => ImportScreen,
   }),
 };

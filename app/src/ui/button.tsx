@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { type Color, RADIUS, TARGET, useColors } from './theme.ts';
+import { type Color, RADIUS, TARGET, useColors, useSurfaces } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 const KINDS = {
@@ -59,6 +59,7 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const colors = useColors();
+  const surfaces = useSurfaces();
   const { ink, surface } = KINDS[kind];
   return (
     <Touchable
@@ -74,7 +75,7 @@ export function Button({
         !iconOnly && styles.labelled,
         large && styles.large,
         grow && styles.grow,
-        surface && { backgroundColor: colors[surface] },
+        surface && surfaces[surface],
       ]}
     >
       {busy ? (

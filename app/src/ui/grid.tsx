@@ -44,6 +44,7 @@ export function Grid<Item extends { id: string }>({
       {...props}
       spaced
       items={rows}
+      firstScreenItems={columns > 1 ? 2 : undefined}
       renderItem={({ title, cells }) => (
         <>
           {title !== false && (

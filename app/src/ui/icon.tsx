@@ -1,9 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { type Color, RADIUS, type Tone, TONES, useColors } from './theme.ts';
+import { StyleSheet, View } from 'react-native';
+import { type Color, RADIUS, type Tone, TONES, useColors, useSurfaces } from './theme.ts';
 
 export type Glyph = LucideIcon;
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
+});
 
 interface Props {
   glyph: Glyph;
@@ -13,11 +17,7 @@ interface Props {
 
 /** Decoration only: what it means is said by the text or label beside it. */
 export function Icon({ glyph: Drawing, color = 'text', size = 20 }: Props): ReactNode {
-  return (
-    <View aria-hidden>
-      <Drawing color={useColors()[color]} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={useColors()[color]} size={size} />;
 }
 
 export function IconTile({
@@ -27,16 +27,7 @@ export function IconTile({
 }: Omit<Props, 'color'> & { tone?: Tone }): ReactNode {
   const { ink, surface } = TONES[tone];
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADIUS.control,
-        backgroundColor: useColors()[surface],
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[styles.tile, useSurfaces()[surface], { width: size, height: size }]}>
       <Icon glyph={glyph} color={ink} size={Math.round(size * 0.46)} />
     </View>
   );

@@ -1,8 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+const gaps = StyleSheet.create({
+  0: { gap: 0 },
+  2: { gap: 2 },
+  4: { gap: 4 },
+  8: { gap: 8 },
+  12: { gap: 12 },
+  16: { gap: 16 },
+  20: { gap: 20 },
+  24: { gap: 24 },
+  32: { gap: 32 },
+});
+
 export interface LayoutProps extends ViewProps {
-  gap?: 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24 | 32;
+  gap?: keyof typeof gaps;
   /** Takes the space that its siblings leave. */
   grow?: boolean;
 }
@@ -15,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 export function Stack({ gap = 12, grow, style, ...props }: LayoutProps): ReactNode {
-  return <View {...props} style={[{ gap }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({

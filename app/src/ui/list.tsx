@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIST_SCROLLING } from './keyboard';
@@ -36,6 +36,19 @@ interface Props<Item> {
   onEndReached?: () => void;
 }
 
+function Content<Value>({
+  item,
+  renderItem,
+}: {
+  item: Value;
+  renderItem: (item: Value) => ReactNode;
+}): ReactNode {
+  return renderItem(item);
+}
+
+// On the web, a list renders all its rows again each time that it adds some. `memo` forgets generics.
+const Drawn = memo(Content) as typeof Content;
+
 /** A list that can grow: only the rows in sight are drawn. It needs a parent with a set height. */
 export function List<Item extends { id: string }>({
   items,
@@ -64,7 +77,7 @@ export function List<Item extends { id: string }>({
                 ]
           }
         >
-          {renderItem(item)}
+          <Drawn item={item} renderItem={renderItem} />
         </View>
       )}
       ListEmptyComponent={empty ?? undefined}

@@ -30,3 +30,8 @@ button:focus-visible {
 textarea {
   field-sizing: content;
 }
+
+/* As on a phone. */
+svg {
+  flex-shrink: 0;
+}

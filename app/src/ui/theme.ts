@@ -1,3 +1,4 @@
+import { mapValues, memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import {
   type ImageStyle,
@@ -108,8 +109,13 @@ export function useIsWide(): boolean {
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheetIn = memoize((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetIn(useColors());
   };
 }
+
+/** A style from a sheet is a ready class name on the web. An inline one is worked out on each render. */
+export const useSurfaces = makeStyles((colors) =>
+  mapValues(colors, (backgroundColor) => ({ backgroundColor })),
+);

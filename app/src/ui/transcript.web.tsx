@@ -2,6 +2,9 @@ import { zip } from 'es-toolkit';
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { SCROLLS_BY_KEYBOARD } from './keyboard';
 import type { TranscriptProps } from './transcript-props.ts';
+import { useHasPainted } from './use-first-screen.ts';
+
+const FIRST_SCREEN_ITEMS = 14;
 
 /** A reversed column measures its scrolling from the end, so older items come in without a jump. */
 export function Transcript<Item extends { id: string }>({
@@ -42,6 +45,7 @@ export function Transcript<Item extends { id: string }>({
   });
   const hasTarget = index >= 0;
   useLayoutEffect(() => scroll(), [target, hasTarget]);
+  const firstDrawn = useHasPainted() || target.id ? 0 : items.length - FIRST_SCREEN_ITEMS;
 
   return (
     <div
@@ -52,8 +56,10 @@ export function Transcript<Item extends { id: string }>({
       style={{ display: 'flex', flex: '1 1 0', flexDirection: 'column-reverse', overflowY: 'auto' }}
     >
       <div ref={lines}>
-        {items.map((item) => (
-          <div key={item.id}>{renderItem(item)}</div>
+        {items.map((item, place) => (
+          <div key={item.id} hidden={place < firstDrawn}>
+            {place >= firstDrawn && renderItem(item)}
+          </div>
         ))}
       </div>
     </div>

@@ -14,7 +14,7 @@ export const trainTab = defineTab({
   title: 'workouts.train',
   role: 'client',
   icon: Dumbbell,
-  component: TrainScreen,
+  getComponent: () => TrainScreen,
 });
 
 export const workoutScreens = {
@@ -23,42 +23,42 @@ export const workoutScreens = {
     title: 'workouts.workout',
     role: 'client',
     immersive: true,
-    component: PlayerScreen,
+    getComponent: () => PlayerScreen,
   }),
   Summary: defineScreen({
     path: 'workouts/:logId/summary',
     title: 'workouts.summary',
     role: 'client',
-    component: SummaryScreen,
+    getComponent: () => SummaryScreen,
   }),
   WorkoutLog: defineScreen({
     path: 'workouts/:logId',
     title: 'workouts.workout',
     under: ['Train', 'Clients'],
-    component: LogScreen,
+    getComponent: () => LogScreen,
   }),
   CorrectLog: defineScreen({
     path: 'workouts/:logId/correct',
     title: 'workouts.correction.title',
     role: 'client',
     under: ['Train'],
-    component: CorrectionScreen,
+    getComponent: () => CorrectionScreen,
   }),
   Exercise: defineScreen({
     path: 'exercises/:exerciseId',
     title: 'workouts.exercise.title',
-    component: ExerciseScreen,
+    getComponent: () => ExerciseScreen,
   }),
   Muscles: defineScreen({
     path: 'muscles',
     title: 'workouts.muscles.weekly',
     under: ['Train', 'Clients'],
-    component: MusclesScreen,
+    getComponent: () => MusclesScreen,
   }),
   WorkoutSettings: defineScreen({
     path: 'settings/workouts',
     title: 'workouts.settings.title',
     role: 'client',
-    component: WorkoutSettingsScreen,
+    getComponent: () => WorkoutSettingsScreen,
   }),
 };

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { createStore } from 'tinybase/store';
 import type { Operation } from '../storage/storage.ts';
 
@@ -12,31 +13,39 @@ export interface View {
   subscribe(listener: () => void): () => void;
 }
 
+const RECORDS = 'records';
+
 export function createView(): View {
-  // Records are kept whole, as one cell: TinyBase's cells cannot tell nested changes apart.
+  // A record is one cell, since cells cannot tell nested changes apart, and a table is one row of
+  // them: TinyBase takes several times as long over a new row as over a new cell.
   const store = createStore();
   const lists = new Map<string, readonly unknown[]>();
-  const parsed = new Map<string, unknown>();
+  const parsedIn = memoize((_table: string) => new Map<string, { json: string; value: unknown }>());
 
   function value<Value>(table: string, id: string): Value | undefined {
-    const key = `${table} ${id}`;
-    const json = store.getCell(table, id, 'json');
+    const json = store.getCell(RECORDS, table, id);
     if (typeof json !== 'string') return undefined;
-    if (!parsed.has(key)) parsed.set(key, JSON.parse(json));
+    const parsed = parsedIn(table);
+    if (parsed.get(id)?.json !== json) parsed.set(id, { json, value: JSON.parse(json) });
     // Callers name the type that they stored in this table.
-    return parsed.get(key) as Value;
+    return parsed.get(id)?.value as Value;
   }
 
-  // A mutator listener runs before all others, so no subscriber sees a stale object.
-  store.addRowListener(
-    null,
-    null,
-    (_, table, id) => {
-      lists.delete(table);
-      parsed.delete(`${table} ${id}`);
-    },
-    true,
-  );
+  function applyOne(operation: Operation): void {
+    const { table } = operation;
+    if (operation.kind === 'put') {
+      store.setCell(RECORDS, table, operation.id, operation.json);
+    } else if (operation.kind === 'delete') {
+      store.delCell(RECORDS, table, operation.id);
+      parsedIn(table).delete(operation.id);
+    } else {
+      store.delRow(RECORDS, table);
+      parsedIn(table).clear();
+    }
+  }
+
+  // A mutator listener runs before all others, so no subscriber sees a stale list.
+  store.addRowListener(RECORDS, null, (_store, _records, table) => lists.delete(table), true);
 
   return {
     value,
@@ -44,21 +53,13 @@ export function createView(): View {
       if (!lists.has(table))
         lists.set(
           table,
-          store.getRowIds(table).map((id) => value(table, id)),
+          store.getCellIds(RECORDS, table).map((id) => value(table, id)),
         );
       // As in `value`.
       return lists.get(table) as readonly Value[];
     },
-    has: (table, id) => store.hasRow(table, id),
-    apply(operations) {
-      store.transaction(() => {
-        for (const each of operations) {
-          if (each.kind === 'put') store.setCell(each.table, each.id, 'json', each.json);
-          else if (each.kind === 'delete') store.delRow(each.table, each.id);
-          else store.delTable(each.table);
-        }
-      });
-    },
+    has: (table, id) => store.hasCell(RECORDS, table, id),
+    apply: (operations) => store.transaction(() => operations.forEach(applyOne)),
     subscribe(listener) {
       const id = store.addTablesListener(() => listener());
       return () => void store.delListener(id);

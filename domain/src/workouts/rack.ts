@@ -1,8 +1,8 @@
-import { minBy, orderBy, range, round } from 'es-toolkit';
+import { memoize, minBy, orderBy, range, round } from 'es-toolkit';
 import { choice, type Infer, integer, list, record } from '../contract/fields.ts';
 import type { Exercise } from '../exercises/exercise.ts';
 import { type Quantity, quantitySchema } from '../units/quantity.ts';
-import { toStored, UNIT_SYSTEMS, type UnitSystem, unitOf } from '../units/units.ts';
+import { toStored, UNIT_SYSTEMS, unitOf, type UnitSystem } from '../units/units.ts';
 
 export const RACK_QUANTITIES = {
   barKg: { dimension: 'weight', min: 0, max: 50 },
@@ -83,7 +83,7 @@ export interface Loading {
 }
 
 /** Every total that the bar can hold, each with its fewest plates. Heaviest-first would miss some. */
-function loadings({ barKg, plates }: Rack): Loading[] {
+function findLoadings({ barKg, plates }: Rack): Loading[] {
   const byTotal = new Map<number, Loading>([[round(barKg, 2), { totalKg: barKg, platesKg: [] }]]);
   for (const { weightKg, pairs } of orderBy(plates, ['weightKg'], ['asc'])) {
     for (const lighter of Array.from(byTotal.values())) {
@@ -98,6 +98,9 @@ function loadings({ barKg, plates }: Rack): Loading[] {
   }
   return orderBy([...byTotal.values()], ['totalKg'], ['asc']);
 }
+
+// Every set of a workout asks, and a lifter has few racks.
+const loadings = memoize(findLoadings, { getCacheKey: (from) => JSON.stringify(from) });
 
 /** The nearest that the bar and plates come to a weight; of two as near, the lighter. */
 export function loadBar(weightKg: number, from: Rack): Loading {

@@ -32,6 +32,7 @@ export function PlanSection(): ReactNode {
   return (
     <List
       items={coming}
+      firstScreenItems={1}
       renderItem={(workout) => <WorkoutRow workout={workout} />}
       empty={null}
       header={

@@ -58,6 +58,7 @@ export function MeasurementsSection(): ReactNode {
     <>
       <List
         items={entries}
+        firstScreenItems={3}
         header={entries.length > 0 && <Overview />}
         renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpened(entry)} />}
         onEndReached={loadMore}

@@ -19,6 +19,7 @@ import { Card } from '../../ui/card.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Stats } from '../../ui/stats.tsx';
+import { useFirstScreen, useHasPainted } from '../../ui/use-first-screen.ts';
 import { useAmounts } from '../../units/use-amounts.ts';
 import { MuscleBars } from '../muscles/muscle-bars.tsx';
 import { Feedback } from './feedback.tsx';
@@ -64,7 +65,7 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
       <LogAchievements log={log} />
       <Recordings log={log} />
       <Feedback key={log.id} log={log} />
-      {log.exercises.map((exercise) => (
+      {useFirstScreen(log.exercises, 2).map((exercise) => (
         <Card key={exercise.id} flush role="group" aria-label={exercise.name}>
           <Row gap={0} style={styles.title}>
             <Stack grow>
@@ -86,8 +87,12 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
           </View>
         </Card>
       ))}
-      {muscles.length > 0 && <MuscleBars muscles={muscles} />}
-      <Discussion topic={workoutTopic(log)} />
+      {useHasPainted() && (
+        <>
+          {muscles.length > 0 && <MuscleBars muscles={muscles} />}
+          <Discussion topic={workoutTopic(log)} />
+        </>
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useBlockTags } from '../../programs/use-block-tags.ts';
 import { Empty } from '../../ui/empty.tsx';
 import type { Scroller } from '../../ui/keyboard';
 import { Section } from '../../ui/screen.tsx';
+import { useFirstScreen, useHasPainted } from '../../ui/use-first-screen.ts';
 import { AddExercise } from './choose-exercise.tsx';
 import { ClosedExercise } from './closed-exercise.tsx';
 import { OpenExercise } from './open-exercise.tsx';
@@ -55,7 +56,7 @@ export function ExerciseList({
           text={t('workouts.player.emptyHint')}
         />
       )}
-      {items.map(({ id }, index) =>
+      {useFirstScreen(items, items.findIndex(({ id }) => id === openId) + 1).map(({ id }, index) =>
         id === openId ? (
           <View
             key={id}
@@ -67,8 +68,12 @@ export function ExerciseList({
           <ClosedExercise key={id} itemId={id} tag={tags.get(id)?.label} />
         ),
       )}
-      <AddExercise count={items.length} />
-      {footer}
+      {useHasPainted() && (
+        <>
+          <AddExercise count={items.length} />
+          {footer}
+        </>
+      )}
     </Section>
   );
 }
