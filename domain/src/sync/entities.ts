@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { profiles } from '../accounts/profile.ts';
 import { badges } from '../achievements/badge.ts';
 import { exerciseRecords, personalBests } from '../achievements/record.ts';
@@ -104,12 +105,14 @@ export function entityOf(name: EntityName): Entity {
   return entities[name] as unknown as Entity;
 }
 
-export function parentOf(name: EntityName): { entity: EntityName; field: string } | undefined {
-  const { parent } = entityOf(name);
-  const entity = ENTITY_NAMES.find((candidate) => entities[candidate] === parent?.entity);
-  return parent && entity && { entity, field: parent.field };
-}
+export const parentOf = memoize(
+  (name: EntityName): { entity: EntityName; field: string } | undefined => {
+    const { parent } = entityOf(name);
+    const entity = ENTITY_NAMES.find((candidate) => entities[candidate] === parent?.entity);
+    return parent && entity && { entity, field: parent.field };
+  },
+);
 
-export function entitiesIn(kind: ScopeKind): EntityName[] {
-  return ENTITY_NAMES.filter((name) => entityOf(name).scopes.includes(kind));
-}
+export const entitiesIn = memoize((kind: ScopeKind): readonly EntityName[] =>
+  ENTITY_NAMES.filter((name) => entityOf(name).scopes.includes(kind)),
+);

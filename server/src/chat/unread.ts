@@ -1,21 +1,19 @@
 import { attachmentOf, type ChatMessage } from '@coached/domain/chat/message';
 import type { Notification } from '@coached/domain/notifications/notification';
-import type { NotificationSettings } from '@coached/domain/notifications/settings';
+import {
+  type NotificationSettings,
+  USUAL_NOTIFICATIONS,
+} from '@coached/domain/notifications/settings';
 import { excerpt } from '@coached/domain/strings/excerpt';
-import { threadScope } from '@coached/domain/sync/scope';
+import { clientScope, threadScope } from '@coached/domain/sync/scope';
 import { addMs, HOUR_MS, type Instant, msBetween } from '@coached/domain/time/instant';
-import { sql } from 'kysely';
-import { emailOf, profileOf } from '../accounts/users.ts';
+import { emailOf } from '../accounts/users.ts';
+import { query } from '../database/query.ts';
 import type { Database } from '../database/schema.ts';
 import { enqueue, type Job } from '../jobs/job.ts';
-import {
-  notificationSettingsOf,
-  pushSessionsOf,
-  pushToUser,
-  whenAwake,
-} from '../notifications/people.ts';
+import { pushToUser, whenAwake } from '../notifications/people.ts';
 import type { Services } from '../services.ts';
-import { otherPerson } from './threads.ts';
+import { tableOf } from '../sync/tables.ts';
 
 /** Someone who is looking at a thread has marked a new message read well within this. */
 const LOOKING_MS = 3000;
@@ -30,6 +28,7 @@ interface Sending {
 interface Waiting extends Sending {
   recipientId: string;
   senderName: string;
+  hasDevice: boolean;
   settings: NotificationSettings;
   since: Instant;
   newest: Pick<ChatMessage, 'text' | 'imageKey' | 'videoKey'>;
@@ -37,18 +36,29 @@ interface Waiting extends Sending {
 
 async function waitingFrom(db: Database, sending: Sending): Promise<Waiting | undefined> {
   const { threadId, senderId } = sending;
-  const sent = sql`messages where scope = ${threadScope(threadId)} and sender_id = ${senderId}`;
-  const {
-    rows: [newest],
-  } = await sql<Waiting['newest'] & { since: Instant }>`
-    select text, image_key, video_key, min(sent_at) over () as since from ${sent}
-      and sent_at > coalesce((select max(sent_at) from ${sent} and read_at is not null), '-infinity')
-    order by sent_at desc limit 1`.execute(db);
-  const recipientId = newest && (await otherPerson(db, threadId, senderId));
-  if (!recipientId) return undefined;
-  const { displayName: senderName } = await profileOf(db, senderId);
-  const settings = await notificationSettingsOf(db, recipientId);
-  return { ...sending, recipientId, senderName, settings, since: newest.since, newest };
+  const sent = 'messages where scope = $1 and sender_id = $2';
+  const [found] = await query<Omit<Waiting, keyof Sending>>(
+    db,
+    `select newest.*, recipient_id,
+      (select display_name from profiles where scope = $3) as sender_name,
+      exists(select from push_addresses where user_id = recipient_id) as has_device,
+      coalesce((
+        select ${tableOf('notificationSettings').json} from notification_settings
+        where scope = 'account:' || recipient_id
+      ), $5) as settings
+    from (
+      select json_build_object('text', text, 'imageKey', image_key, 'videoKey', video_key) as newest,
+        min(sent_at) over () as since
+      from ${sent}
+        and sent_at > coalesce((select max(sent_at) from ${sent} and read_at is not null), '-infinity')
+      order by sent_at desc limit 1
+    ) newest, (
+      select case when coach_id = $2 then client_id else coach_id end as recipient_id
+      from coach_links where id = $4
+    ) link`,
+    [threadScope(threadId), senderId, clientScope(senderId), threadId, USUAL_NOTIFICATIONS],
+  );
+  return found && { ...sending, ...found };
 }
 
 async function mailOnce(
@@ -96,9 +106,9 @@ export const tellOfUnread: Job<Sending> = {
     const { db, clock, t } = services;
     const waiting = await waitingFrom(db, sending);
     if (!waiting) return;
-    const { recipientId, settings, since } = waiting;
+    const { recipientId, settings, since, hasDevice } = waiting;
     const now = clock();
-    const hasDevice = (await pushSessionsOf(db, recipientId)).length > 0;
+
     const dueAt = hasDevice ? await whenAwake(db, recipientId, now) : addMs(since, MAIL_AFTER_MS);
     if (dueAt > now) await lookForUnread(db, sending, msBetween(now, dueAt));
     else if (hasDevice) await pushToUser(db, recipientId, pushOf(waiting, t), now);

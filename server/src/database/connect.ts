@@ -26,6 +26,7 @@ export function connectDatabase(url: string, log: Pick<FastifyBaseLogger, 'warn'
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
+    pipeline: true,
     types: columnTypes(),
     // Compiling a query takes longer than any of ours takes to run.
     options: '-c jit=off -c timezone=UTC',

@@ -1,5 +1,6 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { pipelining } from './pipelining.ts';
 
 const MAX_PREPARED = 500;
 
@@ -20,9 +21,10 @@ export function preparing(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
+      const run = pipelining(client);
       // A statement without parameters may be several, which cannot be prepared.
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        run({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
       return {
         // Kysely's other overload is for cursors, which nothing here uses.
         query: query as unknown as PostgresPoolClient['query'],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { i18n } from 'i18next';
 import type { Monitor } from '../monitoring/sentry.ts';
 import type { Settings } from '../settings.ts';
@@ -35,6 +35,7 @@ export async function createHttp(
   const sendProblem = problemSender(t);
   const http = Fastify({
     logger: loggerOptions(settings, monitor),
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
@@ -46,13 +47,14 @@ export async function createHttp(
   http.server.maxConnections = settings.maxConnections;
   hangUpWhileClosing(http);
   http.setErrorHandler(sendProblem);
-  if (monitor)
-    http.addHook('onResponse', async (request, reply) =>
-      monitor.trace(routeName(request), reply.elapsedTime),
-    );
+  http.addHook('onResponse', (request, reply, done) => {
+    request.log.info({ req: request, res: reply, responseTime: reply.elapsedTime }, 'Answered');
+    monitor?.trace(routeName(request), reply.elapsedTime);
+    done();
+  });
   // Another site's form can post plain text without asking first, but not JSON.
   http.removeContentTypeParser('text/plain');
-  await addHeaders(http, settings);
+  addHeaders(http, settings);
   await http.register(cookie);
   await http.register(compress, { encodings: ['zstd', 'gzip'], globalDecompression: false });
   await acceptSockets(http);

@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings.ts';
 
 const PERMISSIONS = 'camera=(self), microphone=(self), geolocation=(), payment=(), usb=()';
 
-export async function addHeaders(http: FastifyInstance, settings: Settings): Promise<void> {
-  await http.register(helmet, {
+export function addHeaders(http: FastifyInstance, settings: Settings): void {
+  // Fastify's own plugin for it would work the headers out again for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         upgradeInsecureRequests: null,
@@ -27,6 +28,6 @@ export async function addHeaders(http: FastifyInstance, settings: Settings): Pro
   });
   http.addHook('onRequest', (request, reply, done) => {
     void reply.header('permissions-policy', PERMISSIONS).header('x-request-id', request.id);
-    done();
+    secure(request.raw, reply.raw, () => done());
   });
 }

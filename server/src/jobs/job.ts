@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { send } from '../database/query.ts';
 import type { Database } from '../database/schema.ts';
 import type { Services } from '../services.ts';
 
@@ -24,12 +24,17 @@ export async function enqueue<Payload extends object>(
   payload: Payload,
   { delayMs = 0, key }: Timing = {},
 ): Promise<void> {
-  await sql`
-    select graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts ?? null},
-      run_at => now() + ${Math.max(0, delayMs)} * interval '1 millisecond',
-      job_key => ${key === undefined ? null : `${job.name} ${key}`}
-    )`.execute(db);
+  await send(
+    db,
+    `select from graphile_worker.add_job(
+      $1, $2, max_attempts => $3, run_at => now() + $4 * interval '1 millisecond', job_key => $5
+    )`,
+    [
+      job.name,
+      JSON.stringify(payload),
+      job.maxAttempts,
+      Math.max(0, delayMs),
+      key && `${job.name} ${key}`,
+    ],
+  );
 }

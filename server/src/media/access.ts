@@ -21,7 +21,7 @@ export async function maySee(
 ): Promise<boolean> {
   if (ownerOf(key) === userId) return true;
   const { rows } = await sql`
-    select from (${NAMED_IN_SCOPES}) named join ${SCOPE_READERS} readers using (scope)
+    select from (${NAMED_IN_SCOPES}) named join ${sql.raw(SCOPE_READERS)} readers using (scope)
     where key = ${key} and user_id = ${userId} limit 1`.execute(db);
   if (rows.length > 0) return true;
   for (const feature of features) if (await feature.grantsMedia?.(db, userId, key)) return true;

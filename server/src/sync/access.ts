@@ -1,11 +1,11 @@
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { LIBRARY, ownScopes, type Relation, type Scope } from '@coached/domain/sync/scope';
-import { sql } from 'kysely';
+import { query } from '../database/query.ts';
 import type { Database } from '../database/schema.ts';
 import type { Actor } from '../http/handler.ts';
 
 /** Who may read each scope but the library, as rows of `scope`, `user_id` and `relation`. */
-export const SCOPE_READERS = sql`(
+export const SCOPE_READERS = `(
   select id as scope, owner_id as user_id, 'owner' as relation from scopes
   union all
   select scope, coach_id, 'coach' from profiles where coach_id is not null
@@ -27,9 +27,11 @@ export async function relationsTo(
   for (const scope of ownScopes(userId)) relations.set(scope, 'owner');
   const others = scopes.filter((scope) => !relations.has(scope));
   if (others.length === 0) return relations;
-  const { rows } = await sql<{ scope: Scope; relation: Relation }>`
-    select scope, relation from ${SCOPE_READERS} readers
-    where scope = any(${others}) and user_id = ${userId}`.execute(db);
+  const rows = await query<{ scope: Scope; relation: Relation }>(
+    db,
+    `select scope, relation from ${SCOPE_READERS} readers where scope = any($1) and user_id = $2`,
+    [others, userId],
+  );
   for (const { scope, relation } of rows) relations.set(scope, relation);
   return relations;
 }

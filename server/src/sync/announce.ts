@@ -1,6 +1,7 @@
 import type { LiveEvent } from '@coached/domain/sync/live';
 import type { Scope } from '@coached/domain/sync/scope';
 import { sql } from 'kysely';
+import { query } from '../database/query.ts';
 import type { Database } from '../database/schema.ts';
 import type { Services } from '../services.ts';
 import { SCOPE_READERS } from './access.ts';
@@ -30,14 +31,15 @@ export function announceMoved(
   if (moved.length === 0) return;
   const scopes = moved.map(({ id }) => id);
   const versions = moved.map(({ version }) => version);
-  sql`
-    select pg_notify(${SIGNAL_CHANNEL}, json_build_object(
+  query(
+    db,
+    `select pg_notify($1, json_build_object(
       'userId', user_id,
       'moved', scope,
-      'after', (${versions}::bigint[])[array_position(${scopes}::text[], scope)]
+      'after', ($3::bigint[])[array_position($2::text[], scope)]
     )::text)
     from ${SCOPE_READERS} readers
-    where scope = any(${scopes}) and user_id is not null`
-    .execute(db)
-    .catch((err: unknown) => log.warn({ err }, 'Could not announce a change'));
+    where scope = any($2) and user_id is not null`,
+    [SIGNAL_CHANNEL, scopes, versions],
+  ).catch((err: unknown) => log.warn({ err }, 'Could not announce a change'));
 }

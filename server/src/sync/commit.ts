@@ -1,10 +1,10 @@
-import { validate } from '@coached/domain/contract/validate';
 import { applyChange, type Change, latestStamp, type RowState } from '@coached/domain/sync/change';
-import { ENTITY_NAMES, type EntityName, entityOf } from '@coached/domain/sync/entities';
+import { ENTITY_NAMES, type EntityName } from '@coached/domain/sync/entities';
 import type { AnyRow } from '@coached/domain/sync/entity';
 import type { Scope } from '@coached/domain/sync/scope';
 import type { Instant } from '@coached/domain/time/instant';
 import { withArrivals } from './arrival.ts';
+import { validateEdited } from './edited.ts';
 import { deletesOfChildren, withoutOrphans } from './family.ts';
 import { buryRows, storeRows } from './put.ts';
 import { readStates } from './read.ts';
@@ -56,8 +56,8 @@ async function commitEntity(
     const current = after.get(change.id) ?? before.get(change.id) ?? ABSENT;
     const next = applyChange(current, change, stamp ?? latestStamp(current, writer.now));
     if (next === current) continue;
-    // Two valid edits can still merge into a row that is not.
-    if (rowIn(current) && rowIn(next)) validate(entityOf(entity).schema, rowIn(next));
+    if (current.kind === 'live' && next.kind === 'live')
+      validateEdited(entity, current.row, next.row);
     after.set(change.id, next);
   }
 
@@ -79,8 +79,10 @@ export async function commitChanges(
   changes: readonly Change[],
   stamp?: Instant,
 ): Promise<void> {
+  const byEntity = Map.groupBy(changes, ({ entity }) => entity);
   for (const entity of ENTITY_NAMES) {
-    const own = changes.filter((change) => change.entity === entity);
+    const own = byEntity.get(entity);
+    if (!own) continue;
     const kept = await withoutOrphans(writer.db, scope, entity, own);
     if (kept.length > 0) await commitEntity(writer, scope, entity, kept, stamp);
   }

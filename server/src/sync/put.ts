@@ -3,7 +3,7 @@ import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
 import type { Instant } from '@coached/domain/time/instant';
 import { differenceBy, isEqual } from 'es-toolkit';
-import { query } from '../database/query.ts';
+import { send } from '../database/query.ts';
 import { tableOf } from './tables.ts';
 import type { Writer } from './writer.ts';
 
@@ -24,7 +24,7 @@ export async function storeRows(
   const updates = [...columns.values(), 'version', 'stamps']
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
-  await query(
+  await send(
     writer.db,
     `insert into ${name} select * from json_populate_recordset(null::${name}, $1)
      on conflict (scope, id) do update set ${updates.join(', ')}`,
@@ -41,7 +41,7 @@ export async function buryRows(
   if (rows.length === 0) return;
   const counter = writer.counterOf(scope);
   const tombstones = rows.map((row) => ({ ...row, scope, entity, version: ++counter.version }));
-  await query(
+  await send(
     writer.db,
     `with deleted as (delete from ${tableOf(entity).name} where scope = $1 and id = any($2))
      insert into tombstones select * from json_populate_recordset(null::tombstones, $3)

@@ -3,6 +3,7 @@ import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
 import type { Instant } from '@coached/domain/time/instant';
 import { sql } from 'kysely';
+import { send } from '../database/query.ts';
 import type { Database } from '../database/schema.ts';
 import type { Actor } from '../http/handler.ts';
 import type { Services } from '../services.ts';
@@ -55,9 +56,11 @@ async function lockCounters(db: Database, scopes: readonly Scope[]): Promise<Cou
 async function saveCounters(db: Database, counters: readonly Counter[]): Promise<void> {
   const ids = counters.map(({ id }) => id);
   const versions = counters.map(({ version }) => version);
-  await sql`
-    update scopes set version = (${versions}::bigint[])[array_position(${ids}::text[], id)]
-    where id = any(${ids})`.execute(db);
+  await send(
+    db,
+    'update scopes set version = ($2::bigint[])[array_position($1::text[], id)] where id = any($1)',
+    [ids, versions],
+  );
 }
 
 /**

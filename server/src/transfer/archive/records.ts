@@ -43,7 +43,7 @@ export interface ExportedTable {
 async function ownMessages(db: Database, userId: string): Promise<Fields[]> {
   const { rows } = await sql<{ row: Fields }>`
     select ${sql.raw(tableOf('messages').json)}::jsonb || jsonb_build_object('thread', scope) as row
-    from messages join ${SCOPE_READERS} readers using (scope)
+    from messages join ${sql.raw(SCOPE_READERS)} readers using (scope)
     where user_id = ${userId} and sender_id = ${userId} order by sent_at`.execute(db);
   return rows.map(({ row }) => row);
 }

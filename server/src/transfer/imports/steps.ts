@@ -75,9 +75,7 @@ function storePlan(
     case 'roster':
       return storeRoster(writer, userId, plan);
     case 'archive':
-      return storeRestore(writer, userId, plan).catch((error: Error & { code?: string }) => {
-        throw error.code === UNIQUE_VIOLATION ? new Refusal(accountChanged) : error;
-      });
+      return storeRestore(writer, userId, plan);
   }
 }
 
@@ -94,6 +92,8 @@ export function storeImport(
       writeScopes(services, ownScopes(key.userId), async (writer) => {
         const undoing = await storePlan(writer, key.userId, plan, matches);
         await advance(writer.db, key, 'storing', { state: 'done', undoing });
+      }).catch((error: Error & { code?: string }) => {
+        throw error.code === UNIQUE_VIOLATION ? new Refusal(accountChanged) : error;
       });
     await (plan.kind === 'archive'
       ? withRestoredMedia(services, { path: paths.upload, files: plan.media, onProgress }, store)
