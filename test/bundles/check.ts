@@ -4,13 +4,11 @@ import { registerHooks } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { gzipSync } from 'node:zlib';
 import { execa } from 'execa';
+import { kilobytesToSignIn, SIGN_IN_BUDGET_KB } from '../harness/bundle.ts';
 
 // Checks that the app bundles for phones, that the built web app is small enough, and that nothing
 // shipped holds development code. Build the web app first.
-
-const SIGN_IN_BUDGET_KB = 500;
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
 const web = join(root, 'app/dist');
@@ -51,14 +49,7 @@ for await (const file of glob(join(root, 'server/src/**/*.ts'), {
 assertShippable('The server', [...serverSources], /^server\/src\/server\.ts/);
 
 assertShippable('The web app', await sourcesIn(join(web, '**/*.js.map')), /^\/?app\/index\.tsx/);
-const scripts = (await readFile(join(web, 'index.html'), 'utf8')).matchAll(
-  /<script src="([^"]+)"/g,
-);
-const sizes = await Array.fromAsync(
-  scripts,
-  async ([, path]) => gzipSync(await readFile(join(web, path))).length,
-);
-const signInKb = Math.round(sizes.reduce((total, size) => total + size) / 1000);
+const signInKb = await kilobytesToSignIn();
 console.log(
   `JavaScript up to the sign-in screen: ${signInKb} kB gzipped, of ${SIGN_IN_BUDGET_KB} allowed`,
 );

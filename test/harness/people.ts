@@ -7,7 +7,7 @@ import type { Intent, Write } from '@coached/domain/sync/write';
 import { callFor } from '@coached/domain/sync/write-routes';
 import { dayIn } from '@coached/domain/time/day';
 import { startSession } from '@coached/server/accounts/sessions';
-import { emailOf } from '@coached/server/accounts/users';
+import { emailOf, profileOf } from '@coached/server/accounts/users';
 import type { TestServer } from './server.ts';
 
 export type Host = Pick<TestServer, 'url' | 'services'>;
@@ -34,6 +34,13 @@ export async function newPerson(server: Host, role: Role, answers: Partial<Profi
   const { timezone = middayZone(services.clock()) } = answers;
   const displayName = role === 'coach' ? 'Casey Coach' : 'Robin Client';
   const userId = await createPerson(services, { email, role, displayName, ...answers, timezone });
+  return signedInAs(server, userId);
+}
+
+export async function signedInAs(server: Host, userId: string) {
+  const { services } = server;
+  const email = await emailOf(services.db, userId);
+  const { timezone } = await profileOf(services.db, userId);
   const token = await startSession(services, userId);
   const api = apiOf(server, { userId, token });
   return {
@@ -55,16 +62,6 @@ export async function newPerson(server: Host, role: Role, answers: Partial<Profi
       });
       return api.call(route, input);
     },
-  };
-}
-
-export async function signedInAs(server: Host, userId: string) {
-  const token = await startSession(server.services, userId);
-  return {
-    userId,
-    token,
-    email: await emailOf(server.services.db, userId),
-    api: apiOf(server, { userId, token }),
   };
 }
 
