@@ -10,9 +10,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { newDisk } from '../harness/device.ts';
 import { newFiles } from '../harness/files.ts';
-import type { World } from './world.ts';
+import type { Showroom } from '../harness/showroom.ts';
 
-export const world: World = JSON.parse(process.env.WORLD ?? '');
+export const world: Showroom = JSON.parse(process.env.WORLD ?? '');
 
 /** Node's own, from outside the sandbox. Expo's `fetch` has no native half here. */
 const { fetch, WebSocket } = runInThisContext('globalThis');
@@ -21,7 +21,7 @@ async function nothing() {}
 
 /** Starts the app as this person, on a phone whose every port is a stand-in. */
 export async function launch(
-  person: keyof World['accounts'] | null,
+  person: keyof Showroom['accounts'] | null,
   { tapped }: { tapped?: Subject } = {},
 ) {
   let offsetMs = world.clockOffsetMs;

@@ -3,8 +3,10 @@ import { expect, test } from '@jest/globals';
 import { getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { difference, mapValues } from 'es-toolkit';
-import { launch, openLink, tap } from './phone.tsx';
-import { type Visit, VISITS } from './visits.ts';
+import { type Visit, visitsIn } from '../harness/visits.ts';
+import { launch, openLink, tap, world } from './phone.tsx';
+
+const VISITS = visitsIn(world);
 
 async function pay([path, shows, ...taps]: Visit) {
   await openLink(path);

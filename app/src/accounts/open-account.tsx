@@ -8,7 +8,7 @@ import { Doorway } from './doorway.tsx';
 import type { Opened, SignedInProps } from './signed-in.tsx';
 
 /** Everything behind the sign-in screen is one download. */
-export function loadSignedIn(): Promise<{ openApp: typeof openApp }> {
+export function loadSignedIn(): Promise<typeof import('./signed-in.tsx')> {
   return import('./signed-in.tsx');
 }
 

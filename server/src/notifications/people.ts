@@ -11,10 +11,7 @@ import type { Database } from '../database/schema.ts';
 import { readRows } from '../sync/read.ts';
 import { queuePushes } from './deliver.ts';
 
-export async function notificationSettingsOf(
-  db: Database,
-  userId: string,
-): Promise<NotificationSettings> {
+async function notificationSettingsOf(db: Database, userId: string): Promise<NotificationSettings> {
   const [stored] = await readRows(db, accountScope(userId), 'notificationSettings');
   return stored ?? USUAL_NOTIFICATIONS;
 }
@@ -25,7 +22,7 @@ export async function whenAwake(db: Database, userId: string, now: Instant): Pro
   return afterQuietHours(await notificationSettingsOf(db, userId), timezone, now);
 }
 
-export function pushSessionsOf(db: Database, userId: string): Promise<{ sessionId: string }[]> {
+function pushSessionsOf(db: Database, userId: string): Promise<{ sessionId: string }[]> {
   return db.selectFrom('pushAddresses').select('sessionId').where('userId', '=', userId).execute();
 }
 
