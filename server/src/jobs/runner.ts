@@ -26,8 +26,21 @@ function optionsFor(jobs: readonly Job<never>[], services: Services): RunnerOpti
   return {
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
-    // Unbatched, a job's outcome that cannot be stored is an unhandled rejection, which ends the server.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    pollInterval: 300,
+    preset: {
+      worker: {
+        // Without the delay, every runner of every server would ask for each new job, due or not.
+        // One that is added during the delay waits for the next poll.
+        localQueue: {
+          size: JOBS_AT_ONCE,
+          ttl: 2000,
+          refetchDelay: { durationMs: 100, maxAbortThreshold: Infinity },
+        },
+        // Unbatched, a job's outcome that cannot be stored is an unhandled rejection, which ends the server.
+        completeJobBatchDelay: 20,
+        failJobBatchDelay: 0,
+      },
+    },
     // Its own lines quote errors' messages, which can hold personal data.
     logger: new Logger(() => () => {}),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
