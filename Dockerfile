@@ -12,4 +12,4 @@ ENV HOST=0.0.0.0 MEDIA_FOLDER=/media/coached
 VOLUME /media/coached
 USER node
 EXPOSE 3000
-CMD ["node", "--max-semi-space-size=8", "--heap-growing-percent=30", "server/src/main.ts"]
+CMD ["node", "--max-semi-space-size=8", "server/src/main.ts"]

@@ -1,7 +1,7 @@
 import { badgesForBests } from '@coached/domain/achievements/badge';
 import type { PersonalBest } from '@coached/domain/achievements/record';
 import type { Scope } from '@coached/domain/sync/scope';
-import { sql } from 'kysely';
+import { query } from '../database/query.ts';
 import { replaceRows } from '../sync/put.ts';
 import type { Writer } from '../sync/writer.ts';
 
@@ -11,14 +11,8 @@ export async function awardBestBadges(
   newBests: readonly PersonalBest[],
 ): Promise<void> {
   if (newBests.length === 0) return;
-  const { total, earnedIds } = await writer.db
-    .selectFrom('exerciseRecords')
-    .select([
-      sql<number>`sum(new_best_count)`.as('total'),
-      sql<string[]>`array(select id::text from badges where scope = ${scope})`.as('earnedIds'),
-    ])
-    .where('scope', '=', scope)
-    .executeTakeFirstOrThrow();
+  const [{ total = 0, earnedIds = [] } = {}] = await query<{ total: number; earnedIds: string[] }>(writer.db, `select sum(new_best_count) as total, array(select id::text from badges where scope = $1) as earned_ids
+    from exercise_records where scope = $1`, [scope]);
   const after = badgesForBests(newBests, total, earnedIds);
   await replaceRows(writer, scope, 'badges', { before: [], after });
 }

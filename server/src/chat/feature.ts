@@ -1,3 +1,5 @@
+import { query } from '../database/query.ts';
+
 import {
   flood,
   listThreads,
@@ -19,14 +21,8 @@ import { messagesWith, otherPerson, threadsOf } from './threads.ts';
 import { lookForUnread, tellOfUnread } from './unread.ts';
 
 async function refuseFlood({ db, now }: Writer, scope: Scope, senderId: string): Promise<void> {
-  const { recent } = await db
-    .selectFrom('messages')
-    .select(({ fn }) => fn.countAll<number>().as('recent'))
-    .where('scope', '=', scope)
-    .where('senderId', '=', senderId)
-    .where('sentAt', '>', addMs(now, -MINUTE_MS))
-    .executeTakeFirstOrThrow();
-  if (recent > MESSAGES_PER_MINUTE) throw new Refusal(flood);
+  const beyond = await query(db, 'select from messages where scope = $1 and sender_id = $2 and sent_at > $3 offset $4', [scope, senderId, addMs(now, -MINUTE_MS), MESSAGES_PER_MINUTE]);
+if (beyond.length > 0) throw new Refusal(flood);
 }
 
 export const chat: Feature = {
