@@ -4,10 +4,11 @@ import type { Feature } from '../feature.ts';
 import { handle } from '../http/handler.ts';
 import { dashboardClients } from './clients.ts';
 import { handOverPrivateRows, PRIVATE_ENTITIES, settlePrivateRows } from './private-rows.ts';
+import { refreshDashboards } from './refresh.ts';
 
 export const dashboard: Feature = {
   tables: { clientSummaries: { holder: { user: ['clientId'] } } },
-  jobs: [handOverPrivateRows],
+  jobs: [refreshDashboards, handOverPrivateRows],
   effects: Object.fromEntries(PRIVATE_ENTITIES.map((entity) => [entity, settlePrivateRows])),
   handlers: [
     handle(getDashboard, async (_, { services, actor }) => ({
