@@ -33,7 +33,7 @@ export function CheckList({
   const { toggle, celebration } = useTicking();
   return (
     <Stack gap={0}>
-      {useFirstScreen(habits, 6).map((habit) => {
+      {useFirstScreen(habits, 14).map((habit) => {
         const { id, title, goal, doneDays, streak } = habit;
         const reported = goal && activityOn(activity, day, goal.metric);
         return (
