@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { CrashGuard } from '../monitoring/crash-guard.tsx';
 import { useOpeningTrace } from '../monitoring/use-monitor.ts';
+import { useHasPainted } from '../ui/use-first-screen.ts';
 import { DeadEnd } from './dead-end.tsx';
 import type { ScreenDefinition } from './define.ts';
 import { useGo } from './use-go.ts';
@@ -29,12 +30,15 @@ export function Guarded({ screen: { getComponent, role, path }, params }: Props)
   }, [role, isAllowed, isFocused, rememberRole]);
   const content = useMemo(() => createElement(getComponent(), params), [getComponent, params]);
 
+  // A link opens its screen over the home tab, which can wait.
+  const isWanted = useHasPainted() || isFocused;
+
   // In a browser a covered tab would otherwise still take the keyboard's focus.
   const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';
   return (
     <View style={{ flex: 1, display }}>
       <CrashGuard onLeave={() => go.toTab(home)}>
-        {isAllowed ? content : <DeadEnd problem={noAccess} />}
+        {isAllowed ? isWanted && content : <DeadEnd problem={noAccess} />}
       </CrashGuard>
     </View>
   );

@@ -6,19 +6,24 @@ import type { Color } from './theme.ts';
 
 const OPENABLE = /^(https?|mailto):/i;
 
+/** Most text fails this, and spares a screen the slow setting up of the link finder. */
+const MAY_LINK = /\S[.:]\S/;
+
 /** What a person wrote, exactly as typed, with its web and mail addresses tappable. */
 export function LinkedText({ children, color }: { children: string; color?: Color }): ReactNode {
   return (
     <Text selectable color={color}>
-      {tokenize(children).map((token) =>
-        token.isLink && OPENABLE.test(token.toHref('https')) ? (
-          <Link key={token.startIndex()} url={token.toHref('https')}>
-            {token.toString()}
-          </Link>
-        ) : (
-          token.toString()
-        ),
-      )}
+      {!MAY_LINK.test(children)
+        ? children
+        : tokenize(children).map((token) =>
+            token.isLink && OPENABLE.test(token.toHref('https')) ? (
+              <Link key={token.startIndex()} url={token.toHref('https')}>
+                {token.toString()}
+              </Link>
+            ) : (
+              token.toString()
+            ),
+          )}
     </Text>
   );
 }

@@ -8,7 +8,7 @@ function admits(userId: string | RawBuilder<unknown>): RawBuilder<boolean> {
   return sql`(
     community.audience = 'everyone' or community.owner_id = ${userId} or exists (
       select from coach_links
-      where client_id = ${userId} and coach_id = community.owner_id and ended_at is null
+      where client_id = ${userId} and coach_id = community.owner_id and ended_at is null offset 0
     )
   )`;
 }
