@@ -57,7 +57,11 @@ function encode(
   return { path: rest.length > 0 ? `${path}?${new URLSearchParams(rest)}` : path };
 }
 
-export async function decode<Output>(response: Response): Promise<Output> {
+/** What the server answered to a request. It rejects with a Refusal or a NoAnswer. */
+export async function answerTo<Output>(request: Promise<Response>): Promise<Output> {
+  const response = await request.catch((cause: unknown) => {
+    throw new NoAnswer(undefined, cause);
+  });
   const isProblem = response.headers.get('content-type')?.startsWith(PROBLEM_CONTENT_TYPE);
   if (!response.ok && !isProblem) throw new NoAnswer(response.status);
   const body: Output & Problem = await response.json().catch((cause: unknown) => {
@@ -72,21 +76,17 @@ export function createApi(connection: Connection): Api {
   return {
     async call(route, input) {
       const { path, body } = encode(route, input);
-      const response = await connection
-        .fetch(connection.serverUrl + path, {
-          method: route.method,
-          headers: {
-            ...accountHeaders(connection),
-            [VERSION_HEADER]: String(API_VERSION),
-            ...(body && { 'content-type': 'application/json' }),
-          },
-          body,
-          signal: AbortSignal.timeout(TIMEOUT_MS),
-        })
-        .catch((cause: unknown) => {
-          throw new NoAnswer(undefined, cause);
-        });
-      return decode(response);
+      const request = connection.fetch(connection.serverUrl + path, {
+        method: route.method,
+        headers: {
+          ...accountHeaders(connection),
+          [VERSION_HEADER]: String(API_VERSION),
+          ...(body && { 'content-type': 'application/json' }),
+        },
+        body,
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
+      return answerTo(request);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@coached/domain/contract/problem';
+import { sayWith } from '@coached/domain/strings/message';
 import { createTranslator } from '@coached/domain/strings/translator';
 import { type Clock, toInstant } from '@coached/domain/time/instant';
 import { AdminError } from './operating/error.ts';
@@ -29,8 +30,7 @@ try {
 } catch (error) {
   process.exitCode = 1;
   if (error instanceof Refusal) {
-    const { key, values = {} } = error.problem.message;
-    console.error(createTranslator('en').t(key, values));
+    console.error(sayWith(createTranslator('en').t)(error.problem.message));
   } else {
     console.error(error instanceof AdminError ? error.message : error);
   }

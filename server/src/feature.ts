@@ -1,3 +1,5 @@
+import type { LiveEvent } from '@coached/domain/sync/live';
+import type { Scope, ScopeKind } from '@coached/domain/sync/scope';
 import type { FastifyInstance } from 'fastify';
 import type { TableDeclarations } from './database/catalogue.ts';
 import type { Database } from './database/schema.ts';
@@ -17,6 +19,10 @@ export interface Feature {
   tables?: TableDeclarations;
   /** Whether it lets a user see a file. Synced rows need none: their readers see what they name. */
   grantsMedia?(db: Database, userId: string, key: string): Promise<boolean>;
+  /** What sockets are told when a scope of this kind has moved on from a version, in place of only that. */
+  liveEvents?: Partial<
+    Record<ScopeKind, (db: Database, scope: Scope, after: number) => Promise<LiveEvent>>
+  >;
   /** For what the contract cannot describe: files, sockets, and paths that others dictate. */
   mount?(http: FastifyInstance, services: Services): void | Promise<void>;
 }

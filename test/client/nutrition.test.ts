@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { dayDiary } from '@coached/client/nutrition/diary';
 import { commit } from '@coached/dev/demo/step';
-import { type Diary, nutritionDay } from '@coached/domain/nutrition/day';
+import { type Diary, DIARY_TABLES, nutritionDay } from '@coached/domain/nutrition/day';
 import { allergyWarnings } from '@coached/domain/nutrition/plan';
 import { listAllergies } from '@coached/domain/nutrition/routes';
 import { createRow } from '@coached/domain/sync/change';
@@ -22,8 +22,6 @@ import { refusalOf, serverForFile } from '../harness/suite.ts';
 const server = await serverForFile();
 beforeEach(() => server.clock.set(MONDAY_NOON));
 
-const TABLES = ['mealPlans', 'mealTicks', 'mealSwaps', 'foodEntries', 'nutritionEntries'] as const;
-
 /** A client who has had a banana for breakfast planned since Monday 1 March. */
 async function onAPlan() {
   const { coach, client } = await coachAndClient(server);
@@ -39,7 +37,7 @@ async function onAPlan() {
   }
   function day(monthDay: string) {
     const diary = Object.fromEntries(
-      TABLES.map((table) => [table, device.rows(client.scope, table)]),
+      DIARY_TABLES.map((table) => [table, device.rows(client.scope, table)]),
     ) as Diary;
     return nutritionDay(diary, toDay(`2027-${monthDay}`));
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { decode } from '@coached/client/api';
+import { answerTo } from '@coached/client/api';
 import { newKey } from '@coached/domain/media/key';
 import type { MediaKind } from '@coached/domain/media/limits';
 import { beginDownload, beginUpload } from '@coached/domain/media/routes';
@@ -26,7 +26,7 @@ export async function upload(
 ) {
   const key = newKey(person.userId, randomUUID());
   const { path } = await person.api.call(beginUpload, { key, kind, bytes: body.length });
-  await decode(await fetch(url + path, { method: 'PUT', body: new Uint8Array(body) }));
+  await answerTo(fetch(url + path, { method: 'PUT', body: new Uint8Array(body) }));
   return key;
 }
 

@@ -1,4 +1,4 @@
-import { decode } from '@coached/client/api';
+import { answerTo } from '@coached/client/api';
 import type { ImportAnswers } from '@coached/domain/transfer/questions';
 import {
   answerImport,
@@ -66,7 +66,7 @@ export async function previewFile(
     name: 'export.csv',
     bytes: body.length,
   });
-  await decode(await fetch(url + path, { method: 'PUT', body }));
+  await answerTo(fetch(url + path, { method: 'PUT', body }));
   const first = await settled(person, id);
   if (!answers) return first;
   await person.api.call(answerImport, { id, answers });

@@ -1,9 +1,13 @@
-import { type Achievements, achievementsOf } from '@coached/client/achievements/achievements';
+import {
+  ACHIEVEMENT_TABLES,
+  type Achievements,
+  achievementsOf,
+} from '@coached/client/achievements/achievements';
 import { BEFORE_ALL_LOGS, canReplay, needsReplay } from '@coached/client/achievements/replay';
 import { useMemo } from 'react';
 import { usePerson } from '../accounts/person.tsx';
 import { useClient, useSelected } from '../sync/use-client.ts';
-import { useRows, useShelf } from '../sync/use-rows.ts';
+import { useShelf, useTables } from '../sync/use-rows.ts';
 
 export function useAchievements(): Achievements {
   const client = useClient();
@@ -14,18 +18,9 @@ export function useAchievements(): Achievements {
     useSelected(() => needsReplay(client, scope)) ? BEFORE_ALL_LOGS : today,
   );
   const replays = useSelected(() => canReplay(client, scope));
-  const workoutLogs = useRows(scope, 'workoutLogs');
-  const exerciseRecords = useRows(scope, 'exerciseRecords');
-  const personalBests = useRows(scope, 'personalBests');
-  const badges = useRows(scope, 'badges');
+  const sources = useTables(scope, ACHIEVEMENT_TABLES);
   return useMemo(
-    () =>
-      achievementsOf(
-        client,
-        scope,
-        { workoutLogs, exerciseRecords, personalBests, badges },
-        replays,
-      ),
-    [client, scope, workoutLogs, exerciseRecords, personalBests, badges, replays],
+    () => achievementsOf(client, scope, sources, replays),
+    [client, scope, sources, replays],
   );
 }

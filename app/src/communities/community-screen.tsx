@@ -9,13 +9,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { useGo } from '../navigation/use-go.ts';
+import { Unanswered } from '../sync/answered.tsx';
 import { useAnswer } from '../sync/use-answer.ts';
 import { usePages } from '../sync/use-pages.ts';
 import { Banner } from '../ui/banner.tsx';
 import { Button } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
-import { Empty, Loading } from '../ui/empty.tsx';
-import { ErrorBanner, Failure } from '../ui/failure.tsx';
+import { Empty } from '../ui/empty.tsx';
+import { ErrorBanner } from '../ui/failure.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { LinkedText } from '../ui/linked-text.tsx';
 import { Section } from '../ui/screen.tsx';
@@ -118,7 +119,7 @@ export function CommunityScreen({ communityId }: { communityId: string }): React
   if (!found)
     return (
       <DetailScreen title={t('communities.community')}>
-        {error ? <Failure error={error} onRetry={refetch} /> : <Loading />}
+        <Unanswered error={error} refetch={refetch} />
       </DetailScreen>
     );
   const isJoined = found.standing !== 'visitor';

@@ -1,8 +1,10 @@
+import { bundledPath } from '@coached/domain/media/bundled';
 import type { ReactNode } from 'react';
 import { Image, type ImageProps, StyleSheet } from 'react-native';
-import { useMediaUrl } from '../media/use-media-url.ts';
+import { usePlatform } from '../platform/platform.ts';
 
 interface Props extends Pick<ImageProps, 'style' | 'onError'> {
+  /** Always a bundled one, since the server makes no poster of an uploaded video. */
   posterKey: string;
 }
 
@@ -10,7 +12,7 @@ interface Props extends Pick<ImageProps, 'style' | 'onError'> {
 export function Poster({ posterKey, style, onError }: Props): ReactNode {
   return (
     <Image
-      source={{ uri: useMediaUrl(posterKey) }}
+      source={{ uri: usePlatform().network.serverUrl + bundledPath(posterKey) }}
       alt=""
       onError={onError}
       resizeMode="contain"

@@ -1,4 +1,10 @@
-import { EQUIPMENT, type Muscle, MUSCLES } from '@coached/domain/exercises/exercise';
+import {
+  EQUIPMENT,
+  LOADS,
+  MEASURES,
+  type Muscle,
+  MUSCLES,
+} from '@coached/domain/exercises/exercise';
 import { useOptions } from '../strings/use-say.ts';
 import type { Option } from '../ui/chips.tsx';
 
@@ -6,14 +12,8 @@ export function useFactOptions(): Record<'measure' | 'load' | 'equipment', Optio
   muscles: Option<Muscle>[];
 } {
   return {
-    measure: useOptions(
-      ['reps', 'time', 'distance'],
-      (each) => `workouts.ownExercise.measures.${each}`,
-    ),
-    load: useOptions(
-      ['weighted', 'bodyweight', 'added', 'assisted'],
-      (each) => `workouts.ownExercise.loads.${each}`,
-    ),
+    measure: useOptions(MEASURES, (each) => `workouts.ownExercise.measures.${each}`),
+    load: useOptions(LOADS, (each) => `workouts.ownExercise.loads.${each}`),
     equipment: useOptions(EQUIPMENT, (each) => `exercises.equipment.${each}`),
     muscles: useOptions(MUSCLES, (each) => `exercises.muscles.${each}`),
   };

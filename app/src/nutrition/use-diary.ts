@@ -1,20 +1,13 @@
-import type { Diary } from '@coached/domain/nutrition/day';
+import { type Diary, DIARY_TABLES } from '@coached/domain/nutrition/day';
 import { planOn } from '@coached/domain/nutrition/plan';
 import type { NutritionProfile } from '@coached/domain/nutrition/profile';
 import type { Day } from '@coached/domain/time/day';
 import { usePerson } from '../accounts/person.tsx';
 import { useRole } from '../navigation/use-role.ts';
-import { useRow, useRows, useShelf } from '../sync/use-rows.ts';
+import { useRow, useRows, useShelf, useTables } from '../sync/use-rows.ts';
 
 export function useDiary(): Diary {
-  const { scope } = usePerson();
-  return {
-    mealPlans: useRows(scope, 'mealPlans'),
-    mealTicks: useRows(scope, 'mealTicks'),
-    mealSwaps: useRows(scope, 'mealSwaps'),
-    foodEntries: useRows(scope, 'foodEntries'),
-    nutritionEntries: useRows(scope, 'nutritionEntries'),
-  };
+  return useTables(usePerson().scope, DIARY_TABLES);
 }
 
 /** Brings days from before the working set into the diary. */

@@ -1,12 +1,12 @@
-import type { Message, MessageKey } from '@coached/domain/strings/message';
-import { useCallback } from 'react';
+import { type MessageKey, type Say, sayWith } from '@coached/domain/strings/message';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../ui/chips.tsx';
 
 /** Puts a rule's or the server's Message into the user's language. */
-export function useSay(): (message: Message) => string {
+export function useSay(): Say {
   const { t } = useTranslation();
-  return useCallback(({ key, values }) => t(key, values ?? {}), [t]);
+  return useMemo(() => sayWith(t), [t]);
 }
 
 /** Labels each of some values with the string that `keyOf` names. */

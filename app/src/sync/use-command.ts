@@ -1,7 +1,9 @@
 import type { Work } from '@coached/client/sync/command';
 import type { ActionInput, ActionName } from '@coached/domain/sync/actions';
+import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
-import { useAttempt } from '../ui/use-attempt.ts';
+import { useTranslation } from 'react-i18next';
+import { useAttempt, useUndoable } from '../ui/use-attempt.ts';
 import { useClient } from './use-client.ts';
 
 /** Gives a function that does one action in a scope. */
@@ -17,4 +19,20 @@ export function useCommand(): (work: Work) => void {
   const client = useClient();
   const attempt = useAttempt();
   return (work) => attempt(client.command(work));
+}
+
+/** Gives a function that deletes a row, says so by its name, and offers to bring it back. */
+export function useDeleteRow<Name extends EntityName>(
+  scope: Scope,
+  entity: Name,
+): (row: Row<Name>, name: string) => void {
+  const { t } = useTranslation();
+  const client = useClient();
+  const undoable = useUndoable();
+  return (row, name) =>
+    undoable(
+      client.command((command) => command.delete(scope, entity, row.id)),
+      t('app.removed', { name }),
+      () => client.command((command) => command.create(scope, entity, row)),
+    );
 }

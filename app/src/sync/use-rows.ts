@@ -1,6 +1,9 @@
+import type { Tables } from '@coached/domain/sync/action';
 import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
+import { zipObject } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useAttempt } from '../ui/use-attempt.ts';
 import { useClient, useSelected } from './use-client.ts';
 
@@ -17,6 +20,22 @@ export function useRow<Name extends EntityName>(
   id: string,
 ): Row<Name> | undefined {
   return useSelected((client) => client.rows(scope, entity).find((row) => row.id === id));
+}
+
+const together = weakMapMemoize((names: readonly EntityName[], ...rows: unknown[]) =>
+  zipObject(names, rows),
+);
+
+/** Several entities' rows, as the same object until one of them changes. `names` must be a constant. */
+export function useTables<Name extends EntityName>(
+  scope: Scope,
+  names: readonly Name[],
+): Tables<Name> {
+  const tables = useSelected((client) =>
+    together(names, ...names.map((name) => client.rows(scope, name))),
+  );
+  // Each name was paired with its own rows.
+  return tables as Tables<Name>;
 }
 
 /** Runs a load, and tells when it is done. */

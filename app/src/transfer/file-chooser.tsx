@@ -1,4 +1,4 @@
-import { decode, NoAnswer } from '@coached/client/api';
+import { answerTo } from '@coached/client/api';
 import { beginImport } from '@coached/domain/transfer/routes';
 import { useMutation } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
@@ -29,12 +29,7 @@ export function FileChooser(): ReactNode {
     async mutationFn({ file, stop }: { file: ChosenDocument; stop: AbortController }) {
       setShare(0);
       const { id, path } = await api.call(beginImport, pick(file, ['name', 'bytes']));
-      const response = await file
-        .upload(serverUrl + path, { signal: stop.signal, onProgress: setShare })
-        .catch((cause: unknown) => {
-          throw new NoAnswer(undefined, cause);
-        });
-      await decode(response);
+      await answerTo(file.upload(serverUrl + path, { signal: stop.signal, onProgress: setShare }));
       return id;
     },
   });

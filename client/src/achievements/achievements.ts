@@ -16,7 +16,14 @@ export interface Achievements {
   badges: Badge[];
 }
 
-type Sources = Tables<'workoutLogs' | 'exerciseRecords' | 'personalBests' | 'badges'>;
+export const ACHIEVEMENT_TABLES = [
+  'workoutLogs',
+  'exerciseRecords',
+  'personalBests',
+  'badges',
+] as const;
+
+type Sources = Tables<(typeof ACHIEVEMENT_TABLES)[number]>;
 
 function sourcesOf(client: Client, scope: Scope): Sources {
   return {

@@ -11,6 +11,7 @@ import { compact } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Client } from '../client.ts';
 import { defineDraft } from '../store/drafts.ts';
+import { sharingRounds } from '../sync/rounds.ts';
 import type { HealthStore } from './health-store.ts';
 
 /** Health Connect gives no more than this from before it was connected. */
@@ -103,7 +104,6 @@ export function createHealthSync(
     });
   }
 
-  let waiting: Promise<void> | undefined;
   return {
     connect: () =>
       inTurn(async () => {
@@ -117,12 +117,8 @@ export function createHealthSync(
         });
         await store.setWaking(true);
       }),
-    // A store tells of each type by itself, so those who ask while a sync runs share the next.
-    sync: () =>
-      (waiting ??= inTurn(() => {
-        waiting = undefined;
-        return sync();
-      })),
+    // A store tells of each type by itself, so many ask at once.
+    sync: sharingRounds(inTurn, sync),
     disconnect: () =>
       inTurn(async () => {
         await client.api.call(endConnection, { id: store.name });

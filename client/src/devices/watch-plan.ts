@@ -5,7 +5,7 @@ import {
 } from '@coached/domain/devices/watch/messages';
 import { offerWorkout } from '@coached/domain/devices/watch/offer';
 import { isDueOn } from '@coached/domain/habits/schedule';
-import { message, type Message } from '@coached/domain/strings/message';
+import { message, type Say } from '@coached/domain/strings/message';
 import { clientScope } from '@coached/domain/sync/scope';
 import { type Day, dayIn, daysFrom } from '@coached/domain/time/day';
 import type { RunningWorkout } from '@coached/domain/workouts/running/workout';
@@ -50,7 +50,7 @@ function workoutOn(
 }
 
 /** Today and tomorrow, so that the watch can start a day with the phone out of reach. */
-export function watchPlan(client: Client, say: (message: Message) => string): WatchPlan {
+export function watchPlan(client: Client, say: Say): WatchPlan {
   const scope = clientScope(client.userId);
   const days = client.rows(scope, 'profiles').flatMap(({ timezone, units }) =>
     daysFrom(dayIn(timezone, client.now()), 2).map((date, nth) => ({

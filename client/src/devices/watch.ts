@@ -1,6 +1,6 @@
 import type { WatchPlan } from '@coached/domain/devices/watch/messages';
-import type { Message } from '@coached/domain/strings/message';
-import { throttle, isEqual } from 'es-toolkit';
+import type { Say } from '@coached/domain/strings/message';
+import { isEqual, throttle } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Client } from '../client.ts';
 import { takePost } from './watch-events.ts';
@@ -17,11 +17,7 @@ export interface WatchLink {
 }
 
 /** Keeps the watch's plan up to date and stores what it logs, until the function it gives is called. */
-export function serveWatch(
-  client: Client,
-  link: WatchLink,
-  say: (message: Message) => string,
-): () => void {
+export function serveWatch(client: Client, link: WatchLink, say: Say): () => void {
   const inTurn = pLimit(1);
   let sent: WatchPlan | undefined;
   const update = throttle(

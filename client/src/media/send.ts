@@ -2,7 +2,7 @@ import { defineProblem, isRefusal, noAccess, Refusal } from '@coached/domain/con
 import type { MediaKind } from '@coached/domain/media/limits';
 import { beginUpload } from '@coached/domain/media/routes';
 import pRetry from 'p-retry';
-import { decode, NoAnswer } from '../api.ts';
+import { answerTo } from '../api.ts';
 import type { Transfer } from './files.ts';
 import type { MediaParts } from './parts.ts';
 
@@ -24,13 +24,7 @@ export async function sendFile(
 
   async function withNewUrl(): Promise<void> {
     const { path } = await api.call(beginUpload, file);
-    if (path === null) return;
-    const response = await files
-      .upload(file.key, serverUrl + path, transfer)
-      .catch((cause: unknown) => {
-        throw new NoAnswer(undefined, cause);
-      });
-    await decode(response);
+    if (path !== null) await answerTo(files.upload(file.key, serverUrl + path, transfer));
   }
 
   // A URL can expire while the app is asleep.

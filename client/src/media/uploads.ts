@@ -9,6 +9,7 @@ import type { Operation, Reader } from '../storage/storage.ts';
 import { defineTable } from '../store/table.ts';
 import { afterFailure, onlyWaits } from '../sync/failures.ts';
 import { type Delivery, UNTRIED } from '../sync/outbox.ts';
+import { sharingRounds } from '../sync/rounds.ts';
 import { hasFailed } from '../sync/unsent.ts';
 import { dropFiles, heldFiles, trimFiles } from './held.ts';
 import type { MediaParts } from './parts.ts';
@@ -47,7 +48,6 @@ export function createUploadQueue(parts: MediaParts, onProgress: () => void): Up
   const { store, files, clock } = parts;
   const inTurn = pLimit(1);
   let current: { key: string; share: number; stop: AbortController } | undefined;
-  let nextRound: Promise<void> | undefined;
   let isHalting = false;
 
   async function attempt({ delivery, ...file }: Upload): Promise<Operation[]> {
@@ -78,7 +78,6 @@ export function createUploadQueue(parts: MediaParts, onProgress: () => void): Up
   }
 
   async function round(): Promise<void> {
-    nextRound = undefined;
     for (const { key } of sortBy(uploads.all(store.view), ['key'])) {
       const upload = uploads.one(store.view, key);
       if (isHalting || !upload || upload.delivery.state === 'refused') continue;
@@ -105,7 +104,7 @@ export function createUploadQueue(parts: MediaParts, onProgress: () => void): Up
     },
     waiting: () => uploads.all(store.view),
     progressOf: (key) => (current?.key === key ? current.share : undefined),
-    send: () => (nextRound ??= inTurn(round)),
+    send: sharingRounds(inTurn, round),
     retryFailed: () =>
       store.write(async (reader) =>
         (await uploads.list(reader))

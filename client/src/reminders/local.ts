@@ -1,7 +1,7 @@
 import type { LocalNotification } from '@coached/domain/notifications/notification';
 import { notificationOf, type Reminder, STALE_MS } from '@coached/domain/reminders/coming';
 import { type HeldReminder, holdReminders } from '@coached/domain/reminders/routes';
-import type { Message } from '@coached/domain/strings/message';
+import type { Say } from '@coached/domain/strings/message';
 import { addMs } from '@coached/domain/time/instant';
 import type { Client } from '../client.ts';
 import { defineDraft } from '../store/drafts.ts';
@@ -38,7 +38,7 @@ export async function holdLocally(
   client: Client,
   alarms: Alarms,
   reminders: readonly Reminder[],
-  say: (message: Message) => string,
+  say: Say,
 ): Promise<void> {
   const now = client.now();
   const coming = reminders.filter(({ dueAt }) => dueAt > now).slice(0, MAX_HELD);

@@ -10,6 +10,7 @@ import { statusOf } from './failures.ts';
 import type { Following } from './following.ts';
 import { pull } from './pull.ts';
 import { push } from './push.ts';
+import { sharingRounds } from './rounds.ts';
 
 /** How the last round of sync ended. */
 export type Contact =
@@ -47,7 +48,6 @@ function contactAfter(error: unknown): Contact {
 export function createEngine(device: Device, following: Following, onStatus: () => void): Engine {
   const inTurn = pLimit(1);
   let status: SyncStatus = { contact: 'untried', lost: [] };
-  let waiting: Promise<void> | undefined;
   let isHalting = false;
 
   function report(next: SyncStatus): void {
@@ -70,16 +70,9 @@ export function createEngine(device: Device, following: Following, onStatus: () 
 
   return {
     status: () => status,
-    sync() {
-      // Callers who come while a round runs share the one after it.
-      waiting ??= inTurn(async () => {
-        waiting = undefined;
-        await round().catch((error: unknown) =>
-          report({ ...status, contact: contactAfter(error) }),
-        );
-      });
-      return waiting;
-    },
+    sync: sharingRounds(inTurn, () =>
+      round().catch((error: unknown) => report({ ...status, contact: contactAfter(error) })),
+    ),
     halt() {
       isHalting = true;
       return inTurn(() => void (isHalting = false));

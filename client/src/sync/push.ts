@@ -1,5 +1,5 @@
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
-import { kindOf } from '@coached/domain/sync/scope';
+import { entityOf } from '@coached/domain/sync/entities';
 import type { Receipt } from '@coached/domain/sync/write';
 import { callFor } from '@coached/domain/sync/write-routes';
 import { NoAnswer } from '../api.ts';
@@ -51,14 +51,12 @@ async function send(device: Device, { write }: Entry): Promise<void> {
 
 /**
  * Later writes can do without a refused change, but not without the row that it would create.
- * In a thread that has ended they go on, so that each is told so and none waits for ever.
+ * Rows that only queue for their order go on once access is lost, so that each is told so.
  */
-function holdsUpLane({ delivery, write }: Entry): boolean {
+function holdsUpLane({ delivery, write: { intent } }: Entry): boolean {
   if (delivery.state !== 'refused') return delivery.state !== 'sent';
-  return (
-    write.intent.kind === 'create' &&
-    !(kindOf(write.scope) === 'thread' && delivery.problem.code === noAccess.code)
-  );
+  if (intent.kind !== 'create') return false;
+  return !entityOf(intent.entity).writes?.onArrival || delivery.problem.code !== noAccess.code;
 }
 
 /**

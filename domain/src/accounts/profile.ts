@@ -1,8 +1,8 @@
 import {
   choice,
+  dayOfWeek,
   flag,
   type Infer,
-  integer,
   list,
   record,
   requiredText,
@@ -38,7 +38,7 @@ const schema = record({
   goal: choice(GOALS).nullable(),
   level: choice(LEVELS).nullable(),
   timezone,
-  firstWeekday: integer(1, 7),
+  firstWeekday: dayOfWeek,
   coachId: uuid.nullable(),
   /** The thread with that coach. */
   threadId: uuid.nullable(),

@@ -1,4 +1,4 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import {
   choice,
   decimal,
@@ -11,6 +11,7 @@ import {
   text,
   uuid,
 } from '../contract/fields.ts';
+import { linesIn } from '../contract/lines.ts';
 import { BODY_FIELDS } from '../progress/measurement.ts';
 import { defineEntity } from '../sync/entity.ts';
 
@@ -95,5 +96,5 @@ export function positionAfterMove(
 }
 
 export function choicesOf({ choices }: Pick<Question, 'choices'>): string[] {
-  return uniq(compact(choices.split('\n').map((line) => line.trim())));
+  return linesIn(choices);
 }

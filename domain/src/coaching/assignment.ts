@@ -11,6 +11,7 @@ import {
   text,
   timeOfDay,
   uuid,
+  weekdays,
 } from '../contract/fields.ts';
 import { type Claim, defineRoute } from '../contract/route.ts';
 import { MAX_WEEKS } from '../programs/program.ts';
@@ -39,7 +40,7 @@ export const heldAssignment = record({
   title: text(200),
   startDate: day,
   /** These three are a program's. */
-  weekdays: list(integer(1, 7), 7).optional(),
+  weekdays: weekdays.optional(),
   time: timeOfDay.optional(),
   firstWeek: integer(1, MAX_WEEKS).optional(),
 });

@@ -11,7 +11,7 @@ import {
   uuid,
 } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
-import { definePublicRoute, defineRoute } from '../contract/route.ts';
+import { claimToBeOrCoach, definePublicRoute, defineRoute } from '../contract/route.ts';
 import { clientScope } from '../sync/scope.ts';
 import { inviteCode } from './invite.ts';
 
@@ -96,6 +96,6 @@ export const endCoachLink = defineRoute({
   output: nothing,
   access: {
     role: 'any',
-    claims: ({ clientId }) => [{ scope: clientScope(clientId), as: ['owner', 'coach'] }],
+    claims: ({ clientId }) => claimToBeOrCoach(clientId),
   },
 });

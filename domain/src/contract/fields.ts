@@ -117,6 +117,8 @@ export const timeOfDay = stringWhere(
   (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
   message('form.time'),
 );
+export const dayOfWeek = integer(1, 7);
+export const weekdays = list(dayOfWeek, 7);
 export const timezone = stringWhere(isTimezone);
 export const email = yup.string().max(254).email().required();
 export const nothing = record({});

@@ -1,5 +1,5 @@
 import type { Role } from '../accounts/profile.ts';
-import { accountScope, type Relation, type Scope } from '../sync/scope.ts';
+import { accountScope, clientScope, type Relation, type Scope } from '../sync/scope.ts';
 import type { Schema } from './fields.ts';
 
 /** A scope that a call touches, and how the caller must stand to it. */
@@ -10,6 +10,10 @@ export interface Claim {
 
 export function claimToBe(userId: string): Claim[] {
   return [{ scope: accountScope(userId), as: ['owner'] }];
+}
+
+export function claimToBeOrCoach(clientId: string): Claim[] {
+  return [{ scope: clientScope(clientId), as: ['owner', 'coach'] }];
 }
 
 export interface SignedInAccess<Input> {

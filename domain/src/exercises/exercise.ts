@@ -60,12 +60,15 @@ const PATTERNS = [
   'stretch',
 ] as const;
 
+export const MEASURES = ['reps', 'time', 'distance'] as const;
+/** What a set's weight means: the load, nothing, extra to the body's, or help. */
+export const LOADS = ['weighted', 'bodyweight', 'added', 'assisted'] as const;
+
 /** What a log needs in order to be read without the exercise itself. */
 export const exerciseFacts = {
   name: requiredText(100),
-  measure: choice(['reps', 'time', 'distance']),
-  /** What a set's weight means: the load, nothing, extra to the body's, or help. */
-  load: choice(['weighted', 'bodyweight', 'added', 'assisted']),
+  measure: choice(MEASURES),
+  load: choice(LOADS),
 };
 
 export const exerciseRemark = text(300);

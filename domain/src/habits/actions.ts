@@ -1,7 +1,6 @@
-import { day, record, uuid } from '../contract/fields.ts';
+import { day, record, uuid, weekdays } from '../contract/fields.ts';
 import { defineAction } from '../sync/action.ts';
 import { deleteRow, editRow } from '../sync/change.ts';
-import { weekdays } from './habit.ts';
 import { withSchedule } from './schedule.ts';
 
 export const rescheduleHabit = defineAction({

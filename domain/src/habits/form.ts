@@ -1,8 +1,8 @@
 import { MAX_STEPS, type Metric, METRICS } from '../activity/activity.ts';
-import { choice, flag, type Infer, record, text, timeOfDay } from '../contract/fields.ts';
+import { choice, flag, type Infer, record, text, timeOfDay, weekdays } from '../contract/fields.ts';
 import { message } from '../strings/message.ts';
 import { WEEKDAYS } from '../time/day.ts';
-import { type Habit, habitTitle, weekdays } from './habit.ts';
+import { type Habit, habitTitle } from './habit.ts';
 import { usualWeekdays } from './schedule.ts';
 
 /** Steps are whole, so "8,000", "8.000" and "8 000" can only be eight thousand. */

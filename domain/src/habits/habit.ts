@@ -9,12 +9,12 @@ import {
   requiredText,
   timeOfDay,
   uuid,
+  weekdays,
 } from '../contract/fields.ts';
 import { claimToBe } from '../contract/route.ts';
 import { defineEntity } from '../sync/entity.ts';
 
 export const habitTitle = requiredText(80);
-export const weekdays = list(integer(1, 7), 7);
 
 /** A day on which a device reports this much is ticked by itself. */
 export const habitGoal = record({

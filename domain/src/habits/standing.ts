@@ -5,6 +5,8 @@ import type { Habit } from './habit.ts';
 import { isArchived, isDueOn } from './schedule.ts';
 import { foldChecks, type Streak, streakOf } from './streak.ts';
 
+export const HABIT_TABLES = ['habits', 'habitRecords', 'habitChecks'] as const;
+
 export interface HabitStanding extends Habit {
   streak: Streak;
   /** Among the checks that are loaded. */
@@ -13,7 +15,7 @@ export interface HabitStanding extends Habit {
 
 /** The habits, oldest first, with any checks that the server has yet to see counted in. */
 export function habitStandings(
-  { habits, habitRecords, habitChecks }: Tables<'habits' | 'habitRecords' | 'habitChecks'>,
+  { habits, habitRecords, habitChecks }: Tables<(typeof HABIT_TABLES)[number]>,
   today: Day,
 ): HabitStanding[] {
   return sortBy(habits, ['id']).map((habit) => {

@@ -1,8 +1,8 @@
-import { type Infer, record, timeOfDay, uuid } from '../contract/fields.ts';
+import { type Infer, record, timeOfDay, uuid, weekdays } from '../contract/fields.ts';
 import { defineEntity } from '../sync/entity.ts';
 import type { Day } from '../time/day.ts';
 import { type HabitAnswers, habitFields } from './form.ts';
-import { type Habit, habitGoal, habitTitle, weekdays } from './habit.ts';
+import { type Habit, habitGoal, habitTitle } from './habit.ts';
 import { withSchedule } from './schedule.ts';
 
 const schema = record({

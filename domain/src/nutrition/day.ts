@@ -8,9 +8,15 @@ import { type Macros, macrosFrom, sumMacros } from './macros.ts';
 import { type MealPlan, planOn, targetsOn } from './plan.ts';
 import { type Slot, SLOTS } from './slots.ts';
 
-export type Diary = Tables<
-  'mealPlans' | 'mealTicks' | 'mealSwaps' | 'foodEntries' | 'nutritionEntries'
->;
+export const DIARY_TABLES = [
+  'mealPlans',
+  'mealTicks',
+  'mealSwaps',
+  'foodEntries',
+  'nutritionEntries',
+] as const;
+
+export type Diary = Tables<(typeof DIARY_TABLES)[number]>;
 
 export interface DayMeal {
   slot: Slot;

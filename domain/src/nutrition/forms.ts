@@ -1,17 +1,16 @@
 import type { ObjectSchema } from 'yup';
-import { day, type Infer, integer, record, requiredText } from '../contract/fields.ts';
+import { type Infer, integer, record, requiredText } from '../contract/fields.ts';
 import { faultIn } from '../contract/validate.ts';
 import { message } from '../strings/message.ts';
 import type { Day } from '../time/day.ts';
 import { quantitySchema } from '../units/quantity.ts';
 import { macrosOf } from './dish.ts';
 import { AMOUNT, contains, type Food, foodName, per100Grams, portionGrams } from './food.ts';
-import { type Macros, macros, macrosFrom } from './macros.ts';
-import { type NutritionProfile, nutritionProfile } from './profile.ts';
+import { macros, type Macros, macrosFrom } from './macros.ts';
+import { nutritionProfile, type NutritionProfile } from './profile.ts';
 
 export const numbersForm = record({ name: foodName.trim(), typed: macros });
 export const nameForm = record({ name: requiredText(100).trim() });
-export const startForm = record({ startDate: day });
 
 function densityOf(portion: { grams: number; macros: Macros }): Macros {
   return macrosFrom((field) => (portion.macros[field] * 100) / portion.grams);

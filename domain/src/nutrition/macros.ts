@@ -25,6 +25,7 @@ export const macroFields = {
 export const macros = record(macroFields);
 export type Macros = Infer<typeof macros>;
 
+export const KILOJOULES_PER_KCAL = 4.184;
 export const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
 
 export function macrosFrom(valueOf: (field: MacroField) => number): Macros {

@@ -1,20 +1,21 @@
 import { pick, uniqBy } from 'es-toolkit';
 import {
   day,
+  dayOfWeek,
   flag,
   type Infer,
-  integer,
   list,
   record,
   requiredText,
   rowId,
   uuid,
+  weekdays,
 } from '../contract/fields.ts';
 import { defineEntity } from '../sync/entity.ts';
 import type { Day } from '../time/day.ts';
 import { contentsOf, dish } from './dish.ts';
 import type { Allergen } from './food.ts';
-import { type Macros, macros } from './macros.ts';
+import { macros, type Macros } from './macros.ts';
 import { needsFields, USUAL_NEEDS } from './needs.ts';
 import { mealTimes, slot, SLOTS, USUAL_TIMES } from './slots.ts';
 import { splitEnergy } from './targets.ts';
@@ -24,11 +25,11 @@ const briefFields = {
   targets: macros,
   /** Where given, these are the targets of the days not in `trainingDays`. */
   restTargets: macros.nullable(),
-  trainingDays: list(integer(1, 7), 7),
+  trainingDays: weekdays,
   ...needsFields,
 };
 
-const mealFields = { weekday: integer(1, 7), slot, dish };
+const mealFields = { weekday: dayOfWeek, slot, dish };
 const planFields = {
   id: rowId,
   title: requiredText(100),

@@ -1,7 +1,6 @@
 import { recipientFields } from '../coaching/assignment.ts';
 import { day, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
-import { defineRoute } from '../contract/route.ts';
-import { clientScope } from '../sync/scope.ts';
+import { claimToBeOrCoach, defineRoute } from '../contract/route.ts';
 import { foods } from './food.ts';
 import { needsFields } from './needs.ts';
 import { recipe } from './recipe.ts';
@@ -41,8 +40,7 @@ export const assignMealPlan = defineRoute({
   output: nothing,
   access: {
     role: 'any',
-    claims: ({ clientIds }) =>
-      clientIds.map((id) => ({ scope: clientScope(id), as: ['owner', 'coach'] })),
+    claims: ({ clientIds }) => clientIds.flatMap(claimToBeOrCoach),
   },
 });
 

@@ -3,7 +3,6 @@ import {
   day,
   flag,
   type Infer,
-  integer,
   list,
   record,
   type RecordSchema,
@@ -11,6 +10,7 @@ import {
   text,
   timeOfDay,
   uuid,
+  weekdays,
 } from '../contract/fields.ts';
 import { message } from '../strings/message.ts';
 import { defineEntity } from '../sync/entity.ts';
@@ -20,7 +20,7 @@ import { dayContent, title, weeks } from './program.ts';
 /** When a program's workouts happen. */
 export const timetable = {
   startDate: day,
-  weekdays: list(integer(1, 7), 7).min(1),
+  weekdays: weekdays.min(1),
   time: timeOfDay,
 };
 
@@ -67,12 +67,12 @@ export const DEFAULT_TIME = '18:00';
 
 /** A timetable for a program that trains on this many days of the week. */
 export function timetableForm(count: number): RecordSchema<typeof timetable> {
-  const weekdays = list(integer(1, 7), 7).test(
+  const counted = weekdays.test(
     'count',
     message('programs.pickWeekdays', { count }),
     (chosen) => new Set(chosen).size === count,
   );
-  return record({ ...timetable, weekdays });
+  return record({ ...timetable, weekdays: counted });
 }
 
 export const enrollments = defineEntity({ schema: enrollment, scopes: ['client'] });

@@ -10,6 +10,7 @@ import {
   stringWhere,
   text,
 } from '../contract/fields.ts';
+import { keysOf } from '../contract/keys.ts';
 import type { Exercise } from '../exercises/exercise.ts';
 import { message } from '../strings/message.ts';
 import { type Quantity, quantitySchema } from '../units/quantity.ts';
@@ -101,8 +102,7 @@ export const prescription = record({
 export type Prescription = Infer<typeof prescription>;
 export type SetTarget = Pick<Prescription, keyof typeof setTarget>;
 
-// Object.keys forgets the keys' type.
-const SET_TARGET_FIELDS = Object.keys(setTarget) as (keyof SetTarget)[];
+const SET_TARGET_FIELDS = keysOf(setTarget);
 
 /** What is asked of each working set. */
 export function setTargets(item: Prescription): SetTarget[] {

@@ -1,7 +1,7 @@
 import { claimsToCoach, recipientFields } from '../coaching/assignment.ts';
 import { flag, type Infer, list, nothing, record, rowId, text, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
-import { defineRoute } from '../contract/route.ts';
+import { claimToBeOrCoach, defineRoute } from '../contract/route.ts';
 import { clientScope } from '../sync/scope.ts';
 import { timetable } from './enrollment.ts';
 import { weeks } from './program.ts';
@@ -52,7 +52,7 @@ export const resumeEnrollment = defineRoute({
   output: nothing,
   access: {
     role: 'any',
-    claims: ({ clientId }) => [{ scope: clientScope(clientId), as: ['owner', 'coach'] }],
+    claims: ({ clientId }) => claimToBeOrCoach(clientId),
   },
 });
 

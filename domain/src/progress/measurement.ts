@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { day, type Infer, record, requiredText, rowId } from '../contract/fields.ts';
+import { keysOf } from '../contract/keys.ts';
 import { message } from '../strings/message.ts';
 import { defineEntity } from '../sync/entity.ts';
 import type { Day } from '../time/day.ts';
@@ -9,19 +10,7 @@ export const BODY_WEIGHT: Quantity = { dimension: 'weight', min: 20, max: 400 };
 const BODY_FAT: Quantity = { dimension: 'percent', min: 2, max: 75 };
 const BODY_LENGTH: Quantity = { dimension: 'length', min: 10, max: 300 };
 
-export const BODY_FIELDS = [
-  'weightKg',
-  'bodyFatPct',
-  'waistCm',
-  'hipCm',
-  'chestCm',
-  'armCm',
-  'thighCm',
-] as const;
-
-export type BodyField = (typeof BODY_FIELDS)[number];
-
-export const BODY_QUANTITIES: Record<BodyField, Quantity> = {
+export const BODY_QUANTITIES = {
   weightKg: BODY_WEIGHT,
   bodyFatPct: BODY_FAT,
   waistCm: BODY_LENGTH,
@@ -30,6 +19,9 @@ export const BODY_QUANTITIES: Record<BodyField, Quantity> = {
   armCm: BODY_LENGTH,
   thighCm: BODY_LENGTH,
 };
+
+export type BodyField = keyof typeof BODY_QUANTITIES;
+export const BODY_FIELDS = keysOf(BODY_QUANTITIES);
 
 const schema = record({
   id: rowId,

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { Notification, Subject } from '../notifications/notification.ts';
-import type { Message } from '../strings/message.ts';
+import type { Message, Say } from '../strings/message.ts';
 import { type Day, dayIn, daysBetween, daysFrom } from '../time/day.ts';
 import { addMs, type Instant, MINUTE_MS } from '../time/instant.ts';
 import { instantAt } from '../time/zone.ts';
@@ -56,9 +56,6 @@ export function remindersIn(stretch: Stretch, agenda: Agenda): Reminder[] {
   );
 }
 
-export function notificationOf(
-  { title, body, data }: Reminder,
-  say: (message: Message) => string,
-): Notification {
+export function notificationOf({ title, body, data }: Reminder, say: Say): Notification {
   return { title: say(title), body: say(body), data };
 }

@@ -7,18 +7,21 @@ import type { Tables } from '../sync/action.ts';
 import { type Day, weekdayOf } from '../time/day.ts';
 import type { ReminderKind, ReminderSetting } from './setting.ts';
 
+export const AGENDA_TABLES = [
+  'scheduledWorkouts',
+  'workoutLogs',
+  'habits',
+  'habitChecks',
+  'checkIns',
+  'checkInAnswers',
+  'measurements',
+  'mealTicks',
+] as const;
+
 /** A person's rows for the days in question. */
-export type Agenda = Tables<
-  | 'reminderSettings'
-  | 'scheduledWorkouts'
-  | 'workoutLogs'
-  | 'habits'
-  | 'habitChecks'
-  | 'checkIns'
-  | 'checkInAnswers'
-  | 'measurements'
-  | 'mealTicks'
-> & { mealPlans: readonly MealTimetable[] };
+export type Agenda = Tables<'reminderSettings' | (typeof AGENDA_TABLES)[number]> & {
+  mealPlans: readonly MealTimetable[];
+};
 
 /** Something still to be done on a day. */
 export interface Item {

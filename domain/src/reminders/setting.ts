@@ -1,4 +1,12 @@
-import { choice, flag, type Infer, integer, list, record, timeOfDay } from '../contract/fields.ts';
+import {
+  choice,
+  flag,
+  type Infer,
+  integer,
+  record,
+  timeOfDay,
+  weekdays,
+} from '../contract/fields.ts';
 import { REMINDER_KINDS } from '../notifications/notification.ts';
 import { defineEntity } from '../sync/entity.ts';
 
@@ -13,7 +21,7 @@ const schema = record({
   /** For check-ins and measuring, and for habits that have no time of their own. */
   time: timeOfDay,
   /** For measuring. */
-  weekdays: list(integer(1, 7), 7),
+  weekdays,
 });
 
 export type ReminderSetting = Infer<typeof schema>;

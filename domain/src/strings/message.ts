@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { english } from './english.ts';
 
 type Paths<Tree> = {
@@ -15,6 +16,13 @@ export type Message = {
   key: MessageKey;
   values?: Record<string, string | number>;
 };
+
+/** Puts a message into someone's language. */
+export type Say = (message: Message) => string;
+
+export function sayWith(t: TFunction): Say {
+  return ({ key, values = {} }) => t(key, values);
+}
 
 export function message(key: MessageKey, values?: Message['values']): Message {
   return values ? { key, values } : { key };

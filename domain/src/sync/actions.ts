@@ -1,4 +1,5 @@
 import { readMessages } from '../chat/read.ts';
+import { keysOf } from '../contract/keys.ts';
 import { deleteOwnExercise, saveOwnExercise } from '../exercises/own.ts';
 import { deleteHabit, rescheduleHabit } from '../habits/actions.ts';
 import { reviseItems } from '../programs/merge.ts';
@@ -26,8 +27,7 @@ const actions = {
 export type ActionName = keyof typeof actions;
 export type ActionInput<Name extends ActionName> = (typeof actions)[Name]['input']['__outputType'];
 
-// Object.keys forgets the keys' type.
-export const ACTION_NAMES = Object.keys(actions) as ActionName[];
+export const ACTION_NAMES = keysOf(actions);
 
 /** A declaration as the sync machinery sees it, which treats all inputs alike. */
 export function actionOf(name: ActionName): Action {

@@ -8,6 +8,7 @@ import { messages } from '../chat/message.ts';
 import { checkInAnswers } from '../checkins/answer.ts';
 import { checkIns } from '../checkins/check-in.ts';
 import { checkInForms, checkInQuestions } from '../checkins/form.ts';
+import { keysOf } from '../contract/keys.ts';
 import { clientNotes, clientTags, dismissals } from '../dashboard/private.ts';
 import { connections } from '../devices/connection.ts';
 import { exercises } from '../exercises/exercise.ts';
@@ -96,8 +97,7 @@ export type Edit<Name extends EntityName> = Partial<
   Pick<Row<Name>, NonNullable<Entities[Name]['writes']>['edit'][number] & keyof Row<Name>>
 >;
 
-// Object.keys forgets the keys' type.
-export const ENTITY_NAMES = Object.keys(entities) as EntityName[];
+export const ENTITY_NAMES = keysOf(entities);
 
 /** A declaration as the sync machinery sees it, which treats all rows alike. */
 export function entityOf(name: EntityName): Entity {

@@ -1,4 +1,5 @@
 import { choice, type Infer, integer, record } from '../contract/fields.ts';
+import { keysOf } from '../contract/keys.ts';
 
 /** What a file may leave unsaid. */
 export const QUESTIONS = {
@@ -12,8 +13,7 @@ export const QUESTIONS = {
 export type FileQuestion = keyof typeof QUESTIONS;
 export type AnswerTo<Name extends FileQuestion> = (typeof QUESTIONS)[Name][number];
 
-// Object.keys forgets the keys' type.
-export const QUESTION_NAMES = Object.keys(QUESTIONS) as FileQuestion[];
+export const QUESTION_NAMES = keysOf(QUESTIONS);
 
 export const ROSTER_FIELDS = ['name', 'lastName', 'email'] as const;
 

@@ -13,9 +13,8 @@ import {
   text,
   uuid,
 } from '../contract/fields.ts';
-import { type Claim, defineRoute } from '../contract/route.ts';
+import { claimToBeOrCoach, defineRoute } from '../contract/route.ts';
 import type { Message } from '../strings/message.ts';
-import { clientScope } from '../sync/scope.ts';
 import { importPreview } from './preview.ts';
 import { importAnswers } from './questions.ts';
 
@@ -121,9 +120,5 @@ export const beginLogExport = defineRoute({
   path: '/api/clients/:clientId/exports',
   input: record({ clientId: uuid }),
   output: signed,
-  access: { role: 'any', claims: ({ clientId }) => claimsToExport(clientId) },
+  access: { role: 'any', claims: ({ clientId }) => claimToBeOrCoach(clientId) },
 });
-
-export function claimsToExport(clientId: string): Claim[] {
-  return [{ scope: clientScope(clientId), as: ['owner', 'coach'] }];
-}

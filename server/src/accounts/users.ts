@@ -2,7 +2,8 @@ import type { Profile, Role } from '@coached/domain/accounts/profile';
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { createRow } from '@coached/domain/sync/change';
 import { clientScope, ownScopes } from '@coached/domain/sync/scope';
-import { toInstant } from '@coached/domain/time/instant';
+import { type Day, dayIn } from '@coached/domain/time/day';
+import { type Instant, toInstant } from '@coached/domain/time/instant';
 import { v7 as newId } from 'uuid';
 import type { Database } from '../database/schema.ts';
 import { commitChanges } from '../sync/commit.ts';
@@ -74,4 +75,8 @@ export async function profileOf(db: Database, userId: string): Promise<Profile> 
   const profile = await readRow(db, clientScope(userId), 'profiles', userId);
   if (!profile) throw new Refusal(noAccess);
   return profile;
+}
+
+export async function todayOf(db: Database, userId: string, now: Instant): Promise<Day> {
+  return dayIn((await profileOf(db, userId)).timezone, now);
 }

@@ -3,10 +3,9 @@ import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { DEFAULT_TIME } from '@coached/domain/programs/enrollment';
 import { trainingDays } from '@coached/domain/programs/program';
 import { defaultWeekdays } from '@coached/domain/programs/schedule';
-import { dayIn } from '@coached/domain/time/day';
 import { later } from '@coached/domain/time/instant';
 import { v7 as newId } from 'uuid';
-import { profileOf } from '../accounts/users.ts';
+import { todayOf } from '../accounts/users.ts';
 import { readCheckInForm } from '../checkins/assigning.ts';
 import type { Database } from '../database/schema.ts';
 import { readHabitTemplate } from '../habits/assigning.ts';
@@ -38,10 +37,7 @@ async function start(
 ): Promise<void> {
   const { db, now } = writer;
   const { kind, sourceId, weekdays: picked = [], time = DEFAULT_TIME, firstWeek = 1 } = assignment;
-  const startDate = later(
-    assignment.startDate,
-    dayIn((await profileOf(db, clientId)).timezone, now),
-  );
+  const startDate = later(assignment.startDate, await todayOf(db, clientId, now));
   if (kind !== 'program') {
     const template = await readCoachTemplate(db, coachId, kind, sourceId);
     return template.give(writer, clientId, startDate);

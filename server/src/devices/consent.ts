@@ -9,10 +9,9 @@ import {
   type Setback,
 } from '@coached/domain/devices/routes';
 import { accountScope } from '@coached/domain/sync/scope';
-import { dayIn } from '@coached/domain/time/day';
 import { addMs, HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import { v7 as newId } from 'uuid';
-import { profileOf } from '../accounts/users.ts';
+import { todayOf } from '../accounts/users.ts';
 import { enqueue } from '../jobs/job.ts';
 import type { Services } from '../services.ts';
 import { writeScopes } from '../sync/writer.ts';
@@ -127,7 +126,7 @@ export async function finishConsent(
     externalId,
     kinds,
     sealedTokens: await seal(services.settings, given.tokens),
-    readThrough: dayIn((await profileOf(services.db, userId)).timezone, services.clock()),
+    readThrough: await todayOf(services.db, userId, services.clock()),
     pollAt: addMs(services.clock(), adapterOf(services, provider).pollHours * HOUR_MS),
   };
   await writeScopes(services, [accountScope(userId)], async (writer) => {

@@ -1,9 +1,8 @@
 import { habitFromTemplate } from '@coached/domain/habits/template';
 import { createRow, editRow } from '@coached/domain/sync/change';
 import { accountScope, clientScope } from '@coached/domain/sync/scope';
-import { dayIn } from '@coached/domain/time/day';
 import { later } from '@coached/domain/time/instant';
-import { profileOf } from '../accounts/users.ts';
+import { todayOf } from '../accounts/users.ts';
 import type { Template } from '../coaching/template.ts';
 import type { Database } from '../database/schema.ts';
 import { commitChanges } from '../sync/commit.ts';
@@ -21,10 +20,7 @@ export async function readHabitTemplate(
     async give(writer, clientId, startDate) {
       const scope = clientScope(clientId);
       // Days that are over cannot be ticked, so they must not come due.
-      const from = later(
-        startDate,
-        dayIn((await profileOf(writer.db, clientId)).timezone, writer.now),
-      );
+      const from = later(startDate, await todayOf(writer.db, clientId, writer.now));
       const current = await readRow(writer.db, scope, 'habits', id);
       const habit = { ...habitFromTemplate(template, from, current), assignedBy: coachId };
       await commitChanges(writer, scope, [

@@ -2,9 +2,9 @@ import type { DailyActivity } from '@coached/domain/activity/activity';
 import { checksFromActivity } from '@coached/domain/habits/check';
 import type { Habit } from '@coached/domain/habits/habit';
 import { createRow } from '@coached/domain/sync/change';
-import type { Scope } from '@coached/domain/sync/scope';
-import { dayIn } from '@coached/domain/time/day';
+import { idIn, type Scope } from '@coached/domain/sync/scope';
 import { toInstant } from '@coached/domain/time/instant';
+import { todayOf } from '../accounts/users.ts';
 import { commitChanges } from '../sync/commit.ts';
 import { readRows } from '../sync/read.ts';
 import type { Writer } from '../sync/writer.ts';
@@ -30,7 +30,7 @@ export function tickFromActivity(
 /** A new goal may already have been met today. Earlier days stay as they were. */
 export async function tickToday(writer: Writer, scope: Scope, habit: Habit): Promise<void> {
   const { db, now } = writer;
-  const anyOf = (await readRows(db, scope, 'profiles')).map(({ timezone }) => dayIn(timezone, now));
+  const anyOf = [await todayOf(db, idIn(scope), now)];
   await tickFromActivity(
     writer,
     scope,

@@ -10,6 +10,7 @@ import {
   tooManyRequests,
   unreadable,
 } from '@coached/domain/contract/problem';
+import { sayWith } from '@coached/domain/strings/message';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { i18n } from 'i18next';
 import { logSecurityEvent } from './logging.ts';
@@ -46,7 +47,7 @@ export function problemSender(
       .send({
         type: 'about:blank',
         title: STATUS_CODES[problem.status],
-        detail: t(problem.message.key, problem.message.values ?? {}),
+        detail: sayWith(t)(problem.message),
         ...problem,
       });
   };

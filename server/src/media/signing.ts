@@ -1,7 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
 import { MINUTE_MS } from '@coached/domain/time/instant';
 import type { FastifyRequest } from 'fastify';
+import { isSameSecret } from '../http/secret.ts';
 import type { Services } from '../services.ts';
 
 export const FILES_PATH = '/api/media/files/';
@@ -38,9 +39,8 @@ export function signedKey(
   { params, query }: FastifyRequest<Signed>,
 ): string {
   const expires = Number(query.expires);
-  const given = Buffer.from(String(query.signature));
-  const right = Buffer.from(signatureOf(services, method, params['*'], expires));
-  const isGenuine = given.length === right.length && timingSafeEqual(given, right);
+  const right = signatureOf(services, method, params['*'], expires);
+  const isGenuine = isSameSecret(String(query.signature), right);
   if (isGenuine && expires > Date.parse(services.clock())) return params['*'];
   throw new Refusal(noAccess);
 }

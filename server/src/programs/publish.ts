@@ -1,5 +1,5 @@
+import { claimsToCoach } from '@coached/domain/coaching/assignment';
 import { Refusal } from '@coached/domain/contract/problem';
-import type { Claim } from '@coached/domain/contract/route';
 import { trainingDays } from '@coached/domain/programs/program';
 import { republish, revisionOf } from '@coached/domain/programs/publish';
 import { emptyProgram, type Follower } from '@coached/domain/programs/routes';
@@ -9,7 +9,7 @@ import { addDays, dayIn } from '@coached/domain/time/day';
 import type { Instant } from '@coached/domain/time/instant';
 import { completedIds } from '@coached/domain/workouts/log';
 import { sql } from 'kysely';
-import { profileOf } from '../accounts/users.ts';
+import { todayOf } from '../accounts/users.ts';
 import type { Database } from '../database/schema.ts';
 import type { Services } from '../services.ts';
 import { commitChanges } from '../sync/commit.ts';
@@ -55,7 +55,7 @@ async function updatePlan(
     field: 'scheduledWorkoutId',
     anyOf: workouts.map(({ id }) => id),
   });
-  const today = dayIn((await profileOf(db, clientId)).timezone, now);
+  const today = await todayOf(db, clientId, now);
   await commitChanges(writer, scope, [
     ...source.exercises.map((exercise) => createRow('exercises', exercise)),
     ...republish({ enrollment, workouts, doneIds: completedIds(logs), today }, source, revision),
@@ -75,7 +75,7 @@ export async function publish(
   );
   // One client at a time, so that nobody's logging waits long. A repeat passes over those who are done.
   for (const follower of behind) {
-    const claims: Claim[] = [{ scope: clientScope(follower.clientId), as: ['coach'] }];
+    const claims = claimsToCoach({ clientIds: [follower.clientId] });
     await writeAs(services, { userId: coachId, claims }, (writer) =>
       updatePlan(writer, follower, source, revision),
     );

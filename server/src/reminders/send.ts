@@ -1,4 +1,5 @@
 import { notificationOf, remindersIn, STALE_MS, stretchIn } from '@coached/domain/reminders/coming';
+import { sayWith } from '@coached/domain/strings/message';
 import { addDays, dayIn } from '@coached/domain/time/day';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
 import { chunk, memoize, partition } from 'es-toolkit';
@@ -47,7 +48,7 @@ async function remind({ db, clock, t }: Services, users: Candidate[]): Promise<v
     );
     const parcels = fresh.map((reminder) => ({
       sessionId: reminder.sessionId,
-      notification: notificationOf(reminder, ({ key, values }) => t(key, values ?? {})),
+      notification: notificationOf(reminder, sayWith(t)),
       expiresAt: addMs(reminder.dueAt, STALE_MS),
     }));
     await queuePushes(transaction, parcels);

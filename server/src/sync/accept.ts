@@ -1,10 +1,9 @@
-import { query } from '../database/query.ts';
-
 import { actionOf } from '@coached/domain/sync/actions';
 import { recentSince } from '@coached/domain/sync/feed';
 import type { Receipt, Write } from '@coached/domain/sync/write';
 import { earlier, type Instant } from '@coached/domain/time/instant';
 import { sql } from 'kysely';
+import { query } from '../database/query.ts';
 import { commitChanges } from './commit.ts';
 import { settleContest } from './contest.ts';
 import { readWorkingSet } from './read.ts';
@@ -16,10 +15,14 @@ async function recordWrite(
   userId: string,
   write: Write,
 ): Promise<{ stamp: Instant; isNew: boolean }> {
-const fresh = { stamp: earlier(write.stamp, now), isNew: true };
-const [recorded = fresh] = await query<typeof fresh>(db, `insert into writes (user_id, id, stamp, received_at) values ($1, $2, $3, $4)
-    on conflict (user_id, id) do update set received_at = $4 returning stamp, xmax = 0 as is_new`, [userId, write.writeId, fresh.stamp, now]);
-return recorded;
+  const fresh = { stamp: earlier(write.stamp, now), isNew: true };
+  const [recorded = fresh] = await query<typeof fresh>(
+    db,
+    `insert into writes (user_id, id, stamp, received_at) values ($1, $2, $3, $4)
+    on conflict (user_id, id) do update set received_at = $4 returning stamp, xmax = 0 as is_new`,
+    [userId, write.writeId, fresh.stamp, now],
+  );
+  return recorded;
 }
 
 async function carryOut(writer: Writer, { scope, intent, stamp }: Write): Promise<void> {

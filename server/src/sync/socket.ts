@@ -5,21 +5,21 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sessionOf } from '../accounts/authenticate.ts';
 import type { Session } from '../accounts/sessions.ts';
-import { threadEvent } from '../chat/live.ts';
 import type { Services } from '../services.ts';
 
 const MAX_BUFFERED_BYTES = 256 * 1024;
 const MAX_SOCKETS_PER_USER = 50;
 
-function serve(socket: WebSocket, session: Session, { db, signals }: Services): void {
+function serve(socket: WebSocket, session: Session, { db, signals, features }: Services): void {
   function send(event: LiveEvent): void {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
     else socket.send(JSON.stringify(event));
   }
 
   function sendMoved(scope: Scope, after: number): void {
-    if (kindOf(scope) !== 'thread') return send({ type: 'moved', scope });
-    threadEvent(db, scope, after).then(send, () => socket.close());
+    const [eventOf] = features.flatMap(({ liveEvents }) => liveEvents?.[kindOf(scope)] ?? []);
+    if (eventOf) eventOf(db, scope, after).then(send, () => socket.close());
+    else send({ type: 'moved', scope });
   }
 
   const stopListening = signals.listen(session.userId, (signal) => {

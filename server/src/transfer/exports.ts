@@ -1,6 +1,7 @@
 import { noAccess, Refusal } from '@coached/domain/contract/problem';
+import { claimToBeOrCoach } from '@coached/domain/contract/route';
 import { dayIn } from '@coached/domain/time/day';
-import { beginExport, beginLogExport, claimsToExport } from '@coached/domain/transfer/routes';
+import { beginExport, beginLogExport } from '@coached/domain/transfer/routes';
 import { compact, deburr } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { profileOf } from '../accounts/users.ts';
@@ -36,7 +37,7 @@ export function mountExports(app: FastifyInstance, services: Services): void {
       .select('userId')
       .where('id', '=', sessionId)
       .executeTakeFirstOrThrow(() => new Refusal(noAccess));
-    await requireClaims(db, { userId, claims: claimsToExport(clientId ?? userId) });
+    await requireClaims(db, { userId, claims: claimToBeOrCoach(clientId ?? userId) });
     await limiter.spend(EXPORTS_PER_ACCOUNT, userId);
 
     const person = await profileOf(db, clientId ?? userId);

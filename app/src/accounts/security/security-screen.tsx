@@ -9,13 +9,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { usePlatform } from '../../platform/platform.ts';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useAnswer } from '../../sync/use-answer.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Loading } from '../../ui/empty.tsx';
-import { ErrorBanner, Failure } from '../../ui/failure.tsx';
+import { ErrorBanner } from '../../ui/failure.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { PromptRefused, registerPasskey } from '../sign-in/use-door.ts';
@@ -55,7 +55,7 @@ function WaysIn(): ReactNode {
   const { t } = useTranslation();
   const { api } = useClient();
   const { data, error, refetch } = useAnswer(listWaysIn, {});
-  if (!data) return error ? <Failure error={error} onRetry={refetch} /> : <Loading />;
+  if (!data) return <Unanswered error={error} refetch={refetch} />;
   if (!data.isProved)
     return (
       <ProofCard

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useIsLooking } from '../../navigation/use-is-looking.ts';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useAnswer } from '../../sync/use-answer.ts';
 import { usePages } from '../../sync/use-pages.ts';
-import { Loading } from '../../ui/empty.tsx';
-import { Failure } from '../../ui/failure.tsx';
 import { AboveKeyboard } from '../../ui/keyboard';
 import { Text } from '../../ui/text.tsx';
 import { WriteBox } from '../../ui/write-box.tsx';
@@ -78,8 +77,7 @@ export function PostScreen({ postId }: { postId: string }): ReactNode {
         fill
         footer={found && <CommentBox key={postId} parent={found} />}
       >
-        {found && <Comments parent={found} />}
-        {!found && (error ? <Failure error={error} onRetry={refetch} /> : <Loading />)}
+        {found ? <Comments parent={found} /> : <Unanswered error={error} refetch={refetch} />}
       </DetailScreen>
     </AboveKeyboard>
   );

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson, useViewer } from '../../accounts/person.tsx';
 import { useClient } from '../../sync/use-client.ts';
-import { useCommand } from '../../sync/use-command.ts';
+import { useCommand, useDeleteRow } from '../../sync/use-command.ts';
 import { useDraftText } from '../../sync/use-draft-text.ts';
 import { useRows, useShelf } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
@@ -18,21 +18,14 @@ import { TextField } from '../../ui/input.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { List } from '../../ui/list.tsx';
 import { SavedText } from '../../ui/saved-text.tsx';
-import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
+import { useAttempt } from '../../ui/use-attempt.ts';
 
 function NoteCard({ note }: { note: ClientNote }): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
   const run = useCommand();
-  const undoable = useUndoable();
-  const account = accountScope(client.userId);
+  const account = accountScope(useClient().userId);
+  const remove = useDeleteRow(account, 'clientNotes');
   const name = t('dashboard.notes.of', { date: useDates().day(note.date, 'withYear') });
-  const remove = (): void =>
-    undoable(
-      client.command((command) => command.delete(account, 'clientNotes', note.id)),
-      t('app.removed', { name }),
-      () => client.command((command) => command.create(account, 'clientNotes', note)),
-    );
   return (
     <Card>
       <Row top>
@@ -46,7 +39,11 @@ function NoteCard({ note }: { note: ClientNote }): ReactNode {
             run((command) => command.edit(account, 'clientNotes', note.id, { text }))
           }
         />
-        <IconButton label={t('app.remove', { name })} icon={Trash} onPress={remove} />
+        <IconButton
+          label={t('app.remove', { name })}
+          icon={Trash}
+          onPress={() => remove(note, name)}
+        />
       </Row>
     </Card>
   );

@@ -1,19 +1,18 @@
 import { recentDishes } from '@coached/domain/nutrition/day';
 import type { Dish } from '@coached/domain/nutrition/dish';
-import type { Row as RowOf } from '@coached/domain/sync/entities';
 import { accountScope, clientScope } from '@coached/domain/sync/scope';
 import { sortBy } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../sync/use-client.ts';
+import { useDeleteRow } from '../../sync/use-command.ts';
 import { useRows } from '../../sync/use-rows.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Caption } from '../../ui/text.tsx';
-import { useUndoable } from '../../ui/use-attempt.ts';
 import { DishChoices } from '../dish-choices.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 
@@ -22,19 +21,11 @@ const RECENT_DISHES = 15;
 export function KeptDishes({ onPick }: { onPick: (dish: Dish) => void }): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
-  const undoable = useUndoable();
   const words = useFoodWords();
   const account = accountScope(client.userId);
   const saved = sortBy(useRows(account, 'savedMeals'), [({ dish }) => dish.name]);
   const recent = recentDishes(useRows(clientScope(client.userId), 'foodEntries'), RECENT_DISHES);
-
-  function remove(meal: RowOf<'savedMeals'>): void {
-    undoable(
-      client.command((command) => command.delete(account, 'savedMeals', meal.id)),
-      t('app.removed', { name: meal.dish.name }),
-      () => client.command((command) => command.create(account, 'savedMeals', meal)),
-    );
-  }
+  const remove = useDeleteRow(account, 'savedMeals');
 
   if (saved.length + recent.length === 0)
     return <Caption>{t('nutrition.compose.nothingKept')}</Caption>;
@@ -55,7 +46,7 @@ export function KeptDishes({ onPick }: { onPick: (dish: Dish) => void }): ReactN
               <IconButton
                 label={t('app.remove', { name: meal.dish.name })}
                 icon={Trash}
-                onPress={() => remove(meal)}
+                onPress={() => remove(meal, meal.dish.name)}
               />
             </Row>
           ))}

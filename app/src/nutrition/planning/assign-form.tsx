@@ -1,4 +1,4 @@
-import { startForm } from '@coached/domain/nutrition/forms';
+import { startForm } from '@coached/domain/coaching/assignment';
 import { allergyWarnings } from '@coached/domain/nutrition/plan';
 import { assignMealPlan } from '@coached/domain/nutrition/routes';
 import type { Day } from '@coached/domain/time/day';

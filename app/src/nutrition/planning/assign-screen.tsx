@@ -10,9 +10,8 @@ import { useRecipients } from '../../dashboard/use-recipients.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useRole } from '../../navigation/use-role.ts';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useAnswer } from '../../sync/use-answer.ts';
-import { Loading } from '../../ui/empty.tsx';
-import { Failure } from '../../ui/failure.tsx';
 import { toast } from '../../ui/toast';
 import { useNutritionProfile } from '../use-diary.ts';
 import { AssignForm } from './assign-form.tsx';
@@ -49,10 +48,9 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
   const [clients, known] = [roster.data?.clients, allergies.data?.clients];
 
   if (!clients || !known) {
-    const { error, refetch } = clients ? allergies : roster;
     return (
       <DetailScreen title={title} width="form">
-        {error ? <Failure error={error} onRetry={refetch} /> : <Loading />}
+        <Unanswered {...(clients ? allergies : roster)} />
       </DetailScreen>
     );
   }

@@ -17,13 +17,13 @@ import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useOptions } from '../../strings/use-say.ts';
 import { useClient } from '../../sync/use-client.ts';
+import { useCommand, useDeleteRow } from '../../sync/use-command.ts';
 import { useRow } from '../../sync/use-rows.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SavedText } from '../../ui/saved-text.tsx';
 import { Select } from '../../ui/select.tsx';
-import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
 import { IngredientsEditor } from '../compose/ingredients-editor.tsx';
 import { DishFacts } from '../dish-details.tsx';
 
@@ -34,10 +34,9 @@ const methodText = text(4000);
 function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const client = useClient();
-  const attempt = useAttempt();
-  const undoable = useUndoable();
-  const scope = accountScope(client.userId);
+  const run = useCommand();
+  const scope = accountScope(useClient().userId);
+  const deleteRecipe = useDeleteRow(scope, 'recipes');
   // Holds an amount that is still being typed, which the stored recipe cannot.
   const [typed, setTyped] = useState<Ingredient[]>();
   const courses = useOptions(COURSES, (each) => `nutrition.courses.${each}`);
@@ -50,7 +49,7 @@ function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
     label: t('units.minutes', { count }),
   }));
   const edit = (fields: Edit<'recipes'>): void =>
-    attempt(client.command((command) => command.edit(scope, 'recipes', recipe.id, fields)));
+    run((command) => command.edit(scope, 'recipes', recipe.id, fields));
 
   function changeIngredients(ingredients: Ingredient[]): void {
     setTyped(ingredients);
@@ -59,11 +58,7 @@ function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
 
   function remove(): void {
     go.back();
-    undoable(
-      client.command((command) => command.delete(scope, 'recipes', recipe.id)),
-      t('app.removed', { name: recipe.name }),
-      () => client.command((command) => command.create(scope, 'recipes', recipe)),
-    );
+    deleteRecipe(recipe, recipe.name);
   }
 
   return (

@@ -3,10 +3,9 @@ import { listRecipes } from '@coached/domain/nutrition/routes';
 import { accountScope } from '@coached/domain/sync/scope';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useMemo } from 'react';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useClient } from '../../sync/use-client.ts';
 import { useRows } from '../../sync/use-rows.ts';
-import { Loading } from '../../ui/empty.tsx';
-import { Failure } from '../../ui/failure.tsx';
 
 interface Recipes {
   /** The viewer's own, then the bundled ones, which need a connection the first time. */
@@ -28,7 +27,7 @@ export function useRecipes(): Recipes {
   const recipes = useMemo(() => data && [...own, ...data.recipes], [own, data]);
   return {
     recipes,
-    waiting: error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />,
+    waiting: <Unanswered error={error} refetch={() => void refetch()} />,
     load: async () =>
       recipes ?? [...own, ...((await refetch({ throwOnError: true })).data?.recipes ?? [])],
   };

@@ -1,3 +1,4 @@
+import { keysOf } from '@coached/domain/contract/keys';
 import { MAX_WEEKS, nextFreeDay, type ProgramDay } from '@coached/domain/programs/program';
 import { copyWeek, type Sheet, withDays } from '@coached/domain/programs/sheet';
 import { type Step, STEP_QUANTITIES, stepped } from '@coached/domain/programs/step';
@@ -14,7 +15,6 @@ import { useAmounts } from '../../units/use-amounts.ts';
 import { useBuilder, useRevise } from './builder.ts';
 import { SlotFields } from './slot-fields.tsx';
 
-const STEP_FIELDS = ['weightKg', 'percentOfMax', 'reps', 'sets'] as const;
 const COPIES = [1, 2, 3, 4, 5, 7, 11];
 
 interface Props {
@@ -41,7 +41,7 @@ function CopyDialog({ title, copy, onClose, children }: Props): ReactNode {
     >
       {children}
       <Row top>
-        {STEP_FIELDS.map((field) => (
+        {keysOf(STEP_QUANTITIES).map((field) => (
           <QuantityField
             key={field}
             label={t(`programs.copy.steps.${field}`, { unit })}

@@ -10,10 +10,9 @@ import { useClients } from '../../dashboard/use-clients.ts';
 import { useRecipients } from '../../dashboard/use-recipients.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useCall } from '../../sync/use-call.ts';
 import { useClient } from '../../sync/use-client.ts';
-import { Loading } from '../../ui/empty.tsx';
-import { Failure } from '../../ui/failure.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Select } from '../../ui/select.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -111,11 +110,10 @@ export function AssignScreen({ programId, ...params }: Params): ReactNode {
       </WithTrainingDays>
     );
   }
-  const waiting = error ? <Failure error={error} onRetry={refetch} /> : <Loading />;
   return (
     <DetailScreen title={t('programs.assign.title')} width="form" fill>
       {programId ? (
-        waiting
+        <Unanswered error={error} refetch={refetch} />
       ) : (
         <ProgramList onPick={(picked) => go.to('Assign', { ...params, programId: picked })} />
       )}

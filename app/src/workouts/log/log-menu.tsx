@@ -12,8 +12,9 @@ import { usePerson } from '../../accounts/person.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { SyncPill } from '../../sync/sync-pill.tsx';
 import { useClient } from '../../sync/use-client.ts';
+import { useDeleteRow } from '../../sync/use-command.ts';
 import { Menu } from '../../ui/menu.tsx';
-import { useAttempt, useUndoable } from '../../ui/use-attempt.ts';
+import { useAttempt } from '../../ui/use-attempt.ts';
 import { SaveRoutineDialog } from '../routines/save-routine-dialog.tsx';
 import { useStart } from '../use-start.ts';
 import { DetailsDialog } from './details-dialog.tsx';
@@ -25,8 +26,7 @@ export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
   const client = useClient();
   const start = useStart();
   const attempt = useAttempt();
-  const undoable = useUndoable();
-  const { scope } = usePerson();
+  const deleteLog = useDeleteRow(usePerson().scope, 'workoutLogs');
   const outline = { title: log.title, items: log.exercises.map(itemOf) };
 
   function correct(): void {
@@ -35,11 +35,7 @@ export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
 
   function remove(): void {
     go.back();
-    undoable(
-      client.command((command) => command.delete(scope, 'workoutLogs', log.id)),
-      t('app.removed', { name: log.title }),
-      () => client.command((command) => command.create(scope, 'workoutLogs', log)),
-    );
+    deleteLog(log, log.title);
   }
 
   return (

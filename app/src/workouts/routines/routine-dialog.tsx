@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ItemLines } from '../../programs/item-lines.tsx';
-import { useClient } from '../../sync/use-client.ts';
+import { useDeleteRow } from '../../sync/use-command.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
-import { useUndoable } from '../../ui/use-attempt.ts';
 import { useStart } from '../use-start.ts';
 
 export function RoutineDialog({
@@ -21,10 +20,9 @@ export function RoutineDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
   const start = useStart();
-  const undoable = useUndoable();
   const { scope } = usePerson();
+  const deleteRoutine = useDeleteRow(scope, 'routines');
 
   function begin(): void {
     onClose();
@@ -33,11 +31,7 @@ export function RoutineDialog({
 
   function remove(): void {
     onClose();
-    undoable(
-      client.command((command) => command.delete(scope, 'routines', routine.id)),
-      t('app.removed', { name: routine.title }),
-      () => client.command((command) => command.create(scope, 'routines', routine)),
-    );
+    deleteRoutine(routine, routine.title);
   }
 
   return (

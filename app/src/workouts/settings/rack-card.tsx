@@ -1,4 +1,5 @@
 import { changeSettings, ownRack } from '@coached/client/workouts/settings';
+import { keysOf } from '@coached/domain/contract/keys';
 import { MAX_PAIRS, type Rack, RACK_QUANTITIES } from '@coached/domain/workouts/rack';
 import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
@@ -40,7 +41,7 @@ export function RackCard(): ReactNode {
   return (
     <Card title={t('workouts.settings.rack')}>
       <Caption>{t('workouts.settings.rackHint')}</Caption>
-      {(['barKg', 'dumbbellStepKg', 'machineStepKg'] as const).map((field) => (
+      {keysOf(RACK_QUANTITIES).map((field) => (
         <Row key={field}>
           <QuantityField
             label={t(`workouts.settings.${field}`, { unit: amounts.symbol('weight') })}

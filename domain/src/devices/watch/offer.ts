@@ -1,4 +1,4 @@
-import { message, type Message } from '../../strings/message.ts';
+import { message, type Say } from '../../strings/message.ts';
 import { toShown, type Unit, unitOf, type UnitSystem } from '../../units/units.ts';
 import type { WorkoutLog } from '../../workouts/log.ts';
 import { positionOf } from '../../workouts/running/exercises.ts';
@@ -21,8 +21,6 @@ const STEPS: Partial<Record<Unit, number>> = {
   mi: 0.1,
 };
 const BARBELL_STEP_KG = 2.5;
-
-type Say = (message: Message) => string;
 
 function dialsOf({ owner: { exercise }, set }: Turn, units: UnitSystem, say: Say): Dial[] {
   return setFields(exercise).map((field) => {

@@ -8,6 +8,7 @@ import {
   text,
   uuid,
 } from '@coached/domain/contract/fields';
+import { keysOf } from '@coached/domain/contract/keys';
 import { uploadKey } from '@coached/domain/media/key';
 import { MEDIA_KINDS } from '@coached/domain/media/limits';
 import type { EntityName } from '@coached/domain/sync/entities';
@@ -41,7 +42,7 @@ export type ArchiveManifest = Infer<typeof manifestSchema>;
 
 /** The scopes that a user owns, by the folder that holds their tables. */
 export const OWN_SCOPES = { account: accountScope, client: clientScope };
-export const OWN_KINDS = ['account', 'client'] as const;
+export const OWN_KINDS = keysOf(OWN_SCOPES);
 
 export type OwnKind = (typeof OWN_KINDS)[number];
 

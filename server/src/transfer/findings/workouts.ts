@@ -1,3 +1,4 @@
+import { keysOf } from '@coached/domain/contract/keys';
 import { english } from '@coached/domain/strings/english';
 import { addMs, SECOND_MS, secondsBetween } from '@coached/domain/time/instant';
 import type { SkipReason } from '@coached/domain/transfer/preview';
@@ -22,7 +23,7 @@ const LONGEST_LIFTING_SECONDS = 12 * 3600;
 const LONGEST_ACTIVITY_SECONDS = 30 * 24 * 3600;
 const LONGEST_REST_SECONDS = 1800;
 const LONGEST = { name: 100, exerciseNote: 500, workoutNote: 2000 };
-const SET_FIELDS = ['weightKg', 'reps', 'seconds', 'distanceMeters'] as const;
+const SET_FIELDS = keysOf(SET_QUANTITIES);
 
 interface WorkoutHeading {
   start: WrittenMoment;

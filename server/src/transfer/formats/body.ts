@@ -1,41 +1,27 @@
-import { BODY_FIELDS, type BodyField } from '@coached/domain/progress/measurement';
-import { mapValues, round } from 'es-toolkit';
+import { BODY_FIELDS, BODY_QUANTITIES, type BodyField } from '@coached/domain/progress/measurement';
+import { lowerCase, mapValues, round, words } from 'es-toolkit';
 import type { TableFormat } from '../sheets/format.ts';
-import type { SheetColumn } from '../sheets/header.ts';
+import { columnNamed, type SheetColumn } from '../sheets/header.ts';
 import type { SheetRow } from '../sheets/row.ts';
 import { unitNamed } from '../sheets/unit-names.ts';
 
 /** Of a left and a right, the right is kept where a row has both. */
-export const BODY_NAMES: Record<BodyField, string[]> = {
-  weightKg: ['weight', 'bodyweight', 'gewicht', 'poids', 'peso'],
-  bodyFatPct: [
-    'bodyfat',
-    'fat',
-    'bf',
-    'percentbodyfat',
-    'korperfett',
-    'fatmass',
-    'fettmasse',
-    'massegrasse',
-  ],
-  waistCm: ['waist', 'cintura'],
-  hipCm: ['hip', 'hips', 'hufte'],
-  chestCm: ['chest', 'brust'],
-  armCm: [
-    'arm',
-    'arms',
-    'upperarm',
-    'bicep',
-    'biceps',
-    'rightbicep',
-    'rightarm',
-    'upperarmright',
-    'leftbicep',
-    'leftarm',
-    'upperarmleft',
-  ],
-  thighCm: ['thigh', 'thighs', 'rightthigh', 'thighright', 'leftthigh', 'thighleft'],
+const OTHER_NAMES: Partial<Record<BodyField, string>> = {
+  weightKg: 'bodyweight gewicht poids peso',
+  bodyFatPct: 'fat bf percentbodyfat korperfett fatmass fettmasse massegrasse',
+  waistCm: 'cintura',
+  hipCm: 'hips hufte',
+  chestCm: 'brust',
+  armCm:
+    'arms upperarm bicep biceps rightbicep rightarm upperarmright leftbicep leftarm upperarmleft',
+  thighCm: 'thighs rightthigh thighright leftthigh thighleft',
 };
+
+/** A field is known first by its own name, without the unit. */
+export const BODY_NAMES = mapValues(BODY_QUANTITIES, (_, field) => [
+  columnNamed(lowerCase(field)).name,
+  ...words(OTHER_NAMES[field] ?? ''),
+]);
 
 /** Beside any of these, a weight is a load, or somebody else's. */
 const NOT_OWN_BODY = /exercise|^reps|^sets?$|^lift|mail|name$|^client/;
@@ -46,8 +32,10 @@ export function bodyValue(
   field: BodyField,
   unit?: string,
 ): number | undefined {
-  if (field === 'bodyFatPct') return row.number(column);
-  return row.amount(column, field === 'weightKg' ? 'weight' : 'length', unit);
+  const { dimension } = BODY_QUANTITIES[field];
+  return dimension === 'weight' || dimension === 'length'
+    ? row.amount(column, dimension, unit)
+    : row.number(column);
 }
 
 function isMass({ name, unit = '' }: SheetColumn): boolean {

@@ -1,12 +1,11 @@
 import type { Readings } from '@coached/domain/devices/batch';
 import { deviceWorkout } from '@coached/domain/devices/workout';
-import { sumMacros } from '@coached/domain/nutrition/macros';
+import { KILOJOULES_PER_KCAL, sumMacros } from '@coached/domain/nutrition/macros';
 import type { Day } from '@coached/domain/time/day';
 import { addMs, SECOND_MS, toInstant } from '@coached/domain/time/instant';
 import { instantAt } from '@coached/domain/time/zone';
 import type { WorkoutLog } from '@coached/domain/workouts/log';
 
-const KILOJOULES_PER_KCAL = 4.184;
 /** Keeps entries with no time of day from being taken for each other's doubles. */
 const GAP_SECONDS = 300;
 

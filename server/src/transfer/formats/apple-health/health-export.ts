@@ -1,4 +1,4 @@
-import type { MacroField } from '@coached/domain/nutrition/macros';
+import { KILOJOULES_PER_KCAL, type MacroField } from '@coached/domain/nutrition/macros';
 import type { BodyField } from '@coached/domain/progress/measurement';
 import { isDay } from '@coached/domain/time/day';
 import { lowerCase, memoize, round, startCase, upperFirst } from 'es-toolkit';
@@ -15,7 +15,7 @@ const STAMP = /^(\d{4})-(\d\d)-(\d\d) (\d\d:\d\d:\d\d) ([+-]\d{4})$/;
 const QUANTITY = 'HKQuantityTypeIdentifier';
 const STEPS = `${QUANTITY}StepCount`;
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
-const KILOJOULES_PER_KCAL = 4.184;
+
 const SECONDS_IN = new Map([
   ['s', 1],
   ['sec', 1],
