@@ -27,6 +27,7 @@ export async function storePost(
         .column('id')
         .doUpdateSet({ ...content, edited: sql`posts.edited or posts.text <> excluded.text` })
         .where('posts.authorId', '=', authorId)
+        .where('posts.communityId', '=', communityId)
         .where('posts.hidden', '=', false),
     )
     .returning(sql<boolean>`xmax = 0`.as('isNew'))

@@ -201,3 +201,13 @@ test("members see each other's name and picture, and nothing else", async () => 
 
   assert.deepEqual(items[0].author, { id: author.userId, displayName: 'Avery', pictureKey: null });
 });
+
+test('a banned member cannot rewrite their post by sending it again to another community', async () => {
+  const { owner, author, communityId } = await busyCommunity(server);
+  const elsewhere = await newCommunity(owner, [author]);
+  const id = await publish(author, communityId);
+  await owner.api.call(removeMember, { communityId, userId: author.userId, banned: true });
+
+  await isDenied(publish(author, elsewhere, { id, text: 'Still here' }));
+  assert.deepEqual(await feedOf(owner, communityId), ['Hello']);
+});
