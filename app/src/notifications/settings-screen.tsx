@@ -14,16 +14,11 @@ import { NotificationChoice } from './notification-choice.tsx';
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
   const run = useCommand();
-  const scope = accountScope(client.userId);
+  const scope = accountScope(useClient().userId);
   const [settings = USUAL_NOTIFICATIONS] = useRows(scope, 'notificationSettings');
   const change = (fields: Edit<'notificationSettings'>): void =>
-    run((command) =>
-      client.rows(scope, 'notificationSettings').length > 0
-        ? command.edit(scope, 'notificationSettings', settings.id, fields)
-        : command.create(scope, 'notificationSettings', { ...USUAL_NOTIFICATIONS, ...fields }),
-    );
+    run((command) => command.amend(scope, 'notificationSettings', USUAL_NOTIFICATIONS, fields));
   return (
     <DetailScreen title={t('notifications.settings.title')} width="form">
       <NotificationChoice />

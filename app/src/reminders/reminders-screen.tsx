@@ -1,4 +1,3 @@
-import { changeReminder } from '@coached/client/reminders/settings';
 import { REMINDER_KINDS } from '@coached/domain/notifications/notification';
 import { LEAD_MINUTES, type ReminderKind, settingOf } from '@coached/domain/reminders/setting';
 import type { Edit } from '@coached/domain/sync/entities';
@@ -8,21 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { NotificationChoice } from '../notifications/notification-choice.tsx';
 import { useClient } from '../sync/use-client.ts';
+import { useCommand } from '../sync/use-command.ts';
 import { useRows } from '../sync/use-rows.ts';
 import { WeekdaysField } from '../time/weekdays-field.tsx';
 import { Card } from '../ui/card.tsx';
 import { ChoiceField } from '../ui/chips.tsx';
 import { SavedTime } from '../ui/saved-time.tsx';
 import { SwitchRow } from '../ui/switch-row.tsx';
-import { useAttempt } from '../ui/use-attempt.ts';
 
 function KindCard({ kind }: { kind: ReminderKind }): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
-  const attempt = useAttempt();
-  const setting = settingOf(useRows(accountScope(client.userId), 'reminderSettings'), kind);
+  const run = useCommand();
+  const scope = accountScope(useClient().userId);
+  const setting = settingOf(useRows(scope, 'reminderSettings'), kind);
   const change = (fields: Edit<'reminderSettings'>): void =>
-    attempt(changeReminder(client, kind, fields));
+    run((command) => command.amend(scope, 'reminderSettings', setting, fields));
   const leads = LEAD_MINUTES.map((value) => ({
     value,
     label: t('units.minutes', { count: value }),

@@ -19,10 +19,7 @@ export async function reviseExercise(
   const scope = accountScope(client.userId);
   const { id } = exercise;
   const isStored = client.rows(scope, 'exercises').some((each) => each.id === id);
-  await client.command((command) => {
-    if (!isStored) command.create(scope, 'exercises', exercise);
-    command.edit(scope, 'exercises', id, fields);
-  });
+  await client.command((command) => command.amend(scope, 'exercises', exercise, fields));
   return () =>
     client.command((command) =>
       isStored

@@ -17,6 +17,16 @@ import { advance, readStamper, saveStamper } from './stamps.ts';
 export interface Command {
   create<Name extends EntityName>(scope: Scope, entity: Name, row: Row<Name>): void;
   edit<Name extends EntityName>(scope: Scope, entity: Name, id: string, fields: Edit<Name>): void;
+  /**
+   * Edits a row that is stored only once it is changed, and until then stands as `usual`. Its entity
+   * must append, so that this leaves alone one that another device has stored meanwhile.
+   */
+  amend<Name extends EntityName>(
+    scope: Scope,
+    entity: Name,
+    usual: Row<Name>,
+    fields: Edit<Name>,
+  ): void;
   delete(scope: Scope, entity: EntityName, id: string): void;
   act<Name extends ActionName>(scope: Scope, action: Name, input: ActionInput<Name>): void;
   readDraft<Value>(draft: Draft<Value>): Promise<Value | undefined>;
@@ -63,6 +73,12 @@ export function runCommand(device: Device, reading: Reading, work: Work): Promis
     await work({
       create: (scope, entity, row) => queue(scope, createRow(entity, row)),
       edit: (scope, entity, id, fields) => queue(scope, { kind: 'edit', entity, id, fields }),
+      amend(scope, entity, usual, fields) {
+        const { id } = usual;
+        if (reading.rows(scope, entity).every((row) => row.id !== id))
+          queue(scope, createRow(entity, usual));
+        queue(scope, { kind: 'edit', entity, id, fields });
+      },
       delete: (scope, entity, id) => queue(scope, deleteRow(entity, id)),
       act: (scope, action, input) => queue(scope, { kind: 'action', action, input }),
       readDraft: ({ table, id }) => table.get(reader, id),

@@ -18,10 +18,7 @@ export function changeSettings(
   change: () => Partial<TrainingSettings>,
 ): Promise<void> {
   const { userId: id } = client;
-  return client.command((command) => {
-    // Created with the defaults and then edited, since another device may have created it too.
-    if (ownSettings(client) === DEFAULT_SETTINGS)
-      command.create(accountScope(id), 'trainingSettings', { ...DEFAULT_SETTINGS, id });
-    command.edit(accountScope(id), 'trainingSettings', id, change());
-  });
+  return client.command((command) =>
+    command.amend(accountScope(id), 'trainingSettings', { ...DEFAULT_SETTINGS, id }, change()),
+  );
 }

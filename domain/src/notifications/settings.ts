@@ -21,7 +21,7 @@ export const notificationSettings = defineEntity({
   scopes: ['account'],
   writes: {
     by: ['owner'],
-    create: 'lastWriteWins',
+    create: 'append',
     edit: ['hasQuietHours', 'quietFrom', 'quietUntil', 'showsText', 'mailsUnread'],
   },
 });

@@ -32,7 +32,7 @@ export const reminderSettings = defineEntity({
   scopes: ['account'],
   writes: {
     by: ['owner'],
-    create: 'lastWriteWins',
+    create: 'append',
     edit: ['enabled', 'leadMinutes', 'time', 'weekdays'],
   },
 });

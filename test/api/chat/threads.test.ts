@@ -12,7 +12,7 @@ import {
   type NotificationSettings,
   USUAL_NOTIFICATIONS,
 } from '@coached/domain/notifications/settings';
-import { createRow } from '@coached/domain/sync/change';
+import { createRow, editRow } from '@coached/domain/sync/change';
 import { pullChanges } from '@coached/domain/sync/feed';
 import { addMs, HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import { sendScheduled } from '@coached/server/chat/scheduled';
@@ -117,11 +117,9 @@ test('a message is pushed only if it is still unread, outside quiet hours, and w
   const { coach, client, scope, threadId } = await chatting(server);
   await client.api.call(setPushAddress, { service: 'fcm', to: 'phone', keys: null });
   const look = () => tellOfUnread.run({ threadId, senderId: coach.userId }, server.services);
+  await client.write(client.account, createRow('notificationSettings', USUAL_NOTIFICATIONS));
   const choose = (fields: Partial<NotificationSettings>) =>
-    client.write(
-      client.account,
-      createRow('notificationSettings', { ...USUAL_NOTIFICATIONS, ...fields }),
-    );
+    client.write(client.account, editRow('notificationSettings', 'only', fields));
   // Stored with no effect, so that the job runs only when this test says.
   async function arrive(text: string) {
     const row = newMessage(coach.userId, randomUUID(), { text });
@@ -134,7 +132,7 @@ test('a message is pushed only if it is still unread, outside quiet hours, and w
   await arrive('You weigh 71 kg');
   await choose({ hasQuietHours: true, quietFrom: '11:00', quietUntil: '15:00' });
   await look();
-  await choose({});
+  await choose({ hasQuietHours: false });
   await look();
   await server.pushSender.until((pushes) => pushes.length > 0);
   await choose({ showsText: true });

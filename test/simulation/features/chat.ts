@@ -29,8 +29,7 @@ export const feature: SimulatedFeature = {
     ({ command, coach: { account }, athlete, server, random }) => {
       const id = `r${random.integer(1, 2)}`;
       const text = String(random.integer(1, 99));
-      command.create(account, 'notificationSettings', {
-        ...USUAL_NOTIFICATIONS,
+      command.amend(account, 'notificationSettings', USUAL_NOTIFICATIONS, {
         showsText: random.chance(0.5),
       });
       command.create(account, 'savedReplies', { id, text });
