@@ -1,26 +1,10 @@
 import assert from 'node:assert/strict';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import { toInstant } from '@coached/domain/time/instant';
-import type { ImportAnswers } from '@coached/domain/transfer/questions';
-import { dryRun } from '@coached/server/transfer/admin/dry-run';
 import * as fc from 'fast-check';
 import { plainImage } from '../../harness/media.ts';
 import { refusalOf } from '../../harness/suite.ts';
 import { STRONG_CSV, zipOf } from '../../harness/transfer.ts';
-
-async function read(content: string | Uint8Array, answers: ImportAnswers = {}) {
-  await using folder = await mkdtempDisposable(join(tmpdir(), 'coached-import-'));
-  const path = join(folder.path, 'file');
-  await writeFile(path, content);
-  return JSON.parse(JSON.stringify(await dryRun(path, answers, toInstant('2027-03-01'))));
-}
-
-function skips({ skipped }) {
-  return skipped.map(({ line, reason }) => `${line} ${reason}`);
-}
+import { read, skips } from './dry-run.ts';
 
 const KG = { weightUnit: 'kg' } as const;
 
@@ -193,56 +177,6 @@ test("a Fitbit food log gives a day's macros, whatever the separator and the ord
   }
 });
 
-function sample(
-  type: string,
-  value: string | number,
-  start: string,
-  { end = start, unit = '', by = 'Watch' } = {},
-) {
-  const family = type === 'SleepAnalysis' ? 'Category' : 'Quantity';
-  return `<Record type="HK${family}TypeIdentifier${type}" sourceName="${by}" unit="${unit}" startDate="2025-10-${start}:00 +1100" endDate="2025-10-${end}:00 +1100" value="${value}"/>`;
-}
-
-const LUNCH = sample('DietaryEnergyConsumed', 2092, '02 13:00', { unit: 'kJ' });
-
-const HEALTH_XML = `<?xml version="1.0"?>
-<!DOCTYPE HealthData [ <!ATTLIST Unclosed <!ELEMENT Other EMPTY> ]>
-<HealthData>
-<ExportDate value="2025-10-20 09:00:00 +1100"/>
-${sample('StepCount', 500, '21 08:00')}
-${sample('StepCount', 4000, '02 08:00')}${sample('StepCount', 1000, '02 18:00')}${sample('StepCount', 4200, '02 08:00', { by: 'Pho\vne' })}
-${sample('BodyMass', 200, '02 07:00', { unit: 'lb' })}${sample('BodyFatPercentage', 0.183, '02 07:00', { unit: '%' })}
-${sample('SleepAnalysis', 'AsleepCore', '01 22:00', { end: '01 23:30' })}
-${sample('SleepAnalysis', 'AsleepDeep', '02 00:00', { end: '02 05:00' })}
-${sample('SleepAnalysis', 'Asleep', '02 04:00', { end: '02 06:00', by: 'Ring' })}
-${sample('SleepAnalysis', 'InBed', '01 21:00', { end: '02 07:00' })}
-${LUNCH}<Correlation>${LUNCH}</Correlation>
-<Workout workoutActivityType="HKWorkoutActivityTypeRunning" duration="30" durationUnit="min" startDate="2025-10-03 06:00:00 +1100">
-<WorkoutStatistics type="HKQuantityTypeIdentifierDistanceWalkingRunning" sum="5.2" unit="km"/>
-</Workout>
-</HealthData>`;
-
-test('Apple Health counts what two devices both recorded once, on the day as written', async () => {
-  const found = await read(
-    await zipOf({ 'export_cda.xml': '<ClinicalDocument/>', 'Exportieren.xml': HEALTH_XML }),
-  );
-  const ofDay = { source: 'appleHealth', date: '2025-10-02' };
-  assert.deepEqual(found.dailyActivity, [{ ...ofDay, steps: 5000, sleepMinutes: 450 }]);
-  assert.deepEqual(found.measurements, [{ ...ofDay, weightKg: 90.718474, bodyFatPct: 18.3 }]);
-  assert.partialDeepStrictEqual(found, {
-    nutritionEntries: [{ kcal: 500 }],
-    workoutLogs: [
-      {
-        title: 'Running',
-        date: '2025-10-03',
-        startedAt: '2025-10-02T19:00:00.000Z',
-        distanceMeters: 5200,
-      },
-    ],
-  });
-  assert.deepEqual(skips(found), ['5 future']);
-});
-
 test('the order of day and month is settled over the whole file, or else asked for', async () => {
   const open = 'Date,Weight (kg)\n3/4/2024,70\n';
   await assert.rejects(read(open), /--dates day-first or --dates month-first/);
@@ -313,7 +247,7 @@ test('a wrong, cut-off or oversized file is refused with its cause', async () =>
     [Buffer.from(STRONG_CSV.replace('Legs', 'Füße'), 'latin1'), 'not-unicode'],
     [STRONG_CSV.slice(0, -15), 'damaged-file'],
     [STRONG_CSV.slice(0, -30), 'damaged-file'],
-    [HEALTH_XML.slice(0, -14), 'damaged-file'],
+    ['<HealthData><ExportDate value="2025-10-20 09:00:00 +1100"/>', 'damaged-file'],
     [zip.subarray(0, -40), 'damaged-file'],
     [swollen, 'too-large'],
   ] as const;

@@ -1,15 +1,18 @@
+import { nightsIn } from '@coached/domain/devices/health/nights';
+import type { Sample } from '@coached/domain/devices/health/sample';
 import { KILOJOULES_PER_KCAL, type MacroField } from '@coached/domain/nutrition/macros';
 import type { BodyField } from '@coached/domain/progress/measurement';
-import { isDay } from '@coached/domain/time/day';
+import { type Day, isDay } from '@coached/domain/time/day';
+import { type Instant, toInstant } from '@coached/domain/time/instant';
 import { lowerCase, memoize, round, startCase, upperFirst } from 'es-toolkit';
 import { clipped } from '../../files/clipped.ts';
 import type { FilePart } from '../../files/parts.ts';
 import type { FileFormat, Findings, SourceFindings } from '../../findings/findings.ts';
-import type { Place } from '../../findings/place.ts';
+import type { Place, Placed } from '../../findings/place.ts';
 import type { WrittenMoment } from '../../sheets/dates.ts';
 import { converted } from '../../sheets/unit-names.ts';
+import { createDailyTotals } from './daily-totals.ts';
 import { readElements, type XmlElement } from './elements.ts';
-import { addNights, createStepCounts, type SleepSpan } from './overlaps.ts';
 
 const STAMP = /^(\d{4})-(\d\d)-(\d\d) (\d\d:\d\d:\d\d) ([+-]\d{4})$/;
 const QUANTITY = 'HKQuantityTypeIdentifier';
@@ -45,6 +48,12 @@ function inKcal(amount: number, unit: string | undefined): number {
   return unit === 'kJ' ? amount / KILOJOULES_PER_KCAL : amount;
 }
 
+function stageOf(value: string): Sample<'sleep'>['stage'] | undefined {
+  if (value.endsWith('Awake')) return 'awake';
+  if (!value.includes('Asleep')) return undefined;
+  return /(Core|Deep|REM)$/.test(value) ? 'staged' : 'unstaged';
+}
+
 function bodyAmount(field: BodyField, amount: number, unit: string): number | undefined {
   // It says %, and holds a fraction.
   if (field === 'bodyFatPct') return round(amount * 100, 6);
@@ -77,8 +86,11 @@ function addWorkout(found: SourceFindings, place: Place, start: Stamp, workout: 
 
 async function readHealthExport(part: FilePart, findings: Findings): Promise<void> {
   const found = findings.open('appleHealth');
-  const steps = createStepCounts();
-  const sleep: SleepSpan[] = [];
+  const steps = createDailyTotals<'steps'>();
+  const food = createDailyTotals<MacroField>();
+  const sleep: Sample<'sleep'>[] = [];
+  /** Where each start and end of sleep is written, and as what day. */
+  const sleepEdges = new Map<Instant, Placed<Day>>();
   const otherTypes = new Set<string>();
   const knownDay = memoize((written: string) => (isDay(written) ? written : undefined));
   let exportedMs = Infinity;
@@ -92,9 +104,14 @@ async function readHealthExport(part: FilePart, findings: Findings): Promise<voi
 
   function addSleep(place: Place, start: Stamp, { value = '', endDate }: Attributes): void {
     const end = stampOf(endDate);
-    if (!end || end.ms < start.ms) findings.skip(place, 'date');
-    else if (value.includes('Asleep'))
-      sleep.push({ place, startMs: start.ms, endMs: end.ms, endsOn: end.date });
+    if (!end || end.ms < start.ms) return findings.skip(place, 'date');
+    const stage = stageOf(value);
+    if (!stage) return;
+    const [startedAt, endedAt] = [toInstant(start.ms), toInstant(end.ms)];
+    sleep.push({ kind: 'sleep', stage, startedAt, endedAt });
+    sleepEdges
+      .set(startedAt, { place, value: start.date })
+      .set(endedAt, { place, value: end.date });
   }
 
   function addQuantity(
@@ -105,9 +122,8 @@ async function readHealthExport(part: FilePart, findings: Findings): Promise<voi
     const amount = Number(value);
     if (!Number.isFinite(amount)) return findings.skip(place, 'number');
     const [bodyField, foodField] = [BODY_TYPES.get(type), FOOD_TYPES.get(type)];
-    if (foodField)
-      return found.days.addFood(place, start.date, { [foodField]: inKcal(amount, unit) });
-    if (!bodyField) return steps.add(place, start.date, sourceName, amount);
+    if (foodField) return food.add(place, start.date, sourceName, foodField, inKcal(amount, unit));
+    if (!bodyField) return steps.add(place, start.date, sourceName, 'steps', amount);
     const stored = bodyAmount(bodyField, amount, unit);
     if (stored === undefined) findings.skip(place, 'unit', bodyField);
     else found.days.measure(place, start, bodyField, stored);
@@ -131,8 +147,14 @@ async function readHealthExport(part: FilePart, findings: Findings): Promise<voi
     else addQuantity(place, start, attributes);
   });
 
-  steps.addHighest(found.days);
-  addNights(found.days, sleep);
+  for (const { place, date, totals } of steps.fullest('steps'))
+    found.days.addActivity(place, date, 'steps', totals.steps);
+  for (const { place, date, totals } of food.fullest('kcal'))
+    found.days.addFood(place, date, totals);
+  for (const { wokeAt, seconds } of nightsIn(sleep)) {
+    const woke = sleepEdges.get(wokeAt);
+    if (woke) found.days.addActivity(woke.place, woke.value, 'sleepMinutes', seconds / 60);
+  }
   for (const type of otherTypes)
     findings.unread.add(startCase(clipped(type, 100).replace(/^HK\w*?(Identifier|DataType)/, '')));
 }
