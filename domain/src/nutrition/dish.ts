@@ -8,8 +8,9 @@ import {
   requiredText,
   rowId,
 } from '../contract/fields.ts';
+import { excerpt } from '../strings/excerpt.ts';
 import { foodName, type Ingredient, ingredients, type Trait } from './food.ts';
-import { type Macros, macros, macrosFrom } from './macros.ts';
+import { macros, type Macros, macrosFrom } from './macros.ts';
 
 export const method = { minutes: integer(1, 1440), steps: list(requiredText(1000), 40) };
 
@@ -51,7 +52,7 @@ const NAMED_FOODS = 3;
 /** A list of foods, named after its first few unless it is given a name. */
 export function dishOfFoods(parts: Ingredient[], name = ''): Dish {
   const names = parts.map(({ food }) =>
-    parts.length > 1 ? food.name.replace(/,.*/, '').slice(0, 60) : food.name,
+    parts.length > 1 ? excerpt(food.name.replace(/,.*/, ''), 60) : food.name,
   );
   return { name: name.trim() || names.slice(0, NAMED_FOODS).join(', '), ingredients: parts };
 }

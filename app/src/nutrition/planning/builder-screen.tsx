@@ -1,6 +1,7 @@
 import { createTemplate, templateEditor } from '@coached/client/nutrition/templates';
 import { mealsOn, targetsOn } from '@coached/domain/nutrition/plan';
 import { tailorWeek } from '@coached/domain/nutrition/tailor';
+import { excerpt } from '@coached/domain/strings/excerpt';
 import { WEEKDAYS } from '@coached/domain/time/day';
 import { chunk, compact } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
@@ -50,7 +51,7 @@ function Builder({ template, meals, to }: OpenTemplate & { to: string | undefine
   }
 
   async function duplicate(): Promise<void> {
-    const copy = { ...template, title: t('nutrition.plan.copyOf', { title }).slice(0, 100) };
+    const copy = { ...template, title: excerpt(t('nutrition.plan.copyOf', { title }), 100) };
     go.to('MealPlanBuilder', { templateId: await createTemplate(client, copy, meals) });
   }
 
