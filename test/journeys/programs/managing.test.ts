@@ -2,12 +2,12 @@ import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
 import { coachAndClient } from '../../harness/people.ts';
-import { button, field, text } from '../../harness/steps.ts';
-import { assignedSince } from '../../harness/training.ts';
+import { button, choose, field, text } from '../../harness/steps.ts';
+import { assignedSince, FOUNDATIONS } from '../../harness/training.ts';
 import { chooseFromMenu } from '../workouts/steps.ts';
 import { retype } from './steps.ts';
 
-test("a coach gives a day a video, prints, duplicates and archives, then swaps in a client's plan and queues the next", async ({
+test("a coach gives a day a video, prints, duplicates and archives, then swaps in a client's plan and queues the next from its third week", async ({
   open,
   server,
 }) => {
@@ -42,8 +42,15 @@ test("a coach gives a day a video, prints, duplicates and archives, then swaps i
       { videoKey: 'https://example.test/squats', items: [{ exerciseId: 'leg-press' }] },
     ]);
   await chooseFromMenu(page, 'Own program', 'Queue the next program');
-  await button(page, /Own program/)
+  await field(page, 'Search programs').fill('Foundations of Strength');
+  await button(page, /Foundations of Strength/)
     .first()
     .click();
   await expect(field(page, 'Start date')).toHaveValue(addDays(client.today(), 1));
+  await button(page, 'Start from: Week 1').click();
+  await choose(page.getByRole('dialog'), 'Week 3');
+  await button(page, 'Assign to 1 client').click();
+  await expect
+    .poll(() => readRows(server.services.db, client.scope, 'enrollments'))
+    .toContainEqual(expect.objectContaining({ programId: FOUNDATIONS, firstWeek: 3 }));
 });

@@ -63,6 +63,7 @@ function AssignForm({
         programId: program.id,
         enrollmentId,
         ...recipients,
+        firstWeek,
         timetable,
         pauseCurrent: false,
       }),
