@@ -1,5 +1,5 @@
 import type { ExerciseKind } from '@coached/domain/exercises/exercise';
-import { SET_QUANTITIES, setFields, type SetValues } from '@coached/domain/workouts/set';
+import { quantityOf, setFields, type SetValues } from '@coached/domain/workouts/set';
 import { useAmounts } from '../units/use-amounts.ts';
 
 /** Writes a set as lifters do: "60 kg × 5". Under column headings, `bare` leaves the units out. */
@@ -13,7 +13,10 @@ export function useSetText(): (
     const fields = setFields(exercise).filter((field) => set[field] !== undefined);
     const parts = fields.map((field) => {
       const isPlain = field === 'reps' && fields.length > 1;
-      return amounts[isPlain ? 'bare' : style](set[field] ?? 0, SET_QUANTITIES[field].dimension);
+      return amounts[isPlain ? 'bare' : style](
+        set[field] ?? 0,
+        quantityOf(field, exercise).dimension,
+      );
     });
     return parts.join(fields.includes('weightKg') ? ' × ' : ' · ');
   };

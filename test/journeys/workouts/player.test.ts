@@ -1,5 +1,6 @@
 import { commit } from '@coached/dev/demo/step';
 import { editRow } from '@coached/domain/sync/change';
+import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../../harness/browser.ts';
@@ -13,6 +14,7 @@ import {
   text,
   untilSynced,
 } from '../../harness/steps.ts';
+import { saveLog, squatLog } from '../../harness/training.ts';
 import {
   chooseFromMenu,
   clientWith,
@@ -78,11 +80,18 @@ test('two taps log the first set, and a killed app reopens there with its video,
   await expect(field(setRow(page, 3), 'Weight (kg)')).toHaveValue('62,5');
 });
 
-test('with no video the cues stay, a wild weight is asked about, and a best shows at once', async ({
+test('with no video the cues stay, a wild weight is asked about, a best shows at once, and a sled is in metres', async ({
   open,
   server,
 }) => {
-  const page = await open(await clientWith({})({ server }));
+  const client = await clientWith({})({ server });
+  const sled = { name: 'Sled drag', measure: 'distance', load: 'weighted' } as const;
+  const input = { ...sled, id: 'own-sled', equipment: 'machine', muscleGroups: [] };
+  await client.write(client.scope, { kind: 'action', action: 'saveOwnExercise', input });
+  const sets = [{ id: 'a:1', weightKg: 60, distanceMeters: 40 }];
+  const exercises = [{ ...sled, id: 'a', exerciseId: input.id, sets }];
+  await saveLog(client, squatLog(addDays(client.today(), -3), [], { exercises }));
+  const page = await open(client);
   await withoutVideos(page);
   await button(page, 'Start workout').click();
   await expect(text(page, 'Video unavailable offline')).toBeVisible();
@@ -100,6 +109,9 @@ test('with no video the cues stay, a wild weight is asked about, and a best show
   await button(page, "It's right").click();
   await expect(setRow(page, 1).getByRole('img', { name: 'New best' })).toBeVisible();
   await logSet(page, 2);
+  await button(page, 'Add an exercise').click();
+  await button(page, /^Sled drag/).click();
+  await expect(setRow(page, 1)).toContainText('60 × 40');
   await finishEarly(page);
   await expect(text(page, 'First personal best')).toBeVisible();
 });
