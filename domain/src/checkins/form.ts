@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import {
   choice,
   decimal,
@@ -96,5 +96,5 @@ export function positionAfterMove(
 }
 
 export function choicesOf({ choices }: Pick<Question, 'choices'>): string[] {
-  return linesIn(choices);
+  return uniq(linesIn(choices));
 }

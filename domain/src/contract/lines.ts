@@ -1,9 +1,9 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { type Schema, stringWhere } from './fields.ts';
 import { faultIn } from './validate.ts';
 
 export function linesIn(typed: string): string[] {
-  return uniq(compact(typed.split('\n').map((line) => line.trim())));
+  return compact(typed.split('\n').map((line) => line.trim()));
 }
 
 /** Text whose lines must make a valid value for a record's one field, which is a list. */

@@ -122,6 +122,8 @@ test("a coach builds a plan from their own recipe, is warned of a client's aller
   await pickFood(page, 'eggs', /^Egg 1 large/);
   await field(page, 'Grams').fill('200');
   await expect(text(page, /^143\skcal/)).toBeVisible();
+  await field(page, 'Method, one step to a line').fill('Stir. '.repeat(200));
+  await expect(field(page, 'Method, one step to a line')).toHaveAttribute('aria-invalid', 'true');
 
   await goToTab(page, 'Meal plans', 'Plans');
   await button(page, 'New meal plan').click();

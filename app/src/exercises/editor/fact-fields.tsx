@@ -1,6 +1,7 @@
 import { linesIn, typedLines } from '@coached/domain/contract/lines';
 import { type Exercise, exerciseFacts, exerciseSchema } from '@coached/domain/exercises/exercise';
 import type { Edit } from '@coached/domain/sync/entities';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card.tsx';
@@ -27,7 +28,7 @@ export function LinesField({
       multiline
       schema={typedLines(exerciseSchema.pick([field]), field)}
       value={exercise[field].join('\n')}
-      onSave={(typed) => edit({ [field]: linesIn(typed) })}
+      onSave={(typed) => edit({ [field]: uniq(linesIn(typed)) })}
     />
   );
 }

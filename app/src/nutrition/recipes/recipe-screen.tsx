@@ -1,4 +1,4 @@
-import { text } from '@coached/domain/contract/fields';
+import { linesIn, typedLines } from '@coached/domain/contract/lines';
 import { notFound } from '@coached/domain/contract/problem';
 import { faultIn } from '@coached/domain/contract/validate';
 import {
@@ -6,10 +6,10 @@ import {
   type Ingredient,
   ingredients as ingredientsSchema,
 } from '@coached/domain/nutrition/food';
-import { COURSES, helpingOf, type Recipe } from '@coached/domain/nutrition/recipe';
+import { COURSES, helpingOf, type Recipe, recipes } from '@coached/domain/nutrition/recipe';
 import type { Edit } from '@coached/domain/sync/entities';
 import { accountScope } from '@coached/domain/sync/scope';
-import { compact, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeadEnd } from '../../navigation/dead-end.tsx';
@@ -29,7 +29,7 @@ import { DishFacts } from '../dish-details.tsx';
 
 const SERVINGS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16, 24];
 const MINUTES = [5, 10, 15, 20, 25, 30, 40, 45, 60, 90, 120, 240];
-const methodText = text(4000);
+const methodText = typedLines(recipes.schema.pick(['steps']), 'steps');
 
 function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
@@ -96,7 +96,7 @@ function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
           numberOfLines={6}
           schema={methodText}
           value={recipe.steps.join('\n')}
-          onSave={(lines) => edit({ steps: compact(lines.split('\n').map((line) => line.trim())) })}
+          onSave={(lines) => edit({ steps: linesIn(lines) })}
         />
       </Card>
       <Card title={t('nutrition.dish.ingredients')}>
