@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import { day, type Infer, list, record, uuid } from '../contract/fields.ts';
 import { defineProblem } from '../contract/problem.ts';
 import { defineEntity } from '../sync/entity.ts';
@@ -37,4 +38,13 @@ export function roundOn(checkIn: CheckIn, date: Day): Round | undefined {
   const periodDays = checkIn.everyWeeks * 7 || Infinity;
   const dueDate = addDays(date, -(elapsedDays % periodDays));
   return { id: `${checkIn.id}:${dueDate}`, checkIn, dueDate };
+}
+
+export function openRoundsOn(
+  asked: readonly CheckIn[],
+  answers: readonly { id: string }[],
+  date: Day,
+): Round[] {
+  const rounds = asked.flatMap((checkIn) => roundOn(checkIn, date) ?? []);
+  return differenceBy(rounds, answers, ({ id }) => id);
 }

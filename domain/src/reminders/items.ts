@@ -1,4 +1,4 @@
-import { roundOn } from '../checkins/check-in.ts';
+import { openRoundsOn } from '../checkins/check-in.ts';
 import { isDueOn } from '../habits/schedule.ts';
 import { mealsToEat, type MealTimetable } from '../nutrition/times.ts';
 import { comingWorkouts } from '../programs/plan.ts';
@@ -80,11 +80,8 @@ const habits: ItemsOn = (day, agenda, setting) => {
 };
 
 const checkIns: ItemsOn = (day, agenda, { time }) =>
-  agenda.checkIns
-    .flatMap((checkIn) => roundOn(checkIn, day) ?? [])
-    .filter(
-      (round) => round.dueDate === day && !agenda.checkInAnswers.some(({ id }) => id === round.id),
-    )
+  openRoundsOn(agenda.checkIns, agenda.checkInAnswers, day)
+    .filter(({ dueDate }) => dueDate === day)
     .map(({ checkIn: { id, title: name } }) => ({
       id,
       time,

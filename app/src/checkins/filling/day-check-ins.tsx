@@ -1,4 +1,4 @@
-import { type Round, roundOn } from '@coached/domain/checkins/check-in';
+import { openRoundsOn, type Round } from '@coached/domain/checkins/check-in';
 import type { Day } from '@coached/domain/time/day';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -21,10 +21,9 @@ export function DayCheckIns({ day }: { day: Day }): ReactNode {
   const { scope, today } = usePerson();
   const answers = useRows(scope, 'checkInAnswers');
   const sent = answers.filter(({ date }) => date === day);
-  const open = useRows(scope, 'checkIns')
-    .flatMap((checkIn) => roundOn(checkIn, day) ?? [])
-    .filter(({ dueDate }) => day === today || (day > today && day === dueDate))
-    .filter((round) => !answers.some(({ id }) => id === round.id));
+  const open = openRoundsOn(useRows(scope, 'checkIns'), answers, day).filter(
+    ({ dueDate }) => day === today || (day > today && day === dueDate),
+  );
   if (open.length + sent.length === 0) return null;
 
   function dueText({ dueDate }: Round): string {
