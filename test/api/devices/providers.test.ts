@@ -1,90 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import type { LivedDay } from '@coached/dev/devices/days';
-import { UNLINKED_ACCOUNT } from '@coached/dev/devices/providers/fitbit';
-import { postJson } from '@coached/dev/devices/stand-in';
-import { BRINGS, type Provider, PROVIDERS } from '@coached/domain/devices/connection';
-import { endConnection, finishConnection, syncConnection } from '@coached/domain/devices/routes';
+import { BRINGS, PROVIDERS } from '@coached/domain/devices/connection';
+import { endConnection } from '@coached/domain/devices/routes';
 import { deleteRow } from '@coached/domain/sync/change';
-import { addDays, type Day, dayIn, toDay } from '@coached/domain/time/day';
 import { DAY_MS, HOUR_MS } from '@coached/domain/time/instant';
-import { timeIn } from '@coached/domain/time/zone';
 import { query } from '@coached/server/database/query';
 import { findGrant } from '@coached/server/devices/grants';
 import { pollProviders } from '@coached/server/devices/jobs';
 import type { Tokens } from '@coached/server/devices/providers/adapter';
-import { webhookPath } from '@coached/server/devices/providers/adapters';
-import { queueRevocations } from '@coached/server/devices/revocation';
 import { unseal } from '@coached/server/devices/sealing';
-import { readRows } from '@coached/server/sync/read';
-import { isNil, omit, omitBy, pick, round, without } from 'es-toolkit';
-import { newPerson } from '../../harness/people.ts';
-import { connectProvider, consentAs, eventually } from '../../harness/providers.ts';
-import { refusalOf, serverForFile } from '../../harness/suite.ts';
-
-const timezone = 'America/New_York';
-const server = await serverForFile({
-  withProviders: { timezone },
-  environment: { LOG_LEVEL: 'silent' },
-});
-const { services } = server;
-const { db } = services;
-
-const daysAgo = (count: number) => addDays(dayIn(timezone, server.clock()), -count);
-
-/** Its run is late enough to fall on the next day in UTC. */
-function fullDay(date: Day): LivedDay {
-  return {
-    date,
-    steps: 8412,
-    sleepMinutes: 425,
-    weightKg: 68.3,
-    bodyFatPct: 24.6,
-    meals: [
-      { kcal: 640, protein: 42, carbs: 61, fat: 22 },
-      { kcal: 210, protein: 30, carbs: 9, fat: 0 },
-    ],
-    runs: [
-      { id: Number(date.replaceAll('-', '')), time: '21:00', minutes: 45, meters: 7000, kcal: 420 },
-    ],
-  };
-}
-
-async function connected(provider: Provider, options?: Parameters<typeof connectProvider>[3]) {
-  const person = await newPerson(server, 'client', { timezone });
-  const rowsOn = (entity, date: Day) =>
-    readRows(db, person.scope, entity, { field: 'date', anyOf: [date] });
-  return {
-    person,
-    ...(await connectProvider(server, person, provider, options)),
-    syncNow() {
-      // Withings turns down a call that is repeated within ten seconds.
-      server.clock.advance(11_000);
-      return person.api.call(syncConnection, { provider });
-    },
-    async storedOn(date: Day) {
-      const [[activity], [body], [food], [log]] = await Promise.all(
-        ['dailyActivities', 'measurements', 'nutritionEntries', 'workoutLogs'].map((entity) =>
-          rowsOn(entity, date),
-        ),
-      );
-      const stored = {
-        steps: activity?.steps,
-        sleep: activity?.sleepMinutes,
-        weight: body && round(body.weightKg, 1),
-        bodyFat: body?.bodyFatPct,
-        nutrition: food && [Math.round(food.kcal), food.proteinG, food.carbsG, food.fatG],
-        workouts: log && [
-          log.title,
-          timeIn(timezone, log.startedAt),
-          timeIn(timezone, log.endedAt),
-          log.origin.kcal,
-        ],
-      };
-      return omitBy(stored, isNil);
-    },
-  };
-}
+import { omit, pick, without } from 'es-toolkit';
+import { connectProvider, eventually } from '../../harness/providers.ts';
+import { refusalOf } from '../../harness/suite.ts';
+import { connected, daysAgo, db, fullDay, server, services } from './connected.ts';
 
 const FULL_DAY = {
   steps: 8412,
@@ -233,19 +161,6 @@ test('polling finds an edit and a deletion that no notification told of', async 
   }
 });
 
-test('revocation outlives the account, and an outage', async () => {
-  const { person, wearer } = await connected('withings');
-  wearer.trouble = 'outage';
-  await db.transaction().execute(async (transaction) => {
-    await queueRevocations({ ...services, db: transaction }, person.userId);
-    await transaction.deleteFrom('users').where('id', '=', person.userId).execute();
-  });
-  const failed = `select from graphile_worker.jobs where task_identifier = 'revoke-grant' and last_error = 'busy'`;
-  await eventually(async () => assert.equal((await query(db, failed, [])).length, 1));
-  wearer.trouble = undefined;
-  await eventually(() => assert.equal(wearer.scopes, null));
-});
-
 test('Withings’ body fat of 0 is reported, and its weight is kept', async () => {
   const date = daysAgo(1);
   const { connection, storedOn } = await connected('withings', {
@@ -255,90 +170,4 @@ test('Withings’ body fat of 0 is reported, and its weight is kept', async () =
     [await storedOn(date), (await connection()).skipped],
     [{ weight: 71.4 }, [date]],
   );
-});
-
-test('a state and a ticket each work once, and only for the user who began', async () => {
-  const [person, other] = await Promise.all([
-    newPerson(server, 'client'),
-    newPerson(server, 'client'),
-  ]);
-  const { callback, back, ticket } = await consentAs(person, 'fitbit');
-  assert.match(back.href, /^coached:\/\/settings\/devices\?ticket=/);
-  assert.match(
-    (await fetch(callback, { redirect: 'manual' })).headers.get('location'),
-    /setback=lapsed$/,
-  );
-  assert.equal(
-    (await refusalOf(other.api.call(finishConnection, { ticket }))).code,
-    'consent-lapsed',
-  );
-
-  const second = pick(await consentAs(person, 'fitbit'), ['ticket']);
-  await person.api.call(finishConnection, second);
-  assert.equal((await refusalOf(person.api.call(finishConnection, second))).code, 'consent-lapsed');
-});
-
-test('sharing nothing, or a Google account with no health profile, connects nothing and says why', async () => {
-  const person = await newPerson(server, 'client');
-  assert.equal(
-    (await consentAs(person, 'garmin', person.email, () => false)).back.search,
-    '?setback=denied',
-  );
-  assert.equal(
-    (await consentAs(person, 'fitbit', UNLINKED_ACCOUNT)).back.search,
-    '?setback=noProfile',
-  );
-});
-
-describe('webhooks', () => {
-  const { webhookSecret } = services.settings.devices;
-  const statusOf = async (
-    provider: Provider,
-    body: unknown,
-    headers = {},
-    secret = webhookSecret,
-  ) => (await postJson(server.url + webhookPath(provider, secret), body, headers)).status;
-
-  test('each needs the secret, and Google’s its header and signature too', async () => {
-    const authorization = `Bearer ${webhookSecret}`;
-    for (const provider of PROVIDERS)
-      assert.equal(await statusOf(provider, {}, {}, 'mistyped'), 404);
-    assert.equal(await statusOf('fitbit', { type: 'verification' }), 401);
-    assert.equal(await statusOf('fitbit', { type: 'verification' }, { authorization }), 201);
-    assert.equal(
-      await statusOf('fitbit', [], {
-        authorization,
-        'google-health-api-signature': 'AQAAAAEwRAIg',
-      }),
-      401,
-    );
-    assert.equal(await statusOf('garmin', { epochs: [], dailies: [{ userId: 'unknown' }] }), 200);
-    assert.equal(await statusOf('garmin', { dailies: 1 }), 400);
-  });
-
-  test('Garmin’s late totals and tentative nights lose, and a date-only weigh-in keeps its date', async () => {
-    const { wearer, settled, storedOn, connection } = await connected('garmin');
-    const of = { userId: wearer.id, calendarDate: '2027-02-10' };
-    await statusOf('garmin', {
-      dailies: [{ ...of, steps: 9000, durationInSeconds: 80_000 }],
-      sleeps: [{ ...of, durationInSeconds: 24_000, validation: 'ENHANCED_FINAL' }],
-      bodyComps: [
-        {
-          ...of,
-          measurementTimeInSeconds: Date.parse('2027-02-10') / 1000,
-          measurementTimeOffsetInSeconds: -18_000,
-          weightInGrams: 70_000,
-        },
-      ],
-    });
-    await settled();
-    await statusOf('garmin', {
-      dailies: [{ ...of, steps: 4000, durationInSeconds: 40_000 }],
-      sleeps: [{ ...of, durationInSeconds: 27_000, validation: 'AUTO_TENTATIVE' }],
-      deregistrations: [of],
-    });
-    await settled();
-    assert.deepEqual(await storedOn(toDay('2027-02-10')), { steps: 9000, sleep: 400, weight: 70 });
-    assert.equal((await connection()).state, 'connected');
-  });
 });
