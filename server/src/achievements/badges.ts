@@ -11,12 +11,12 @@ export async function awardBestBadges(
   newBests: readonly PersonalBest[],
 ): Promise<void> {
   if (newBests.length === 0) return;
-  const [{ total = 0, earnedIds = [] } = {}] = await query<{ total: number; earnedIds: string[] }>(
+  const [found] = await query<{ total: number; earnedIds: string[] }>(
     writer.db,
     `select sum(new_best_count) as total, array(select id::text from badges where scope = $1) as earned_ids
     from exercise_records where scope = $1`,
     [scope],
   );
-  const after = badgesForBests(newBests, total, earnedIds);
+  const after = badgesForBests(newBests, found?.total ?? 0, found?.earnedIds ?? []);
   await replaceRows(writer, scope, 'badges', { before: [], after });
 }

@@ -58,8 +58,8 @@ export const chat: Feature = {
     handle(listThreads, async (_, { services, actor }) => ({
       threads: await threadsOf(services.db, actor.userId),
     })),
-    handle(searchMessages, async ({ query }, { services, actor }) => ({
-      matches: await messagesWith(services.db, actor.userId, query),
+    handle(searchMessages, async (input, { services, actor }) => ({
+      matches: await messagesWith(services.db, actor.userId, input.query),
     })),
     handle(sayTyping, async ({ threadId }, { services: { db }, actor }) => {
       const userId = await otherPerson(db, threadId, actor.userId);

@@ -2,7 +2,6 @@ import { actionOf } from '@coached/domain/sync/actions';
 import { recentSince } from '@coached/domain/sync/feed';
 import type { Receipt, Write } from '@coached/domain/sync/write';
 import { earlier, type Instant } from '@coached/domain/time/instant';
-import { sql } from 'kysely';
 import { query } from '../database/query.ts';
 import { commitChanges } from './commit.ts';
 import { settleContest } from './contest.ts';

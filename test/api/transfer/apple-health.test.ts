@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
 import { zipOf } from '../../harness/transfer.ts';
 import { read, skips } from './dry-run.ts';
 

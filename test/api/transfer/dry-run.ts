@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { toInstant } from '@coached/domain/time/instant';
 import type { ImportAnswers } from '@coached/domain/transfer/questions';
 import { dryRun } from '@coached/server/transfer/admin/dry-run';
-import * as fc from 'fast-check';
 
 export async function read(content: string | Uint8Array, answers: ImportAnswers = {}) {
   await using folder = await mkdtempDisposable(join(tmpdir(), 'coached-import-'));
