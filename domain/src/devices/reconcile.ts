@@ -43,7 +43,7 @@ function withdrawn(state: RowState): RowState {
 
 function isEmptied(entity: RowKey['entity'], state: RowState): boolean {
   if (entity === 'workoutLogs' || state.kind !== 'live') return false;
-  return DAY_FIELDS[entity].every((field) => state.row[field] === null);
+  return DAY_FIELDS[entity].every((field) => state.row[field] == null);
 }
 
 /** A field with no stamp of its own has the row's, so such stamps say nothing. */

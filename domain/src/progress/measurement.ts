@@ -27,7 +27,8 @@ const schema = record({
   id: rowId,
   date: day,
   source: requiredText(40),
-  ...mapValues(BODY_QUANTITIES, (quantity) => quantitySchema(quantity).nullable()),
+  // Rows from before a quantity was added lack it: on devices, in exports and from older apps.
+  ...mapValues(BODY_QUANTITIES, (quantity) => quantitySchema(quantity).nullable().optional()),
 }).test('filled', message('progress.needsValue'), (row) =>
   BODY_FIELDS.some((field) => row[field] != null),
 );

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { omit } from 'es-toolkit';
+import { faultIn } from '../contract/validate.ts';
 import { toDay } from '../time/day.ts';
-import { manualMeasurement } from './measurement.ts';
+import { manualMeasurement, measurements } from './measurement.ts';
 import { seriesOf, trendOf, weightNear } from './series.ts';
 
 const weighIn = (date: string, weightKg: number) =>
@@ -24,6 +26,12 @@ test("on one date a manual value wins field by field, and the device's shows onc
   ]);
   assert.equal(seriesOf([device], 'weightKg')[0].value, 71.4);
   assert.deepEqual(seriesOf([manual, device], 'waistCm'), []);
+});
+
+test('an entry from before a quantity was added is valid, and has no reading of it', () => {
+  const older = omit(weighIn('2027-03-01', 70), ['thighCm']);
+  assert.equal(faultIn(measurements.schema, older), undefined);
+  assert.deepEqual(seriesOf([older], 'thighCm'), []);
 });
 
 test("the trend damps one day's swing, and catches up after a long gap", () => {

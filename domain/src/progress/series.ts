@@ -24,7 +24,7 @@ function gapDays(a: Day, b: Day): number {
 export function seriesOf(entries: readonly Measurement[], field: BodyField): Reading[] {
   const byDate = new Map<Day, Reading>();
   const readings = entries.flatMap(({ id, date, source, [field]: value }) =>
-    value === null ? [] : { id, date, value, source },
+    value == null ? [] : { id, date, value, source },
   );
   for (const { date, value, source } of sortBy(readings, ['date', isManual, 'id']))
     byDate.set(date, { date, value, source });

@@ -26,7 +26,7 @@ function EntryRow({ entry, onPress }: { entry: Measurement; onPress: () => void 
     const value = entry[field];
     return (
       field !== 'weightKg' &&
-      value !== null &&
+      value != null &&
       t('progress.reading', { label: words.name(field), amount: words.amount(field, value) })
     );
   });
@@ -37,7 +37,7 @@ function EntryRow({ entry, onPress }: { entry: Measurement; onPress: () => void 
       trailing={
         <>
           <SyncPill entity="measurements" id={entry.id} quiet />
-          {entry.weightKg !== null && (
+          {entry.weightKg != null && (
             <Text variant="label" figures>
               {words.amount('weightKg', entry.weightKg)}
             </Text>
