@@ -2,9 +2,10 @@ import { getDefaultConfig } from 'expo/metro-config';
 
 const config = getDefaultConfig(process.cwd());
 
-// A module runs when it is first used, so starting up does not pay for screens that stay shut.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// On the web a module runs when it is first used, so starting does not pay for screens that stay shut.
+// A phone must run them all, since it defines its background tasks with no screen open.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
 export default config;
