@@ -56,7 +56,7 @@ test('a program, a meal plan, a habit and an intake that are assigned to an invi
     await button(coach, name).first().click();
     await button(coach, 'Assign to 1 client').click();
   }
-  await expect(button(coach, /^Remove/)).toHaveCount(3);
+  await expect(button(coach, /^Remove/)).toHaveCount(4);
   await button(coach, 'Send by e-mail').click();
   const code = inviteCodeIn((await server.mailbox.take(address)).text);
 
