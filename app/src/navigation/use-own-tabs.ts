@@ -1,3 +1,4 @@
+import { keysOf } from '@coached/domain/contract/keys';
 import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,7 @@ export interface OwnTab {
 export function useOwnTabs(): OwnTab[] {
   const { t } = useTranslation();
   const role = useRole();
-  // Object.keys forgets the keys' type.
-  return (Object.keys(tabs) as TabName[])
+  return keysOf(tabs)
     .filter((name) => tabs[name].role === role)
     .map((name) => ({ name, label: t(tabs[name].title), ...pick(tabs[name], ['icon', 'badge']) }));
 }

@@ -4,10 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
+import { Unanswered } from '../../sync/answered.tsx';
 import { useVisit } from '../../sync/use-visit.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { Loading } from '../../ui/empty.tsx';
-import { Failure } from '../../ui/failure.tsx';
 import { AboveKeyboard } from '../../ui/keyboard';
 import { Stack } from '../../ui/layout.tsx';
 import { Composer } from '../compose/composer.tsx';
@@ -44,5 +43,5 @@ export function PersonThread(): ReactNode {
   const { data, error, refetch } = useThreads();
   const thread = data?.threads.find(({ id }) => id === threadId);
   if (thread) return <ThreadView key={thread.id} thread={thread} />;
-  return error ? <Failure error={error} onRetry={refetch} /> : <Loading />;
+  return <Unanswered error={error} refetch={refetch} />;
 }
