@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../ui/focus';
 import { FormScroll } from '../ui/keyboard';
 import { Stack } from '../ui/layout.tsx';
 import { Logo } from '../ui/logo.tsx';
@@ -8,7 +9,7 @@ import { Text } from '../ui/text.tsx';
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center' },
-  column: { width: '100%', maxWidth: 460, alignSelf: 'center', padding: 24 },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center', padding: 24, gap: 20 },
 });
 
 interface Props {
@@ -25,7 +26,7 @@ export function Doorway({ title, text, children }: Props): ReactNode {
       role="main"
       contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <Stack gap={20} style={styles.column}>
+      <View ref={useScreenFocus(title)} style={styles.column}>
         <Logo />
         {title !== undefined && (
           <Stack gap={4}>
@@ -36,7 +37,7 @@ export function Doorway({ title, text, children }: Props): ReactNode {
           </Stack>
         )}
         {children}
-      </Stack>
+      </View>
     </FormScroll>
   );
 }

@@ -27,13 +27,11 @@ export const messagesTab = defineTab({
 export const chatScreens = {
   Thread: defineScreen({
     path: 'messages/:threadId',
-    title: 'chat.messages',
     under: ['Chat', 'Messages'],
     getComponent: () => ThreadScreen,
   }),
   Broadcast: defineScreen({
     path: 'messages/new',
-    title: 'chat.schedule.title',
     role: 'coach',
     under: ['Messages'],
     getComponent: () => BroadcastScreen,

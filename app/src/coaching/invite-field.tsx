@@ -46,6 +46,7 @@ export function InviteField<Values extends FieldValues>({
       />
       {data && (
         <Banner
+          isNews
           tone="accent"
           icon={UserCheck}
           text={t('coaching.invite.shares', { name: data.coachName })}

@@ -21,26 +21,22 @@ const under = ['Chat', 'Communities'];
 export const communityScreens = {
   Community: defineScreen({
     path: 'communities/:communityId',
-    title: 'communities.community',
     under,
     getComponent: () => CommunityScreen,
   }),
   Post: defineScreen({
     path: 'posts/:postId',
-    title: 'communities.post',
     under,
     getComponent: () => PostScreen,
   }),
   Reports: defineScreen({
     path: 'communities/:communityId/reports',
-    title: 'communities.review.title',
     role: 'coach',
     under,
     getComponent: () => ReportsScreen,
   }),
   Members: defineScreen({
     path: 'communities/:communityId/members',
-    title: 'communities.members.title',
     role: 'coach',
     under,
     getComponent: () => MembersScreen,

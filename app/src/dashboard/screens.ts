@@ -14,7 +14,6 @@ export const clientsTab = defineTab({
 export const dashboardScreens = {
   Client: defineScreen({
     path: 'clients/:clientId/:section?',
-    title: 'dashboard.client',
     role: 'coach',
     under: ['Clients'],
     getComponent: () => ClientScreen,

@@ -5,7 +5,6 @@ import { DevicesScreen } from './devices-screen.tsx';
 export const deviceScreens = {
   Devices: defineScreen({
     path: DEVICES_PATH,
-    title: 'devices.title',
     role: 'client',
     under: ['Settings'],
     getComponent: () => DevicesScreen,

@@ -6,21 +6,18 @@ import { HabitBuilderScreen } from './templates/builder-screen.tsx';
 export const habitScreens = {
   Habits: defineScreen({
     path: 'habits',
-    title: 'habits.title',
     role: 'client',
     under: ['Today'],
     getComponent: () => HabitsScreen,
   }),
   HabitBuilder: defineScreen({
     path: 'habit-templates/:templateId',
-    title: 'habits.habit',
     role: 'coach',
     under: ['Programs'],
     getComponent: () => HabitBuilderScreen,
   }),
   Habit: defineScreen({
     path: 'habits/:habitId',
-    title: 'habits.habit',
     under: ['Today', 'Clients'],
     getComponent: () => HabitScreen,
   }),

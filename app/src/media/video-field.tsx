@@ -61,6 +61,7 @@ export function VideoField({ label, value, onChange }: Props): ReactNode {
             value={link}
             error={fault}
             onChangeText={setLink}
+            onSubmitEditing={saveLink}
             onBlur={saveLink}
           />
         </>

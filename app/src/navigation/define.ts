@@ -6,7 +6,7 @@ import type { Glyph } from '../ui/icon.tsx';
 /** A place in the app. Its component's props are its parameters, which come from its URL. */
 export interface ScreenDefinition<Params = object> {
   path: string;
-  title: MessageKey;
+
   /** A function, so that the screen's modules run only when it is opened. */
   getComponent(): { render(params: Params): ReactNode }['render'];
   /** Anyone without this role is told that they have no access. */
@@ -18,6 +18,7 @@ export interface ScreenDefinition<Params = object> {
 }
 
 export interface TabDefinition<Params> extends ScreenDefinition<Params> {
+  title: MessageKey;
   role: Role;
   icon: Glyph;
   /** Counts what is unread there. */

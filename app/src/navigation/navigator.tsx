@@ -12,10 +12,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOpenOnTap } from '../notifications/open.ts';
 import { usePlatform } from '../platform/platform.ts';
-import { facts } from '../strings/facts.ts';
 import { useColors, useScheme } from '../ui/theme.ts';
 import { useReopenPlayer } from '../workouts/player/use-stay-open.ts';
 import { Guarded } from './guarded.tsx';
@@ -30,7 +28,6 @@ const Tab = createBottomTabNavigator();
 const HOME = { routes: [{ name: 'Tabs' }] };
 
 function Tabs(): ReactNode {
-  const { t } = useTranslation();
   const [home] = useState(HOME_TABS[useRole()]);
   useReopenPlayer();
   // Not in the shell, which mounts before the navigator can be told where to go.
@@ -43,7 +40,7 @@ function Tabs(): ReactNode {
       tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
     >
       {Object.entries(tabs).map(([name, tab]) => (
-        <Tab.Screen key={name} name={name} options={{ title: t(tab.title) }}>
+        <Tab.Screen key={name} name={name}>
           {({ route }) => <Guarded screen={tab} params={route.params} />}
         </Tab.Screen>
       ))}
@@ -52,7 +49,6 @@ function Tabs(): ReactNode {
 }
 
 export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { serverUrl } = usePlatform().network;
   const { background } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -80,7 +76,8 @@ export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode 
       linking={linking}
       initialState={followsLink ? undefined : HOME}
       theme={{ ...base, colors: { ...base.colors, background } }}
-      documentTitle={{ formatter: (options) => facts(options?.title, t('app.name')) }}
+      // Each screen gives the page its own heading as a title.
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
@@ -88,7 +85,7 @@ export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode 
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(screens).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} options={{ title: t(screen.title) }}>
+          <Stack.Screen key={name} name={name}>
             {({ route }) => <Guarded screen={screen} params={route.params} />}
           </Stack.Screen>
         ))}

@@ -8,7 +8,7 @@ const styles = StyleSheet.create({ notice: { margin: 8 } });
 export function Notice(props: ComponentProps<typeof Banner>): ReactNode {
   return (
     <View style={styles.notice}>
-      <Banner {...props} />
+      <Banner isNews {...props} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navig
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
+import { MessageAnnouncer } from '../chat/announcer.tsx';
 import { Wearables } from '../devices/wearables.tsx';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
@@ -47,6 +48,7 @@ export function Shell({
         {isFramed ? <Notices /> : top && !top.immersive && <RunningNotice atEdge />}
       </View>
       <Alarm />
+      <MessageAnnouncer />
       <KeepVideos />
     </View>
   );

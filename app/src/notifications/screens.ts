@@ -5,13 +5,11 @@ import { NotificationSettingsScreen } from './settings-screen.tsx';
 export const notificationScreens = {
   NotificationSettings: defineScreen({
     path: 'settings/notifications',
-    title: 'notifications.settings.title',
     under: ['Settings'],
     getComponent: () => NotificationSettingsScreen,
   }),
   Open: defineScreen({
     path: 'open/:kind/:id',
-    title: 'app.loading',
     getComponent: () => OpenScreen,
   }),
 };

@@ -4,9 +4,10 @@ import { strictestDiet } from '@coached/domain/nutrition/needs';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SCROLLS_BY_KEYBOARD } from '../ui/keyboard';
 import { Row, Stack } from '../ui/layout.tsx';
 import { Pill } from '../ui/pill.tsx';
+import { Steps } from '../ui/steps.tsx';
+import { SCROLLS_BY_KEYBOARD } from '../ui/tab-order';
 import { Caption, Text } from '../ui/text.tsx';
 import { useFoodWords } from './use-food-words.ts';
 
@@ -63,14 +64,7 @@ export function DishDetails({ dish }: { dish: Dish }): ReactNode {
           <Text variant="strong" level={3}>
             {t('nutrition.dish.method')}
           </Text>
-          {steps.map((step, index) => (
-            <Row key={index} top gap={12}>
-              <Text variant="label" color="accent" figures>
-                {index + 1}
-              </Text>
-              <Text grow>{step}</Text>
-            </Row>
-          ))}
+          <Steps steps={steps} />
         </Stack>
       )}
     </Stack>

@@ -29,38 +29,32 @@ const personal = ['Meals', 'Clients'];
 export const nutritionScreens = {
   ClientMeals: defineScreen({
     path: 'diary/:clientId/:date',
-    title: 'nutrition.meals',
     role: 'coach',
     under: personal,
     getComponent: () => ClientDayScreen,
   }),
   NutritionProfile: defineScreen({
     path: 'nutrition-profile',
-    title: 'nutrition.profile.title',
     under: personal,
     getComponent: () => ProfileScreen,
   }),
   DraftMealPlan: defineScreen({
     path: 'draft-meal-plan',
-    title: 'nutrition.diary.draftFor',
     under: personal,
     getComponent: () => DraftScreen,
   }),
   MealPlanBuilder: defineScreen({
     path: 'meal-plans/:templateId',
-    title: 'nutrition.plan.title',
     under: planning,
     getComponent: () => BuilderScreen,
   }),
   AssignMealPlan: defineScreen({
     path: 'meal-plans/:templateId/assign',
-    title: 'nutrition.plan.title',
     under: planning,
     getComponent: () => AssignMealPlanScreen,
   }),
   Recipe: defineScreen({
     path: 'recipes/:recipeId',
-    title: 'nutrition.recipe.title',
     under: planning,
     getComponent: () => RecipeScreen,
   }),

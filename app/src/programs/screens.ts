@@ -20,46 +20,39 @@ export const programsTab = defineTab({
 export const programScreens = {
   Program: defineScreen({
     path: 'programs/:programId',
-    title: 'programs.program',
     under: ['Train', 'Programs'],
     getComponent: () => ProgramScreen,
   }),
   ProgramEditor: defineScreen({
     path: 'programs/:programId/edit',
-    title: 'programs.editor.title',
     role: 'coach',
     under: ['Programs'],
     getComponent: () => EditorScreen,
   }),
   ExerciseEditor: defineScreen({
     path: 'exercises/:exerciseId/edit',
-    title: 'exercises.editor.title',
     role: 'coach',
     under: ['Programs'],
     getComponent: () => ExerciseEditorScreen,
   }),
   StartProgram: defineScreen({
     path: 'programs/:programId/start',
-    title: 'programs.startProgram',
     role: 'client',
     under: ['Train'],
     getComponent: () => StartScreen,
   }),
   Assign: defineScreen({
     path: 'assign/:programId?',
-    title: 'programs.assign.title',
     role: 'coach',
     getComponent: () => AssignScreen,
   }),
   ResumeProgram: defineScreen({
     path: 'plans/:enrollmentId/resume',
-    title: 'programs.resumeProgram',
     under: ['Train', 'Clients'],
     getComponent: () => ResumeScreen,
   }),
   PlannedWorkout: defineScreen({
     path: 'planned/:workoutId',
-    title: 'workouts.workout',
     under: ['Train', 'Clients'],
     getComponent: () => PlannedScreen,
   }),

@@ -15,13 +15,11 @@ export const progressTab = defineTab({
 export const progressScreens = {
   Photo: defineScreen({
     path: 'photos/:photoId',
-    title: 'progress.photos.photo',
     under: ['Progress', 'Clients'],
     getComponent: () => PhotoScreen,
   }),
   ComparePhotos: defineScreen({
     path: 'photos/:photoId/beside/:otherId',
-    title: 'progress.photos.compare',
     under: ['Progress', 'Clients'],
     getComponent: () => CompareScreen,
   }),

@@ -7,6 +7,7 @@ import { MARKS } from '../programs/plan/calendar-day.tsx';
 import { useDates } from '../time/use-dates.ts';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
+import { tabStop } from '../ui/tab-order';
 import { Caption, Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
@@ -43,6 +44,7 @@ export function WeekStrip({ selected, markOf, onSelect }: Props): ReactNode {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            {...tabStop(isSelected)}
             onPress={() => onSelect(day)}
             style={[styles.day, isSelected && styles.selected]}
           >

@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnounced } from './announce';
 import { Button, IconButton } from './button.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, type Tone, TONES, useColors } from './theme.ts';
-import { useAnnounced } from './use-announced.ts';
 
 interface Props {
   text: string;
@@ -17,6 +17,8 @@ interface Props {
   clock?: string;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** It has just come up, so a screen reader says it at once. */
+  isNews?: boolean;
 }
 
 export function Banner({
@@ -26,14 +28,15 @@ export function Banner({
   clock,
   action,
   onDismiss,
+  isNews = tone === 'red',
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { ink, surface } = TONES[tone];
   const backgroundColor = useColors()[surface];
-  useAnnounced(tone === 'red' && text);
+  useAnnounced(isNews && text);
   return (
     <Row
-      role={tone === 'red' ? 'alert' : 'status'}
+      role={isNews ? 'alert' : 'status'}
       style={{
         backgroundColor,
         borderRadius: RADIUS.control,

@@ -1,9 +1,11 @@
 import { xor } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { Field, type FieldProps } from './field.tsx';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { Field, type FieldProps, useFieldNote } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
+import { tabStop } from './tab-order';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -46,6 +48,8 @@ interface GroupProps<Value> {
   options: readonly Option<Value>[];
   /** Short labels that share out a row. */
   even?: boolean;
+  /** The first chip, which a form focuses if nothing was chosen. */
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 interface ChipsProps<Value> extends GroupProps<Value> {
@@ -58,18 +62,21 @@ function Chips<Value>({
   label,
   options,
   even,
+  ref,
   role,
   chosen,
   onPress,
 }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   const chosenInk = even ? 'onAccent' : 'accent';
+  const entry = options.find(({ value }) => chosen.includes(value)) ?? options[0];
   return (
     <Row
       wrap
       gap={even ? 4 : 8}
       role={role === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
+      {...useFieldNote()}
     >
       {options.map((option) => {
         const isChosen = chosen.includes(option.value);
@@ -79,6 +86,8 @@ function Chips<Value>({
             role={role}
             aria-label={option.name ?? option.label}
             aria-checked={isChosen}
+            ref={option === entry ? ref : undefined}
+            {...tabStop(role === 'checkbox' || option === entry)}
             onPress={() => onPress(option.value)}
             style={[
               styles.chip,

@@ -1,15 +1,23 @@
 import type { Message } from '@coached/domain/strings/message';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useId } from 'react';
+import { View } from 'react-native';
 import { useSay } from '../strings/use-say.ts';
+import { useAnnounced } from './announce';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
-import { useAnnounced } from './use-announced.ts';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: Message;
   grow?: boolean;
+}
+
+const NoteContext = createContext<string | undefined>(undefined);
+
+/** Makes a screen reader say the hint or error of the field around a control, after its name. */
+export function useFieldNote(): object {
+  return { 'aria-describedby': use(NoteContext) };
 }
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
@@ -32,13 +40,17 @@ export function Field({
   grow,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const id = useId();
+  const hasNote = error !== undefined || hint !== undefined;
   return (
     <Stack gap={4} grow={grow}>
       <Text variant="tag" color="muted" aria-hidden>
         {label}
       </Text>
-      {children}
-      {error ? <FieldError error={error} /> : hint !== undefined && <Caption>{hint}</Caption>}
+      <NoteContext value={hasNote ? id : undefined}>{children}</NoteContext>
+      {hasNote && (
+        <View id={id}>{error ? <FieldError error={error} /> : <Caption>{hint}</Caption>}</View>
+      )}
     </Stack>
   );
 }

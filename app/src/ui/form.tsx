@@ -1,7 +1,7 @@
 import { messageIn } from '@coached/domain/contract/validate';
 import type { Message } from '@coached/domain/strings/message';
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import {
   type Control,
   type ControllerRenderProps,
@@ -13,10 +13,12 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import type { ObjectSchema } from 'yup';
 import { ChoiceField, type Option } from './chips.tsx';
 import { Field, type FieldProps } from './field.tsx';
 import { type InputProps, TextField } from './input.tsx';
+import { onEnter } from './keyboard';
 import { Picker } from './picker';
 import type { PickerProps } from './picker-props.ts';
 
@@ -41,14 +43,24 @@ export function useBound<Values extends FieldValues, Name extends FieldPath<Valu
   return { ...field, error: fieldState.error && messageIn(fieldState.error.message) };
 }
 
+/** What Enter does in the one-line fields of a form. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+export function useEnterSubmits(): TextInputProps | undefined {
+  const submit = use(SubmitContext);
+  return submit && onEnter(submit);
+}
+
 export function FormText<Values extends FieldValues>({
   control,
   name,
   ...props
 }: Bound<Values> & InputProps & FieldProps): ReactNode {
   const { ref, value, error, onChange, onBlur } = useBound({ control, name });
+  const enterSubmits = useEnterSubmits();
   return (
     <TextField
+      {...(!props.multiline && enterSubmits)}
       {...props}
       ref={ref}
       value={value}
@@ -65,9 +77,10 @@ export function FormChoice<Values extends FieldValues>({
   options,
   ...bound
 }: Bound<Values> & FieldProps & { options: readonly Option<string>[] }): ReactNode {
-  const { value, error, onChange } = useBound(bound);
+  const { ref, value, error, onChange } = useBound(bound);
   return (
     <ChoiceField
+      ref={ref}
       label={label}
       hint={hint}
       error={error && { key: 'form.choose' }}

@@ -1,6 +1,7 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { Field, type FieldProps } from './field.tsx';
+import { Field, type FieldProps, useFieldNote } from './field.tsx';
+import { STAYS_ON_ENTER } from './keyboard';
 import { FONT_FAMILY, makeStyles, RADIUS, TARGET, useColors } from './theme.ts';
 
 const useStyles = makeStyles((colors) => ({
@@ -36,6 +37,8 @@ export function Input({ label, invalid, style, ...props }: InputProps): ReactNod
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={useColors().muted}
+      {...STAYS_ON_ENTER}
+      {...useFieldNote()}
       {...props}
       style={[styles.input, props.multiline && styles.multiline, style, invalid && styles.invalid]}
     />

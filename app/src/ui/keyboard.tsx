@@ -12,9 +12,6 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyb
 /** Room for the hint or error under a focused field. */
 const UNDER_FIELD = 48;
 
-/** A phone's scrolling views need nothing for it. */
-export const SCROLLS_BY_KEYBOARD: Pick<ViewProps, 'tabIndex'> = {};
-
 /** An iPhone's number pad has no key that puts it away. */
 const DISMISSAL = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const;
 
@@ -57,6 +54,9 @@ export function AboveKeyboard(props: ViewProps): ReactNode {
 }
 
 export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };
+
+/** A touch keyboard's Enter puts the keyboard away. */
+export const STAYS_ON_ENTER: TextInputProps = {};
 
 /** A touch keyboard's Enter breaks the line. */
 export function onEnter(_submit: () => void): TextInputProps {

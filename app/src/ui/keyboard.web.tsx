@@ -1,11 +1,9 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
+import { SCROLLS_BY_KEYBOARD } from './tab-order';
 
 // A browser keeps the focused field in sight by itself.
 export { ScrollView as ShrinkingScroll, View as AboveKeyboard } from 'react-native';
-
-/** Safari scrolls a region by its arrow keys only if something in it can take the focus. */
-export const SCROLLS_BY_KEYBOARD = { tabIndex: 0 } as const;
 
 export const LIST_SCROLLING = {
   ...SCROLLS_BY_KEYBOARD,
@@ -25,6 +23,11 @@ export const SELECTS_ON_FOCUS = {
     setTimeout(() => target.value === value && target.matches(':focus') && target.select());
   },
 };
+
+/** By itself Enter leaves a field, which is of use only to put a touch keyboard away. */
+export const STAYS_ON_ENTER = matchMedia('(pointer: coarse)').matches
+  ? {}
+  : { blurOnSubmit: false };
 
 export function onEnter(submit: () => void): { onKeyPress(event: KeyboardEvent): void } {
   return {

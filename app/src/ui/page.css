@@ -23,8 +23,19 @@ body {
   outline-offset: -2px;
 }
 
-button:focus-visible {
+:is(button, [role='radio'], [role='checkbox'], [role='tab']):focus-visible {
   box-shadow: inset 0 0 0 4px Canvas;
+}
+
+/* It takes the focus only to be read out. */
+h1:focus-visible {
+  outline: none;
+}
+
+#announcements {
+  position: absolute;
+  top: 0;
+  clip-path: inset(50%);
 }
 
 textarea {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './button.tsx';
 import { Dialog } from './dialog.tsx';
 import { ErrorBanner } from './failure.tsx';
+import { SubmitContext } from './form.tsx';
 import { Text } from './text.tsx';
 
 interface Props<Values extends FieldValues> {
@@ -32,7 +33,7 @@ export function SaveDialog<Values extends FieldValues>({
     mutationFn: onSave,
     onSuccess: () => props.onClose(),
   });
-  const submit = form.handleSubmit((values) => mutate(values));
+  const submit = (): void => void form.handleSubmit((values) => isPending || mutate(values))();
   const { isDirty } = useFormState({ control: form.control });
   const [isLeaving, setLeaving] = useState(false);
   const saving = (
@@ -41,7 +42,7 @@ export function SaveDialog<Values extends FieldValues>({
       kind={destructive ? 'danger' : 'primary'}
       grow
       busy={isPending}
-      onPress={() => void submit()}
+      onPress={submit}
     />
   );
   const leaving = (
@@ -59,7 +60,7 @@ export function SaveDialog<Values extends FieldValues>({
       actions={isLeaving ? leaving : saving}
       onClose={isDirty ? () => setLeaving(true) : props.onClose}
     >
-      {children}
+      <SubmitContext value={submit}>{children}</SubmitContext>
       <ErrorBanner error={error} />
     </Dialog>
   );

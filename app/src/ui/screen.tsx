@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from './focus';
 import { FormScroll, type FormScrollProps } from './keyboard';
 import { Row, Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
@@ -77,7 +78,10 @@ export function Screen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const column = useColumn(width);
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      ref={useScreenFocus(title)}
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <Stack style={[column, styles.header, isWide && styles.roomy]}>
         <Row>
           {leading !== undefined && <View style={styles.leading}>{leading}</View>}

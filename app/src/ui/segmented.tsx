@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from '
 import { ScrollView } from 'react-native';
 import type { Option } from './chips.tsx';
 import { Row } from './layout.tsx';
+import { tabStop } from './tab-order';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET, useIsWide } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -71,6 +72,7 @@ export function Segmented<Value>({
               key={option.label}
               role="tab"
               aria-selected={isSelected}
+              {...tabStop(isSelected)}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((known) => ({ ...known, [option.label]: layout.x }))

@@ -1,9 +1,11 @@
 import { noop } from 'es-toolkit';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { announce } from './announce';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -35,10 +37,30 @@ interface Props {
   onSort: (sorted: SortableRow[], to: number) => void;
 }
 
+function takeFocus(handle: ComponentRef<typeof View> | null): void {
+  handle?.focus();
+}
+
 /** Its libraries are large, so import it lazily. It needs a parent with a set height. */
 export function SortableList({ rows, onSort }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [moved, setMoved] = useState<{ among: string; to: number }>();
+  const order = rows.map(({ id }) => id).join();
+  // A row may come back under another id, so the focus follows it by its place.
+  const followed = moved && moved.among !== order ? rows[moved.to] : undefined;
+
+  function step(row: SortableRow, key: string): void {
+    if (key !== 'ArrowUp' && key !== 'ArrowDown') return;
+    const from = rows.findIndex(({ id }) => id === row.id);
+    const to = from + (key === 'ArrowUp' ? -1 : 1);
+    const passed = rows[to];
+    if (!passed || (to === 0 && passed.isHeading)) return;
+    setMoved({ among: order, to });
+    onSort(rows.with(from, passed).with(to, row), to);
+    announce(t(`app.moved.${key}`, { name: passed.title }));
+  }
+
   return (
     <GestureHandlerRootView>
       <DraggableFlatList
@@ -55,6 +77,13 @@ export function SortableList({ rows, onSort }: Props): ReactNode {
                 style={styles.handle}
                 onPressIn={drag}
                 onPress={noop}
+                ref={item.id === followed?.id ? takeFocus : undefined}
+                onKeyUp={({ nativeEvent }) => step(item, nativeEvent.key)}
+                accessibilityActions={[
+                  { name: 'ArrowUp', label: t('app.moveUp', { name: item.title }) },
+                  { name: 'ArrowDown', label: t('app.moveDown', { name: item.title }) },
+                ]}
+                onAccessibilityAction={({ nativeEvent }) => step(item, nativeEvent.actionName)}
               >
                 <Icon glyph={GripVertical} color="muted" />
               </Touchable>

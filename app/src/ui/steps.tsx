@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Row, Stack } from './layout.tsx';
-import { Pill } from './pill.tsx';
 import { Text } from './text.tsx';
 
 /** Numbered instructions. */
-export function Steps({ steps }: { steps: Record<string, string> }): ReactNode {
+export function Steps({ steps }: { steps: readonly string[] | Record<string, string> }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Stack role="list">
+    <Stack role="list" gap={8}>
       {Object.values(steps).map((step, index) => (
-        <Row key={step} role="listitem" gap={12}>
-          <Pill tone="accent" label={String(index + 1)} />
+        <Row key={index} role="listitem" top gap={12}>
+          <Text variant="label" color="accent" figures>
+            {t('app.number', { number: index + 1 })}
+          </Text>
           <Text grow>{step}</Text>
         </Row>
       ))}

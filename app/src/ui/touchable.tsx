@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type Role,
   StyleSheet,
+  View,
   type ViewProps,
 } from 'react-native';
 
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   role: Role;
   onPress: () => void;
+  ref?: Ref<ComponentRef<typeof View>>;
   style?: ViewProps['style'];
 }
 

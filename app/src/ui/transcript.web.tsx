@@ -1,6 +1,6 @@
 import { zip } from 'es-toolkit';
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { SCROLLS_BY_KEYBOARD } from './keyboard';
+import { SCROLLS_BY_KEYBOARD } from './tab-order';
 import type { TranscriptProps } from './transcript-props.ts';
 import { useHasPainted } from './use-first-screen.ts';
 
@@ -52,7 +52,9 @@ export function Transcript<Item extends { id: string }>({
       ref={frame}
       role="log"
       aria-label={label}
-      {...SCROLLS_BY_KEYBOARD}
+      // Older items would be read out as they load.
+      aria-live="off"
+      tabIndex={SCROLLS_BY_KEYBOARD.tabIndex}
       style={{ display: 'flex', flex: '1 1 0', flexDirection: 'column-reverse', overflowY: 'auto' }}
     >
       <div ref={lines}>

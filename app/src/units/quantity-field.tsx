@@ -3,12 +3,12 @@ import { type Parsed, parseQuantity, type Quantity } from '@coached/domain/units
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from '../ui/field.tsx';
-import { type Bound, useBound } from '../ui/form.tsx';
-import { TextField } from '../ui/input.tsx';
+import { type Bound, useBound, useEnterSubmits } from '../ui/form.tsx';
+import { type InputProps, TextField } from '../ui/input.tsx';
 import { keypadFor } from './keypad.ts';
 import { useAmounts } from './use-amounts.ts';
 
-interface Props extends Omit<FieldProps, 'grow'> {
+interface Props extends Omit<FieldProps, 'grow'>, Pick<InputProps, 'ref'> {
   quantity: Quantity;
   value: number | undefined;
   optional?: boolean;
@@ -56,6 +56,7 @@ export function QuantityField({
   return (
     <TextField
       {...keypadFor(quantity.dimension)}
+      {...useEnterSubmits()}
       {...field}
       value={shown}
       error={fault()}
@@ -71,9 +72,10 @@ export function FormQuantity<Values extends FieldValues>({
   quantity,
   ...bound
 }: Bound<Values> & Pick<Props, 'label' | 'quantity'>): ReactNode {
-  const { value, error, onChange } = useBound(bound);
+  const { ref, value, error, onChange } = useBound(bound);
   return (
     <QuantityField
+      ref={ref}
       inForm
       label={label}
       quantity={quantity}

@@ -26,6 +26,7 @@ function WayBack({ title }: { title: string }): ReactNode {
   const left = useSecondsLeft(useWorkout(({ countdown }) => countdown));
   return (
     <Notice
+      isNews={false}
       tone="accent"
       icon={Dumbbell}
       text={t('workouts.inProgress', { title })}

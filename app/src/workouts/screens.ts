@@ -20,44 +20,37 @@ export const trainTab = defineTab({
 export const workoutScreens = {
   Player: defineScreen({
     path: 'workout',
-    title: 'workouts.workout',
     role: 'client',
     immersive: true,
     getComponent: () => PlayerScreen,
   }),
   Summary: defineScreen({
     path: 'workouts/:logId/summary',
-    title: 'workouts.summary',
     role: 'client',
     getComponent: () => SummaryScreen,
   }),
   WorkoutLog: defineScreen({
     path: 'workouts/:logId',
-    title: 'workouts.workout',
     under: ['Train', 'Clients'],
     getComponent: () => LogScreen,
   }),
   CorrectLog: defineScreen({
     path: 'workouts/:logId/correct',
-    title: 'workouts.correction.title',
     role: 'client',
     under: ['Train'],
     getComponent: () => CorrectionScreen,
   }),
   Exercise: defineScreen({
     path: 'exercises/:exerciseId',
-    title: 'workouts.exercise.title',
     getComponent: () => ExerciseScreen,
   }),
   Muscles: defineScreen({
     path: 'muscles',
-    title: 'workouts.muscles.weekly',
     under: ['Train', 'Clients'],
     getComponent: () => MusclesScreen,
   }),
   WorkoutSettings: defineScreen({
     path: 'settings/workouts',
-    title: 'workouts.settings.title',
     role: 'client',
     getComponent: () => WorkoutSettingsScreen,
   }),

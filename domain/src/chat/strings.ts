@@ -11,6 +11,7 @@ export const chat = {
   ended: 'Coaching has ended, so this conversation is read-only.',
   endedTag: 'Ended',
   typing: '{{name}} is typing…',
+  arrived: '{{name}} wrote: {{text}}',
 
   latest: 'Go to latest',
   you: 'You',

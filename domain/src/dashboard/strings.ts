@@ -1,6 +1,5 @@
 export const dashboard = {
   title: 'Clients',
-  client: 'Client',
   search_one: 'Search 1 client',
   search_other: 'Search {{count, number}} clients',
   columns: {

@@ -1,6 +1,5 @@
 export const habits = {
   title: 'Habits',
-  habit: 'Habit',
   all: 'All habits',
   add: 'Add habit',
   new: 'New habit',

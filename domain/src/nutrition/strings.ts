@@ -131,7 +131,6 @@ export const nutrition = {
       'These numbers are too high for a portion of that weight. Check them against the label.',
   },
   recipe: {
-    title: 'Recipe',
     new: 'New recipe',
     course: 'Course',
     servings: 'Servings',
@@ -169,7 +168,6 @@ export const nutrition = {
     incomplete: 'Some answers are missing or wrong.',
   },
   plan: {
-    title: 'Meal plan',
     name: 'Plan name',
     new: 'New meal plan',
     mine: 'My meal plan',

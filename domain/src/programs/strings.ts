@@ -1,6 +1,5 @@
 export const programs = {
   title: 'Programs',
-  program: 'Program',
   search: 'Search programs',
   recommended: 'Recommended for you',
   more: 'More programs',
@@ -111,7 +110,6 @@ export const programs = {
   create: 'Create',
   copyAndEdit: 'Copy and edit',
   editor: {
-    title: 'Edit program',
     savesItself: 'Saves as you go',
     details: 'Details',
     name: 'Program name',

@@ -67,6 +67,8 @@ export const player = {
     rest: 'Rest',
     work: 'Go',
     left: 'Time left',
+    begun_one: '{{label}}: {{count, number}} second',
+    begun_other: '{{label}}: {{count, number}} seconds',
     less: '−{{seconds}}',
     lessName: '−{{seconds}} seconds of rest',
     more: '+{{seconds}}',

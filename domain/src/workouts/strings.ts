@@ -38,7 +38,6 @@ export const workouts = {
   },
   endsBeforeStart: "A workout can't end before it starts.",
 
-  summary: 'Summary',
   done: 'Workout done',
   duration: 'Duration',
   volume: 'Volume',

@@ -58,7 +58,7 @@ export function CodeStep({ applicant, onVerified, onBack }: Props): ReactNode {
       />
       {needsRole && (
         <>
-          <Banner text={t('accounts.noAccount')} />
+          <Banner isNews text={t('accounts.noAccount')} />
           <FormChoice control={control} name="role" label={t('accounts.role')} options={roles} />
         </>
       )}

@@ -16,7 +16,7 @@ export function Trouble({
   const { t } = useTranslation();
   if (!error) return null;
   if (error instanceof Refusal && error.problem.status < 500) return <ErrorBanner error={error} />;
-  if (error instanceof PromptRefused) return <Banner text={t('accounts.passkey.refused')} />;
+  if (error instanceof PromptRefused) return <Banner isNews text={t('accounts.passkey.refused')} />;
   return (
     <Banner
       tone="red"

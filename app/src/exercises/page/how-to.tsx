@@ -7,8 +7,8 @@ import { usePerson } from '../../accounts/person.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { Card } from '../../ui/card.tsx';
 import { Empty } from '../../ui/empty.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { Section } from '../../ui/screen.tsx';
+import { Steps } from '../../ui/steps.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ExerciseRows } from '../exercise-rows.tsx';
 import { ExerciseVideo } from '../exercise-video.tsx';
@@ -32,14 +32,7 @@ export function HowTo({ exercise }: { exercise: Exercise }): ReactNode {
         <Empty icon={BookOpen} tone="neutral" title={t('workouts.exercise.noCues')} />
       ) : (
         <Card title={t('workouts.exercise.cues')} gap={8}>
-          {steps.map((step, index) => (
-            <Row key={step} top gap={12}>
-              <Text variant="label" color="accent" figures>
-                {index + 1}
-              </Text>
-              <Text grow>{step}</Text>
-            </Row>
-          ))}
+          <Steps steps={steps} />
         </Card>
       )}
       {mistake !== '' && (

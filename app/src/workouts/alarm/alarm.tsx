@@ -1,8 +1,11 @@
 import { msBetween, SECOND_MS } from '@coached/domain/time/instant';
+import { secondsLeft } from '@coached/domain/workouts/running/countdown';
 import { notificationAsync } from 'expo-haptics';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/platform.ts';
+import { facts } from '../../strings/facts.ts';
+import { announce } from '../../ui/announce';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { useWorkout } from '../player/use-workout.ts';
 
@@ -21,17 +24,22 @@ export function Alarm(): ReactNode {
   useEffect(() => {
     if (!countdown || countdown.pausedAt || countdown.endsAt <= clock()) return undefined;
     const { phase, endsAt } = countdown;
-    const timer = setTimeout(
-      () => {
-        if (msBetween(endsAt, clock()) < LATE_MS)
-          attempt(Promise.all([chime.play(), notificationAsync()]));
-      },
-      msBetween(clock(), endsAt),
-    );
     const words = {
       title: t(`workouts.player.countdown.over.${phase}`),
       body: t(`workouts.player.countdown.overHint.${phase}`),
     };
+    const label = t(`workouts.player.countdown.${phase}`);
+    announce(
+      t('workouts.player.countdown.begun', { label, count: secondsLeft(countdown, clock()) }),
+    );
+    const timer = setTimeout(
+      () => {
+        if (msBetween(endsAt, clock()) >= LATE_MS) return;
+        announce(facts(words.title, words.body));
+        attempt(Promise.all([chime.play(), notificationAsync()]));
+      },
+      msBetween(clock(), endsAt),
+    );
     if (notifications)
       attempt(
         notifications.schedule({ ...words, id: ID, at: endsAt, data: { kind: 'rest', id: ID } }),
