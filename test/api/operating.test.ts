@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createThrowawayDatabase } from '@coached/dev/databases';
 import type { Role } from '@coached/domain/accounts/profile';
 import { addRole, requestCode, signInWithCode } from '@coached/domain/accounts/routes';
 import { listThreads } from '@coached/domain/chat/routes';
@@ -106,6 +107,14 @@ test('a suspended account is signed out, and cannot sign in until that is lifted
 
   await admin(server, ['unsuspend', email]);
   await startSession(server.services, userId);
+});
+
+test('a command about an account says so if no server has started on the database', async () => {
+  await using empty = await createThrowawayDatabase();
+  await assert.rejects(
+    admin(server, ['delete', newEmail()], { databaseUrl: empty.url }),
+    /No server has started on that database/,
+  );
 });
 
 test('a test mail arrives, or the operator is told why not', async () => {

@@ -7,13 +7,24 @@ import type { Database } from '../database/schema.ts';
 import type { AdminServices } from './connect.ts';
 import { AdminError } from './error.ts';
 
+/** The job queue is the last thing that a starting server sets up. */
+async function requireSetUp(db: Database): Promise<void> {
+  const schemas = await db.introspection.getSchemas();
+  if (schemas.every(({ name }) => name !== 'graphile_worker'))
+    throw new AdminError(
+      'No server has started on that database. Check DATABASE_URL, or start one first.',
+    );
+}
+
 export async function accountAt(db: Database, address: string): Promise<string> {
+  await requireSetUp(db);
   const userId = await findUserId(db, normalizeEmail(address));
   if (!userId) throw new AdminError(`No account has the address ${address}.`);
   return userId;
 }
 
-export function listAccounts(db: Database): Promise<object[]> {
+export async function listAccounts(db: Database): Promise<object[]> {
+  await requireSetUp(db);
   return db
     .selectFrom('users')
     .innerJoin('profiles', (join) =>

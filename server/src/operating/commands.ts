@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 import { createTranslator } from '@coached/domain/strings/translator';
-import type { Clock } from '@coached/domain/time/instant';
-import { Command } from 'commander';
+import type { Command } from 'commander';
 import { eraseAccount } from '../accounts/deletion/erase.ts';
 import { createMailer } from '../mail/mailer.ts';
 import { readSettings } from '../settings.ts';
@@ -9,15 +8,12 @@ import { accountAt, listAccounts, setSuspended } from './accounts.ts';
 import { backUp, restore } from './backup.ts';
 import { type AdminServices, connectAdmin } from './connect.ts';
 import { AdminError } from './error.ts';
+import type { Shell } from './shell.ts';
 
-/** All of the operator's commands but `import`. Paths are taken from `folder`. */
-export function adminCommands(
-  environment: NodeJS.ProcessEnv,
-  clock: Clock,
-  folder: string,
-): Command {
-  const admin = new Command('npm run admin --');
-
+export function addOperatingCommands(
+  admin: Command,
+  { environment, clock, folder, print }: Shell,
+): void {
   function add(
     usage: string,
     description: string,
@@ -29,7 +25,7 @@ export function adminCommands(
       .action(async (argument: string) => {
         await using services = await connectAdmin(readSettings(environment), clock);
         const result = await work(services, argument);
-        if (result) process.stdout.write(`${JSON.stringify(result, null, 2)}\n`);
+        if (result) print(result);
       });
   }
 
@@ -69,8 +65,4 @@ export function adminCommands(
           );
         });
     });
-  admin
-    .command('import <file>')
-    .description("import another app's export; give no file to see its options");
-  return admin;
 }

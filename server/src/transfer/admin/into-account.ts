@@ -4,6 +4,7 @@ import { Refusal } from '@coached/domain/contract/problem';
 import type { Clock } from '@coached/domain/time/instant';
 import type { ImportPreview } from '@coached/domain/transfer/preview';
 import { importMovedOn } from '@coached/domain/transfer/problems';
+import type { ImportAnswers } from '@coached/domain/transfer/questions';
 import type { FileImport } from '@coached/domain/transfer/routes';
 import type { Database } from '../../database/schema.ts';
 import { placeFile, scratchFolder } from '../../media/volume.ts';
@@ -19,7 +20,13 @@ import {
   uploadKeyOf,
 } from '../imports/record.ts';
 import { readImport, storeImport } from '../imports/steps.ts';
-import { type ImportCommand, requireAnswers } from './options.ts';
+import { requireAnswers } from './options.ts';
+
+interface ImportCommand {
+  path: string;
+  address: string;
+  answers: ImportAnswers;
+}
 
 async function stage(
   services: ImportServices,
@@ -50,7 +57,7 @@ async function previewOnce(
 
 /** Takes the steps that the screen does, so that the user finds the import there and can undo it. */
 export async function importIntoAccount(
-  command: ImportCommand & { address: string },
+  command: ImportCommand,
   environment: NodeJS.ProcessEnv,
   clock: Clock,
 ): Promise<object> {

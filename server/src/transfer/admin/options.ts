@@ -1,26 +1,15 @@
-import { statSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { parseArgs } from 'node:util';
 import { validate } from '@coached/domain/contract/validate';
 import { type ImportPreview, unanswered } from '@coached/domain/transfer/preview';
 import {
   type FileQuestion,
   importAnswers,
   type ImportAnswers,
+  QUESTION_NAMES,
   QUESTIONS,
 } from '@coached/domain/transfer/questions';
 import { UNIT_SYSTEMS, unitOf } from '@coached/domain/units/units';
-import { attempt } from 'es-toolkit';
+import { type Command, Option, type OptionValues } from 'commander';
 import { AdminError } from '../../operating/error.ts';
-
-const USAGE = `Usage: npm run admin -- import FILE (--email ADDRESS | --dry-run) [options]
-
-For a file that does not say:
-  --unit kg|lb                   Weights. kg implies cm and km; lb implies in and mi
-  --length cm|in                 Body measurements
-  --distance km|mi               Distances
-  --dates day-first|month-first  What 03/04/2025 means
-  --decimals point|comma         The decimal mark, which tells what 1,250 means`;
 
 const FLAGS: Record<FileQuestion, [flag: string, unsaid: string]> = {
   weightUnit: ['unit', 'its weight unit'],
@@ -44,43 +33,28 @@ export function requireAnswers(
   if (advice.length > 0) throw new AdminError(advice.join('\n'));
 }
 
-export interface ImportCommand {
-  path: string;
-  /** Left out for a dry run. */
-  address?: string;
-  answers: ImportAnswers;
+export function addAnswerOptions(command: Command): void {
+  command.optionsGroup('For a file that does not say:');
+  for (const name of QUESTION_NAMES) {
+    const [flag, unsaid] = FLAGS[name];
+    command.addOption(new Option(`--${flag} <answer>`, unsaid).choices(QUESTIONS[name]));
+  }
 }
 
-export function parseImportCommand(args: string[], folder: string): ImportCommand {
-  const word = { type: 'string' } as const;
-  const options = {
-    email: word,
-    unit: word,
-    length: word,
-    distance: word,
-    dates: word,
-    decimals: word,
-    'dry-run': { type: 'boolean' },
-  } as const;
-  const [, parsed] = attempt(() => parseArgs({ args, options, allowPositionals: true }));
-  const [command, file, ...rest] = parsed?.positionals ?? [];
-  if (!parsed || command !== 'import' || !file || rest.length > 0) throw new AdminError(USAGE);
-  const { values } = parsed;
-  if (!values.email && !values['dry-run']) throw new AdminError(USAGE);
-
-  const system = UNIT_SYSTEMS.find((each) => unitOf('weight', each) === values.unit);
-  const [, answers] = attempt(() =>
-    validate(importAnswers, {
-      weightUnit: values.unit,
-      lengthUnit: values.length ?? (system && unitOf('length', system)),
-      distanceUnit: values.distance ?? (system && unitOf('distance', system)),
-      dateOrder: values.dates,
-      decimalMark: values.decimals,
-    }),
-  );
-  if (!answers) throw new AdminError(USAGE);
-  const path = resolve(folder, file);
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
-    throw new AdminError(`There is no file at ${path}.`);
-  return { path, address: values['dry-run'] ? undefined : values.email, answers };
+/** A weight unit implies the other units of its system. */
+export function answersIn({
+  unit,
+  length,
+  distance,
+  dates,
+  decimals,
+}: OptionValues): ImportAnswers {
+  const system = UNIT_SYSTEMS.find((each) => unitOf('weight', each) === unit);
+  return validate(importAnswers, {
+    weightUnit: unit,
+    lengthUnit: length ?? (system && unitOf('length', system)),
+    distanceUnit: distance ?? (system && unitOf('distance', system)),
+    dateOrder: dates,
+    decimalMark: decimals,
+  });
 }
