@@ -35,8 +35,8 @@ function modelOf(writes: Write[]) {
         rows.set(key, { write, deletedAt: stamp, fields: new Map() });
       continue;
     }
-    if (intent.kind === 'create' && isLive && entityOf(intent.entity).writes?.create === 'append')
-      continue;
+    const appends = entityOf(intent.entity).writes?.create === 'append';
+    if (intent.kind === 'create' && isLive && appends) continue;
     if (intent.kind === 'create' && !isLive && stamp >= (row.deletedAt ?? ''))
       row.createdAt = stamp;
     if (row.createdAt === undefined) continue;
@@ -44,7 +44,10 @@ function modelOf(writes: Write[]) {
       intent.kind === 'create' ? intent.row : intent.fields,
     )) {
       if (stamp >= (row.fields.get(field)?.stamp ?? row.createdAt))
-        row.fields.set(field, { value, stamp });
+        row.fields.set(field, {
+          value,
+          stamp: appends && intent.kind === 'create' && field !== 'id' ? '' : stamp,
+        });
     }
     row.createdAt = row.fields.get('id')?.stamp ?? row.createdAt;
   }

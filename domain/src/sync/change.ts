@@ -55,8 +55,13 @@ export function latestStamp(state: RowState, now: Instant): Instant {
     : Object.values(state.stamps).reduce(later, now);
 }
 
-function mergeFields(state: LiveRow, fields: Fields, stamp: Instant): LiveRow {
-  const newer = pickBy(fields, (_, field) => stamp >= (state.stamps[field] ?? state.stamps.id));
+function mergeFields(
+  state: LiveRow,
+  fields: Fields,
+  stamp: Instant,
+  madeAt = state.stamps.id,
+): LiveRow {
+  const newer = pickBy(fields, (_, field) => stamp >= (state.stamps[field] ?? madeAt));
   if (Object.keys(newer).length === 0) return state;
   return {
     kind: 'live',
@@ -67,16 +72,16 @@ function mergeFields(state: LiveRow, fields: Fields, stamp: Instant): LiveRow {
 
 /** The conflict rules. Returns the same object when the change loses or repeats an append. */
 export function applyChange(state: RowState, change: Change, stamp: Instant): RowState {
+  const appends = entityOf(change.entity).writes?.create === 'append';
   switch (change.kind) {
     case 'create':
-      if (state.kind === 'live') {
-        const appends = entityOf(change.entity).writes?.create === 'append';
-        return appends ? state : mergeFields(state, change.row, stamp);
-      }
+      if (state.kind === 'live') return appends ? state : mergeFields(state, change.row, stamp);
       if (state.kind === 'deleted' && stamp < state.stamp) return state;
       return { kind: 'live', row: change.row, stamps: { id: stamp } };
     case 'edit':
-      return state.kind === 'live' ? mergeFields(state, change.fields, stamp) : state;
+      if (state.kind !== 'live') return state;
+      // Appending contests no field: another device may have stored a setting's usual values later.
+      return mergeFields(state, change.fields, stamp, appends ? stamp : undefined);
     case 'delete':
       if (state.kind === 'live' && stamp < state.stamps.id) return state;
       return {
