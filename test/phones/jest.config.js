@@ -57,6 +57,4 @@ export default {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 240_000,
   maxWorkers: 2,
-  // React Query's timers outlive the app by minutes.
-  forceExit: true,
 };

@@ -1,7 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 import { launch, openLink, tap, world } from './phone.tsx';
 
 test('a new account is asked about itself', async () => {
@@ -15,8 +14,7 @@ test('a notification that starts the app leads to what it is about', async () =>
 });
 
 test('a link that starts the app leads to its screen', async () => {
-  jest.mocked(getLinkingURL).mockReturnValueOnce(`${world.serverUrl}/join/${world.invite.code}`);
-  await launch('loner');
+  await launch('loner', { link: `${world.serverUrl}/join/${world.invite.code}` });
   expect(await screen.findByText(/Maya Lindqvist/)).toBeOnTheScreen();
 });
 

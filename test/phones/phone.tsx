@@ -5,9 +5,8 @@ import type { Platform } from '@coached/app/src/platform/platform.ts';
 import { openSqliteStorage } from '@coached/client/storage/sqlite';
 import type { Subject } from '@coached/domain/notifications/notification';
 import { toInstant } from '@coached/domain/time/instant';
-import { jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { newDisk } from '../harness/device.ts';
 import { newFiles } from '../harness/files.ts';
 import type { Showroom } from '../harness/showroom.ts';
@@ -19,10 +18,12 @@ const { fetch, WebSocket } = runInThisContext('globalThis');
 
 async function nothing() {}
 
+const linkListeners = new Set<(url: string) => void>();
+
 /** Starts the app as this person, on a phone whose every port is a stand-in. */
 export async function launch(
   person: keyof Showroom['accounts'] | null,
-  { tapped }: { tapped?: Subject } = {},
+  { tapped, link }: { tapped?: Subject; link?: string } = {},
 ) {
   let offsetMs = world.clockOffsetMs;
   const wakers = new Set<() => void>();
@@ -50,6 +51,14 @@ export async function launch(
       isCameraDenied: async () => false,
     },
     chime: { ready() {}, play: nothing },
+    links: {
+      opening: () => link ?? null,
+      forget() {},
+      onOpen(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+    },
     openConsentPage: nothing,
     notifications: {
       ...scheduling,
@@ -81,8 +90,7 @@ export async function launch(
 /** As when a link is opened while the app runs. */
 export async function openLink(path: string) {
   await screen.findByLabelText('Main', { includeHiddenElements: true });
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  await act(() => listener({ url: `coached://${path}` }));
+  await act(() => [...linkListeners].forEach((listener) => listener(`coached://${path}`)));
 }
 
 export async function tap(name: string | RegExp, role = 'button') {

@@ -1,6 +1,7 @@
 import '@coached/app/src/platform/phone/intl.ts';
 import { format } from 'node:util';
 import { afterEach, expect, jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
@@ -14,17 +15,19 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// So that a test can say which link started the app.
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  getLinkingURL: jest.fn(),
-}));
-
 // The date picker publishes no mock of these, and on Android it does not load without them.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
   NativeModules[`RNC${name}`] = {};
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The timers that empty React Query's cache would keep Jest waiting for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const EXPECTED_NOISE = [
   // The server answers when it likes, and not inside `act`.

@@ -10,7 +10,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
-import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useOpenOnTap } from '../notifications/open.ts';
 import { usePlatform } from '../platform/platform.ts';
@@ -49,14 +48,15 @@ function Tabs(): ReactNode {
 }
 
 export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode {
-  const { serverUrl } = usePlatform().network;
+  const { links, network } = usePlatform();
   const { background } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const linking = useMemo(
     (): LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> => ({
-      prefixes: [APP_LINK, serverUrl],
+      prefixes: [APP_LINK, network.serverUrl],
       // The default misses a link opened at the sign-in screen, and gives up on a slow start.
-      getInitialURL: getLinkingURL,
+      getInitialURL: links.opening,
+      subscribe: links.onOpen,
       config: {
         initialRouteName: 'Tabs',
         screens: {
@@ -65,11 +65,11 @@ export function Navigator({ followsLink }: { followsLink: boolean }): ReactNode 
         },
       },
     }),
-    [serverUrl],
+    [links, network],
   );
 
   // Otherwise the next person to sign in on this phone is offered the same invite.
-  useEffect(() => clearInitialURL, []);
+  useEffect(() => links.forget, [links]);
 
   return (
     <NavigationContainer

@@ -58,6 +58,14 @@ export interface Notifications {
   cancel(id: string): Promise<void>;
 }
 
+/** Links that lead into the app. */
+export interface Links {
+  /** The one that opened it, even if that was while nobody was signed in. */
+  opening: () => string | null;
+  forget: () => void;
+  onOpen: (listener: (url: string) => void) => () => void;
+}
+
 export interface Chime {
   /** Call it from a tap: a browser lets nothing else start sound. */
   ready(): void;
@@ -83,6 +91,7 @@ export interface Platform {
   passkeys?: Passkeys;
   pictures: Pictures;
   chime: Chime;
+  links: Links;
   /** Gives the link that the page led back to. A browser gives none: it leaves the app, and comes back by itself. */
   openConsentPage(url: string, backLink: string): Promise<string | void>;
   notifications?: Notifications;

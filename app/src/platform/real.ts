@@ -3,6 +3,7 @@ import { toInstant } from '@coached/domain/time/instant';
 import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { readUnseen } from '../devices/read-unseen.ts';
+import { links } from './links.ts';
 import { passkeys } from './passkeys.ts';
 import { defineBackgroundTask } from './phone/background.ts';
 import { chime } from './phone/chime.ts';
@@ -26,6 +27,7 @@ export const platform: Platform = {
   passkeys,
   pictures,
   chime,
+  links,
   async openConsentPage(url, backLink) {
     const result = await openAuthSessionAsync(url, backLink);
     return result.type === 'success' ? result.url : undefined;

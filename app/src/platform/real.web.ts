@@ -1,4 +1,5 @@
 import { toInstant } from '@coached/domain/time/instant';
+import { links } from './links.ts';
 import { passkeys } from './passkeys.ts';
 import type { Platform } from './platform.ts';
 import { chime } from './web/chime.ts';
@@ -25,6 +26,7 @@ export const platform: Platform = {
   passkeys,
   pictures,
   chime,
+  links,
   openConsentPage: async (url) => location.assign(url),
   notifications,
   needsHomeScreen,

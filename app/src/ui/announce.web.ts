@@ -6,8 +6,9 @@ region.id = 'announcements';
 region.ariaLive = 'polite';
 
 export function announce(words: string): void {
-  const line = region.appendChild(document.createElement('div'));
+  const line = document.createElement('div');
   line.textContent = words;
+  region.append(line);
   setTimeout(() => line.remove(), KEPT_MS);
 }
 

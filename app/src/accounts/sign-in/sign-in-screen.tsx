@@ -1,8 +1,7 @@
 import type { Applicant } from '@coached/domain/accounts/forms';
 import type { Account } from '@coached/domain/accounts/routes';
 import { inviteCodeIn } from '@coached/domain/coaching/invite';
-import { useLinkingURL } from 'expo-linking';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
 import { useBackButton } from '../../ui/use-back-button';
 import { CodeStep } from './code-step.tsx';
@@ -71,6 +70,9 @@ function Steps({ inviteCode, onSignedIn }: Props & { inviteCode: string | undefi
 }
 
 export function SignInScreen(props: Props): ReactNode {
-  const inviteCode = inviteCodeIn(useLinkingURL() ?? '');
+  const { links } = usePlatform();
+  const [link, setLink] = useState(links.opening);
+  useEffect(() => links.onOpen(setLink), [links]);
+  const inviteCode = inviteCodeIn(link ?? '');
   return <Steps key={inviteCode} inviteCode={inviteCode} {...props} />;
 }
