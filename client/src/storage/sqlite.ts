@@ -16,6 +16,8 @@ export interface SqliteFile {
 }
 
 const SET_UP = [
+  // A phone's background read has a connection of its own, and the app may be opened meanwhile.
+  'pragma busy_timeout = 5000',
   'pragma journal_mode = wal',
   'pragma synchronous = full',
   `create table if not exists records (
@@ -56,9 +58,12 @@ export async function openSqliteStorage(file: SqliteFile): Promise<Storage> {
   // There is one connection, so transactions take turns.
   const inTurn = pLimit(1);
 
-  function transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+  function transaction<Result>(
+    begin: 'begin' | 'begin immediate',
+    work: () => Promise<Result>,
+  ): Promise<Result> {
     return inTurn(async () => {
-      await file.run('begin');
+      await file.run(begin);
       try {
         const result = await work();
         await file.run('commit');
@@ -71,9 +76,9 @@ export async function openSqliteStorage(file: SqliteFile): Promise<Storage> {
   }
 
   return {
-    read: (work) => transaction(() => work(reader)),
+    read: (work) => transaction('begin', () => work(reader)),
     write: (plan) =>
-      transaction(async () => {
+      transaction('begin immediate', async () => {
         const operations = await plan(reader);
         for (const operation of operations) await apply(file, operation);
         return operations;
