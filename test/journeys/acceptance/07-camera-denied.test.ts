@@ -4,14 +4,19 @@ import { newPerson } from '../../harness/people.ts';
 import { button, text } from '../../harness/steps.ts';
 import { chooseFromLibrary } from '../progress/steps.ts';
 
-test('with the camera denied, "Add photo" explains and offers settings, and the library still works', async ({
+test('7. Photo permission denied: with the camera denied, "Add photo" explains and offers settings, and the library still works', async ({
   open,
   server,
 }) => {
+  // Start: the camera is denied.
   const page = await open(await newPerson(server, 'client'), '/progress/photos', {
     permissions: [],
   });
+
+  // Action: tap "Add photo".
   await button(page, 'Add photo').click();
+
+  // Expected: an explanation and a settings button, and no crash.
   await expect(text(page, /isn't allowed to use the camera/)).toBeVisible();
   await button(page, 'Open settings').click();
   await expect(text(page, "Open this site's settings, and find Camera.")).toBeVisible();

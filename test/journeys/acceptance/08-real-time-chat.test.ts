@@ -6,10 +6,11 @@ import { button, field, text } from '../../harness/steps.ts';
 import { bubble, expectState, setHidden } from '../chat/steps.ts';
 
 for (const processes of [1, 2]) {
-  test(`a coach's message comes by the socket, and reading it sets the read state, on ${processes} server(s)`, async ({
+  test(`8. Real-time chat: a coach's message comes by the socket, and reading it sets the read state, on ${processes} server(s)`, async ({
     open,
     server,
   }) => {
+    // Start: coach and client are both online.
     const { coach, client, threadId } = await chatting(server);
     await using second = processes === 2 ? await spawnServer(server) : undefined;
     const phone = await open(client, 'about:blank');
@@ -21,6 +22,8 @@ for (const processes of [1, 2]) {
     const desk = await open(coach, `/messages/${threadId}`, { viewport: DESKTOP });
     await expect(text(phone, 'No messages yet')).toBeVisible();
     await expect.poll(() => frames).toContain('connected');
+
+    // Action: the coach sends a message.
     await setHidden(phone, true);
 
     await Promise.all([
@@ -29,6 +32,7 @@ for (const processes of [1, 2]) {
     ]);
     await desk.keyboard.press('Enter');
 
+    // Expected: it is pushed at once, and reading it sets the read state. The benchmark times it.
     await expect(bubble(phone, 'How was the squat?')).toBeVisible();
     expect(frames).toContain('message.new');
     await expect(button(phone, 'Chat 1 unread')).toBeVisible();

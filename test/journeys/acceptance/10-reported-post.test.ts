@@ -3,10 +3,11 @@ import { expect, test } from '../../harness/browser.ts';
 import { busyCommunity, publish } from '../../harness/communities.ts';
 import { button, text } from '../../harness/steps.ts';
 
-test("the third member's report hides a post, until the owner restores it", async ({
+test("10. Reported post: the third member's report hides a post, until the owner restores it", async ({
   open,
   server,
 }) => {
+  // Start: a post has two reports.
   const {
     owner,
     author,
@@ -17,10 +18,12 @@ test("the third member's report hides a post, until the owner restores it", asyn
   for (const { api } of others) await api.call(reportPost, { postId });
   const page = await open(third, `/communities/${communityId}`);
 
+  // Action: a third member reports it.
   await button(page, 'Options for Post by Avery').click();
   await button(page, 'Report').click();
   await button(page.getByRole('dialog', { name: 'Report this?' }), 'Report').click();
 
+  // Expected: it is hidden from the feed.
   await expect(text(page, 'No posts yet')).toBeVisible();
   const owners = await open(owner, `/communities/${communityId}`);
   await button(owners, 'Review').click();

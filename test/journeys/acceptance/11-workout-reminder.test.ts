@@ -8,15 +8,22 @@ import { enrolledClient } from '../workouts/steps.ts';
 
 test.afterEach(({ server }) => server.clock.set(new Date().toISOString()));
 
-test('a workout at 18:00 is pushed at 17:30, and a tap opens it', async ({ open, server }) => {
+test('11. Workout reminder: a workout at 18:00 is pushed at 17:30, and a tap opens it', async ({
+  open,
+  server,
+}) => {
+  // Start: a workout is planned for 18:00, and notifications are allowed.
   const client = await enrolledClient({ server });
   const page = await open(client, 'about:blank', { permissions: ['notifications'] });
   const endpoint = await standInForPush(page);
   await Promise.all([page.waitForResponse('**/push-address'), page.goto('/settings/reminders')]);
   await expect(text(page, 'Notifications are on.')).toBeVisible();
 
+  // Action: wait until 17:30.
   server.clock.set(instantAt(middayZone(), client.today(), '17:30'));
   await sendReminders.run({}, server.services);
+
+  // Expected: a reminder is pushed.
   const pushes = () => server.pushSender.pushes.filter(({ to }) => to === endpoint);
   const reminder = { title: 'Squat and bench', body: 'Starts at 18:00' };
   await expect
