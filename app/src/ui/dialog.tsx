@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from './announce';
 import { Button, IconButton } from './button.tsx';
 import { ErrorBanner } from './failure.tsx';
 import { AboveKeyboard, ShrinkingScroll } from './keyboard';
@@ -44,10 +45,21 @@ interface Props {
   tall?: boolean;
   /** The content scrolls itself, as a list does. */
   fill?: boolean;
+  /** The id of the text that a screen reader says after the title. */
+  'aria-describedby'?: string;
 }
 
 /** A sheet on a phone, and a window at a desk. It is open while it is rendered. */
-export function Dialog({ title, onClose, children, actions, large, tall, fill }: Props): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  children,
+  actions,
+  large,
+  tall,
+  fill,
+  ...aria
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -60,6 +72,7 @@ export function Dialog({ title, onClose, children, actions, large, tall, fill }:
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      {...aria}
       onRequestClose={onClose}
     >
       <AboveKeyboard style={[styles.scrim, isWide && styles.centered, { paddingTop: top }]}>
@@ -120,8 +133,12 @@ export function Confirm({
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
     mutationFn: onConfirm,
-    onSuccess: () => props.onClose(),
+    onSuccess() {
+      announce(t('app.finished', { action: confirm }));
+      props.onClose();
+    },
   });
+  const textId = useId();
   const actions = (
     <>
       <Button label={cancel ?? t('app.cancel')} grow onPress={props.onClose} />
@@ -135,8 +152,8 @@ export function Confirm({
     </>
   );
   return (
-    <Dialog {...props} actions={actions}>
-      <Text>{text}</Text>
+    <Dialog {...props} actions={actions} aria-describedby={textId}>
+      <Text id={textId}>{text}</Text>
       <ErrorBanner error={error} />
     </Dialog>
   );

@@ -11,8 +11,13 @@ const DIALOG = '[aria-modal]';
 const CONTROL = '[role][tabindex="0"]';
 const IN_PLACE = { preventScroll: true };
 
-/** Where the focus last was in each screen and dialog. A range keeps its place when the element goes. */
-const marks = new WeakMap<Element, { element: HTMLElement; place: Range }>();
+/** Where the focus last was in a screen or dialog. A range keeps its place when the element goes. */
+interface Mark {
+  element: HTMLElement;
+  place: Range;
+}
+
+const marks = new WeakMap<Element, Mark>();
 let focused: Element | undefined;
 let shown: { screen: Element; title: string } | undefined;
 
@@ -24,11 +29,12 @@ function usableIn(parent: ParentNode, selector: string): HTMLElement[] {
   return [...parent.querySelectorAll<HTMLElement>(selector)].filter(isUsable);
 }
 
-function controlNear(place: Range, layer: Element): HTMLElement | undefined {
+/** What stands before a bar that was only hidden has nothing to do with it. */
+function controlNear({ element, place }: Mark, layer: Element): HTMLElement | undefined {
   const controls = [...layer.querySelectorAll<HTMLElement>(CONTROL)];
   return (
     controls.find((control) => place.comparePoint(control, 0) >= 0 && isUsable(control)) ??
-    controls.findLast(isUsable)
+    (element.isConnected && !element.matches(':disabled') ? undefined : controls.findLast(isUsable))
   );
 }
 
@@ -42,7 +48,7 @@ function headingOf(screen: Element): HTMLElement | null {
 function refugeIn(layer: Element, isNew: boolean): HTMLElement | null {
   const mark = marks.get(layer);
   if (mark && isUsable(mark.element)) return mark.element;
-  return (mark && !isNew && controlNear(mark.place, layer)) || headingOf(layer);
+  return (mark && !isNew && controlNear(mark, layer)) || headingOf(layer);
 }
 
 function settle(): void {

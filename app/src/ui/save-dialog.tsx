@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { announce } from './announce';
 import { Button } from './button.tsx';
 import { Dialog } from './dialog.tsx';
 import { ErrorBanner } from './failure.tsx';
@@ -29,16 +30,20 @@ export function SaveDialog<Values extends FieldValues>({
   ...props
 }: Props<Values>): ReactNode {
   const { t } = useTranslation();
+  const action = confirm ?? t('app.save');
   const { mutate, isPending, error } = useMutation({
     mutationFn: onSave,
-    onSuccess: () => props.onClose(),
+    onSuccess() {
+      announce(t('app.finished', { action }));
+      props.onClose();
+    },
   });
   const submit = (): void => void form.handleSubmit((values) => isPending || mutate(values))();
   const { isDirty } = useFormState({ control: form.control });
   const [isLeaving, setLeaving] = useState(false);
   const saving = (
     <Button
-      label={confirm ?? t('app.save')}
+      label={action}
       kind={destructive ? 'danger' : 'primary'}
       grow
       busy={isPending}

@@ -67,6 +67,7 @@ export function SortableList({ rows, onSort }: Props): ReactNode {
         data={rows}
         keyExtractor={({ id }) => id}
         containerStyle={{ flex: 1 }}
+        onDragBegin={() => setMoved(undefined)}
         onDragEnd={({ data, from, to }) => from !== to && onSort(data, to)}
         renderItem={({ item, drag, isActive }) => (
           <Row gap={0} style={[styles.row, isActive && styles.lifted]}>

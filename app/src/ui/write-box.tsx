@@ -1,9 +1,9 @@
 import type { Schema } from '@coached/domain/contract/fields';
 import { faultIn } from '@coached/domain/contract/validate';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from './button.tsx';
 import { ErrorBanner } from './failure.tsx';
 import { FieldError } from './field.tsx';
@@ -54,10 +54,14 @@ export function WriteBox({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const box = useRef<ComponentRef<typeof TextInput>>(null);
   const fault = faultIn(schema, text.trim());
   const canSend = !fault && (hasMore || text.trim() !== '');
   function send(): void {
-    if (canSend && !busy) onSend();
+    if (!canSend || busy) return;
+    onSend();
+    // Send is about to be disabled, and one message is often followed by another.
+    if (text !== '') box.current?.focus();
   }
   return (
     <Stack gap={4}>
@@ -66,6 +70,7 @@ export function WriteBox({
       <Row gap={4} style={styles.row}>
         {children}
         <Input
+          ref={box}
           label={label}
           placeholder={label}
           multiline

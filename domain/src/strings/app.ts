@@ -17,6 +17,7 @@ export const app = {
   cancel: 'Cancel',
   continue: 'Continue',
   done: 'Done',
+  finished: '{{action}}: done',
   save: 'Save',
   send: 'Send',
   unread: '{{count, number}} unread',

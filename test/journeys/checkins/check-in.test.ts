@@ -60,7 +60,7 @@ test('a coach builds a check-in, the client answers it offline, and the coach re
   await expect(group(coach, 'Progress photos').getByRole('img', { name: /^Front/ })).toBeVisible();
   await field(coach, 'Message').fill('Glad to hear it');
   await button(coach, 'Send').click();
-  await expect(client.getByText('Glad to hear it')).toBeVisible();
+  await expect(text(client, 'Glad to hear it')).toBeVisible();
   await button(coach, 'Back').click();
   await expect(group(coach, 'Needs you today')).not.toContainText('Check-in to review');
 

@@ -97,9 +97,9 @@ test('exercises and days are dragged, in the grid and in the list, and a drag ca
 
   await page.setViewportSize(PHONE);
   await chooseFromMenu(page, 'Week 1', 'Drag to reorder');
-  await button(page, 'Drag Bench press').hover();
+  await button(page, /^Drag Bench press,/).hover();
   await page.mouse.down();
-  const { x, y } = await button(page, 'Drag Back squat').boundingBox();
+  const { x, y } = await button(page, /^Drag Back squat,/).boundingBox();
   await page.mouse.move(x + 22, y + 30, { steps: 30 });
   await page.mouse.up();
   await expect(page.getByRole('dialog')).toContainText(/Back squat.*Bench press/);

@@ -65,9 +65,9 @@ test('offline, a workout is built from nothing, saved as a routine, edited and s
   await field(editor, 'Name').fill('Yard work');
   await retype(editor, 'Add an exercise', 'plank 2x30s');
   await button(editor, 'Reorder').click();
-  await button(editor, 'Drag Plank').hover();
+  await button(editor, /^Drag Plank,/).hover();
   await page.mouse.down();
-  const { x, y } = await button(editor, 'Drag Goblet squat').boundingBox();
+  const { x, y } = await button(editor, /^Drag Goblet squat,/).boundingBox();
   await page.mouse.move(x + 22, y + 14, { steps: 30 });
   await page.mouse.up();
   await expect(editor).toContainText(/Plank.*Goblet squat/);

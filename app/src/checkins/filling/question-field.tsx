@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/use-go.ts';
 import { AddPhotoButton } from '../../progress/photos/add-photo-button.tsx';
 import { PhotoTile } from '../../progress/photos/photo-tile.tsx';
+import { facts } from '../../strings/facts.ts';
 import { Card } from '../../ui/card.tsx';
 import { ChooseOne } from '../../ui/chips.tsx';
 import { FieldError } from '../../ui/field.tsx';
@@ -34,10 +35,12 @@ function Choices({ question, filling, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, kind, label, low, high } = question;
   const isScale = kind === 'scale';
+  const lowest = low && t('checkIns.scaleEnd', { number: 1, meaning: low });
+  const highest = high && t('checkIns.scaleEnd', { number: SCALE.length, meaning: high });
   return (
     <Stack gap={4}>
       <ChooseOne
-        label={label}
+        label={isScale ? facts(label, lowest, highest) : label}
         even={isScale}
         options={(isScale ? SCALE : choicesOf(question)).map((value) => ({ value, label: value }))}
         value={filling[id]}
@@ -45,10 +48,8 @@ function Choices({ question, filling, onChange }: Props): ReactNode {
       />
       {isScale && (
         <Row style={styles.ends}>
-          <Caption>{low && t('checkIns.scaleEnd', { number: 1, meaning: low })}</Caption>
-          <Caption>
-            {high && t('checkIns.scaleEnd', { number: SCALE.length, meaning: high })}
-          </Caption>
+          <Caption>{lowest}</Caption>
+          <Caption>{highest}</Caption>
         </Row>
       )}
     </Stack>

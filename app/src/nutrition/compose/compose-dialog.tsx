@@ -4,6 +4,7 @@ import { numbersForm } from '@coached/domain/nutrition/forms';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptions } from '../../strings/use-say.ts';
+import { announce } from '../../ui/announce';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FormText, useSchemaForm } from '../../ui/form.tsx';
@@ -51,7 +52,12 @@ export function ComposeDialog({ title, from, onDone, onClose }: Props): ReactNod
   });
   const ofFoods = { ...dishOfFoods(ingredients, name), recipe: from?.recipe };
 
-  const finish = (dish: Dish): void => attempt(onDone(dish).then(onClose));
+  const finish = (dish: Dish): void =>
+    attempt(
+      onDone(dish)
+        .then(() => announce(t('app.finished', { action: title })))
+        .then(onClose),
+    );
   const submit =
     way === 'foods'
       ? () => finish(ofFoods)

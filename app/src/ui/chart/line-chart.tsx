@@ -83,7 +83,7 @@ export function LineChart<Point extends ChartPoint>({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - AXIS_WIDTH)}
       >
         {width > 0 && (
-          <Svg width={width + AXIS_WIDTH} height={HEIGHT} style={styles.drawing}>
+          <Svg aria-hidden width={width + AXIS_WIDTH} height={HEIGHT} style={styles.drawing}>
             <Plot {...{ geometry, width, points, trend, bars }} formatTick={formatTick ?? format} />
             {touched !== undefined && (
               <Line x1={x} x2={x} y1={0} y2={HEIGHT} stroke={colors.outline} />

@@ -3,7 +3,14 @@ import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
-const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, decrement: -1, increment: 1 };
+const STEPS: Record<string, number> = {
+  Home: -Infinity,
+  End: Infinity,
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  decrement: -1,
+  increment: 1,
+};
 
 /** Which of these places across a view the finger, the mouse or the arrow keys are on. */
 export function useScrub(places: readonly number[]): [index: number | undefined, ViewProps] {

@@ -1,0 +1,63 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, test } from '../harness/browser.ts';
+import { chatting, say } from '../harness/chat.ts';
+import { DESKTOP } from '../harness/chromium.ts';
+import { button, field, heading } from '../harness/steps.ts';
+
+async function tabTo(target: Locator, key = 'Tab') {
+  await expect(target).toBeVisible();
+  for (let presses = 0; presses < 15; presses++) {
+    if (await target.evaluate((element) => element.matches(':focus'))) return;
+    await target.page().keyboard.press(key);
+  }
+  await expect(target).toBeFocused();
+}
+
+async function use(target: Locator, way = 'Tab') {
+  await tabTo(target, way);
+  await target.page().keyboard.press('Enter');
+}
+
+function hear(page: Page, words: string) {
+  return expect(page.locator('#announcements')).toContainText(words);
+}
+
+test('with only a keyboard, the focus is never lost and what happens is said', async ({
+  server,
+  open,
+}) => {
+  const { coach, client, scope } = await chatting(server);
+  const page = await open(client, '/', { viewport: DESKTOP });
+  const { keyboard } = page;
+  await expect(heading(page, 'Today')).toBeFocused();
+
+  await test.step('Enter in a form shows its fault, and then saves', async () => {
+    await use(button(page, 'Add habit'));
+    await use(field(page, 'Name'));
+    await expect(field(page, 'Name')).toHaveAccessibleDescription('Fill this in.');
+    await keyboard.type('Stretch');
+    await keyboard.press('Enter');
+    await hear(page, 'Save: done');
+    await expect(page.getByRole('checkbox', { name: /^Stretch/ })).toBeFocused();
+  });
+
+  await test.step('a screen opens at its heading, and Back returns to what opened it', async () => {
+    await use(button(page, 'All habits'));
+    await expect(heading(page, 'Habits')).toBeFocused();
+    await expect(page).toHaveTitle('Habits · Coached');
+    await use(button(page, 'Back'), 'Shift+Tab');
+    await expect(button(page, 'All habits')).toBeFocused();
+  });
+
+  await test.step('arrows move along tabs', async () => {
+    await use(button(page, 'Progress'), 'Shift+Tab');
+    await expect(heading(page, 'Progress')).toBeFocused();
+    await tabTo(page.getByRole('tab', { name: 'Measurements' }));
+    await keyboard.press('ArrowLeft');
+    await keyboard.press('Space');
+    await expect(page.getByRole('tab', { name: 'Badges', selected: true })).toBeFocused();
+  });
+
+  await say(coach, scope, 'Well done');
+  await hear(page, 'Casey Coach wrote: Well done');
+});
