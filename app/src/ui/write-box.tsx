@@ -58,8 +58,11 @@ export function WriteBox({
   const fault = faultIn(schema, text.trim());
   const canSend = !fault && (hasMore || text.trim() !== '');
   function send(): void {
-    if (!canSend || busy) return;
-    onSend();
+    if (canSend && !busy) onSend();
+  }
+
+  function pressSend(): void {
+    send();
     // Send is about to be disabled, and one message is often followed by another.
     if (text !== '') box.current?.focus();
   }
@@ -87,7 +90,7 @@ export function WriteBox({
           icon={SendHorizontal}
           disabled={!canSend}
           busy={busy}
-          onPress={send}
+          onPress={pressSend}
         />
       </Row>
     </Stack>

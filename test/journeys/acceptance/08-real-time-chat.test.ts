@@ -32,7 +32,7 @@ for (const processes of [1, 2]) {
     ]);
     await desk.keyboard.press('Enter');
 
-    // Expected: it is pushed at once, and reading it sets the read state. The benchmark times it.
+    // Expected: it is pushed at once, and reading it sets the read state.
     await expect(bubble(phone, 'How was the squat?')).toBeVisible();
     expect(frames).toContain('message.new');
     await expect(button(phone, 'Chat 1 unread')).toBeVisible();
