@@ -12,7 +12,7 @@ import { upgradeStore } from './storage/upgrade.ts';
 import { type Draft, DRAFTS } from './store/drafts.ts';
 import { createDeviceStore, type Tabs } from './store/store.ts';
 import { runCommand, type Work } from './sync/command.ts';
-import { createEngine, type SyncStatus } from './sync/engine.ts';
+import { createEngine, type Engine, type SyncStatus } from './sync/engine.ts';
 import { type Following, startFollowing } from './sync/following.ts';
 import { keepInSync, type Network, type Running } from './sync/keep-in-sync.ts';
 import { type Entry, outbox } from './sync/outbox.ts';
@@ -54,6 +54,7 @@ export interface Client extends Reading {
   discard(writeId: string): Promise<void>;
   status(): SyncStatus;
   sync(): Promise<void>;
+  catchUp: Engine['catchUp'];
   /** From now until `stop`, the client syncs by itself. */
   start(): void;
   /** Ends all work. The storage stays open, for its owner to close or erase. */
@@ -125,6 +126,7 @@ export async function openClient(parts: ClientParts): Promise<Client> {
     discard: (writeId) => discard(store, writeId),
     status: engine.status,
     sync: engine.sync,
+    catchUp: engine.catchUp,
     start() {
       running ??= keepInSync({
         engine,

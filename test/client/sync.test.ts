@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { editProfile } from '@coached/client/accounts/profile';
 import type { Client } from '@coached/client/client';
@@ -6,6 +7,7 @@ import { StorageFailure } from '@coached/client/storage/failure';
 import { syncStateOf } from '@coached/client/sync/unsent';
 import { commit } from '@coached/dev/demo/step';
 import { signOut } from '@coached/domain/accounts/routes';
+import { manualMeasurement } from '@coached/domain/progress/measurement';
 import { createRow } from '@coached/domain/sync/change';
 import { addDays } from '@coached/domain/time/day';
 import { addMs, DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
@@ -13,6 +15,7 @@ import { startSession } from '@coached/server/accounts/sessions';
 import { profileOf } from '@coached/server/accounts/users';
 import { query } from '@coached/server/database/query';
 import { readRows } from '@coached/server/sync/read';
+import { range } from 'es-toolkit';
 import { newDisk, openDevice, until } from '../harness/device.ts';
 import { newPerson, type TestPerson } from '../harness/people.ts';
 import { serverForFile } from '../harness/suite.ts';
@@ -232,6 +235,28 @@ test('old history stays in storage until it is asked for', async () => {
     [await device.loadOlder(client.scope, 'workoutLogs', 50), loaded()],
     [false, 100],
   );
+});
+
+test('catching up does not wait for old history', async () => {
+  const client = await newPerson(server, 'client');
+  await commit(
+    server.services,
+    client.scope,
+    range(600).map((daysAgo) =>
+      createRow(
+        'measurements',
+        manualMeasurement(randomUUID(), addDays(client.today(), -daysAgo), { weightKg: 70 }),
+      ),
+    ),
+  );
+  const device = await openDevice(server, client);
+  await device.catchUp();
+  assert.deepEqual(
+    [device.arrived(client.scope), device.rows(client.scope, 'measurements').length],
+    ['workingSet', 36],
+  );
+  await device.sync();
+  assert.equal(device.arrived(client.scope), 'everything');
 });
 
 test("running devices get each other's writes by themselves", async (context) => {

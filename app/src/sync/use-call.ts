@@ -12,9 +12,9 @@ export function useCall<Input extends object, Output>(
   return useMutation({
     async mutationFn(input: Input) {
       // The call may be about something that is still in the outbox, such as a program just edited.
-      if (client.outbox().some(isUnsent)) await client.sync();
+      if (client.outbox().some(isUnsent)) await client.catchUp();
       const output = await client.api.call(route, input);
-      await client.sync();
+      await client.catchUp();
       return output;
     },
     onSuccess,

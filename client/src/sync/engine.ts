@@ -32,6 +32,8 @@ export interface Engine {
   status(): SyncStatus;
   /** Sends and fetches all that there is. It never rejects for a fault that `status` can show. */
   sync(): Promise<void>;
+  /** The same, but it does not wait for old history, which may take minutes. */
+  catchUp(): Promise<void>;
   /** Cuts short the rounds under way and waiting, and resolves when they have ended. */
   halt(): Promise<void>;
 }
@@ -49,6 +51,7 @@ export function createEngine(device: Device, following: Following, onStatus: () 
   const inTurn = pLimit(1);
   let status: SyncStatus = { contact: 'untried', lost: [] };
   let isHalting = false;
+  const catchingUp: (() => void)[] = [];
 
   function report(next: SyncStatus): void {
     if (isEqual(next, status)) return;
@@ -61,18 +64,23 @@ export function createEngine(device: Device, following: Following, onStatus: () 
     const tried = new Set<string>();
     let more = true;
     while (more && !isHalting) {
+      const askedBefore = catchingUp.length;
       await push(device, 'pending', tried);
       const pulled = await pull(device, following.scopes());
       report({ contact: 'online', lost: pulled.lost });
       more = pulled.more || (await push(device, 'failed', tried));
+      if (pulled.isCurrent) for (const resolve of catchingUp.splice(0, askedBefore)) resolve();
     }
   }
 
+  const sync = sharingRounds(inTurn, () =>
+    round().catch((error: unknown) => report({ ...status, contact: contactAfter(error) })),
+  );
+
   return {
     status: () => status,
-    sync: sharingRounds(inTurn, () =>
-      round().catch((error: unknown) => report({ ...status, contact: contactAfter(error) })),
-    ),
+    sync,
+    catchUp: () => Promise.race([new Promise<void>((resolve) => catchingUp.push(resolve)), sync()]),
     halt() {
       isHalting = true;
       return inTurn(() => void (isHalting = false));

@@ -12,6 +12,8 @@ import { learnServerTime } from './stamps.ts';
 
 export interface Pulled {
   more: boolean;
+  /** Whatever is still to come is old history. */
+  isCurrent: boolean;
   lost: Scope[];
 }
 
@@ -68,7 +70,12 @@ export async function pull(
     if (wasReset) steps.push(await resendAcknowledged(reader, newId), await resendUploaded(reader));
     return [...steps.flat(), await learnServerTime(reader, now, deviceNow)];
   });
-  return { more: pages.some((page) => page.more), lost };
+  const unfinished = pages.filter((page) => page.more);
+  const isCurrent = unfinished.every(
+    ({ scope, cursor }) =>
+      cursor.version === asked.find((each) => each.scope === scope)?.cursor?.version,
+  );
+  return { more: unfinished.length > 0, isCurrent, lost };
 }
 
 /** Stores a page that the socket brought, if it follows on. Tells whether the device now has it. */
