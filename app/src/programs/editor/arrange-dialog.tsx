@@ -1,21 +1,17 @@
 import type { ProgramDay } from '@coached/domain/programs/program';
 import { reorderDays } from '@coached/domain/programs/sheet';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnExercises } from '../../exercises/use-own-exercises.ts';
 import { facts } from '../../strings/facts.ts';
 import { useOptions } from '../../strings/use-say.ts';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
-import { Loading } from '../../ui/empty.tsx';
+import type { SortableRow } from '../../ui/draggable-rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
-import type { SortableRow } from '../../ui/sortable-list.tsx';
+import { SortableList } from '../../ui/sortable-list.tsx';
 import { useRevise } from './builder.ts';
 import { placeOf, useMoveItem } from './day-card.tsx';
-
-const SortableList = lazy(async () => ({
-  default: (await import('../../ui/sortable-list.tsx')).SortableList,
-}));
 
 /** One week as a list, in which a finger reorders days, or exercises within and between them. */
 export function ArrangeDialog({
@@ -69,9 +65,7 @@ export function ArrangeDialog({
         value={sorting}
         onChange={setSorting}
       />
-      <Suspense fallback={<Loading />}>
-        <SortableList key={sorting} rows={rows} onSort={sort} />
-      </Suspense>
+      <SortableList key={sorting} rows={rows} onSort={sort} />
     </Dialog>
   );
 }

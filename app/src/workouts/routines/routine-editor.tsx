@@ -3,7 +3,7 @@ import { title as routineTitle } from '@coached/domain/programs/program';
 import { changedFields } from '@coached/domain/sync/change';
 import type { Edit } from '@coached/domain/sync/entities';
 import type { Routine } from '@coached/domain/workouts/routine';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { useOwnExercises } from '../../exercises/use-own-exercises.ts';
@@ -13,14 +13,10 @@ import { useClient } from '../../sync/use-client.ts';
 import { useRow } from '../../sync/use-rows.ts';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
-import { Loading } from '../../ui/empty.tsx';
 import { SavedText } from '../../ui/saved-text.tsx';
+import { SortableList } from '../../ui/sortable-list.tsx';
 import { UndoButton, useUndo } from '../../ui/undo.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
-
-const SortableList = lazy(async () => ({
-  default: (await import('../../ui/sortable-list.tsx')).SortableList,
-}));
 
 function Order({
   items,
@@ -32,14 +28,10 @@ function Order({
     title: known.get(exerciseId)?.name ?? '',
   }));
   return (
-    <Suspense fallback={<Loading />}>
-      <SortableList
-        rows={rows}
-        onSort={(sorted) =>
-          onSort(sorted.flatMap((row) => items.filter(({ id }) => id === row.id)))
-        }
-      />
-    </Suspense>
+    <SortableList
+      rows={rows}
+      onSort={(sorted) => onSort(sorted.flatMap((row) => items.filter(({ id }) => id === row.id)))}
+    />
   );
 }
 
