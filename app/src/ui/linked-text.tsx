@@ -1,5 +1,6 @@
 import { tokenize } from 'linkifyjs';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Link } from './link';
 import { Text } from './text.tsx';
 import type { Color } from './theme.ts';
@@ -9,10 +10,12 @@ const OPENABLE = /^(https?|mailto):/i;
 /** Most text fails this, and spares a screen the slow setting up of the link finder. */
 const MAY_LINK = /\S[.:]\S/;
 
+const styles = StyleSheet.create({ written: { textAlign: 'auto' } });
+
 /** What a person wrote, exactly as typed, with its web and mail addresses tappable. */
 export function LinkedText({ children, color }: { children: string; color?: Color }): ReactNode {
   return (
-    <Text selectable color={color}>
+    <Text selectable color={color} style={styles.written}>
       {!MAY_LINK.test(children)
         ? children
         : tokenize(children).map((token) =>

@@ -14,7 +14,8 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  // A name in Arabic or Hebrew would otherwise stand at the far end of its row.
+  base: { fontFamily: FONT_FAMILY, flexShrink: 1, textAlign: 'left' },
   figures: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   grow: { flex: 1 },
