@@ -41,7 +41,12 @@ export function CommunityDialog({
       }
       onClose={onClose}
     >
-      <FormText control={control} name="name" label={t('communities.form.name')} />
+      <FormText
+        control={control}
+        name="name"
+        label={t('communities.form.name')}
+        autoFocus={!existing}
+      />
       <FormText
         control={control}
         name="description"

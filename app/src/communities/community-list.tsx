@@ -22,6 +22,7 @@ import { Pill } from '../ui/pill.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { BlockedCard } from './blocked-card.tsx';
 import { RepliesCard } from './replies.tsx';
+import { useRefreshOnReturn } from './use-community-call.ts';
 
 export function useCommunityFacts(): (of: Community) => string {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function CommunityList(): ReactNode {
   const isCoach = useRole() === 'coach';
   const { field, query } = useServerSearch(t('communities.search'));
   const answer = useAnswer(listCommunities, { query }, { remember: query === '' });
+  useRefreshOnReturn();
   const empty = query ? (
     <Empty icon={SearchX} tone="neutral" title={t('communities.noMatch')} />
   ) : (

@@ -21,12 +21,13 @@ import { Stack } from '../ui/layout.tsx';
 import { LinkedText } from '../ui/linked-text.tsx';
 import { Section } from '../ui/screen.tsx';
 import { Caption } from '../ui/text.tsx';
+import { isReport } from './badge.tsx';
 import { useCommunityFacts } from './community-list.tsx';
 import { CommunityMenu } from './community-menu.tsx';
 import { PostCard } from './posts/post-card.tsx';
 import { PostDialog } from './posts/post-dialog.tsx';
 import { PostList } from './posts/post-list.tsx';
-import { useCommunityCall } from './use-community-call.ts';
+import { useCommunityCall, useRefreshOnReturn } from './use-community-call.ts';
 
 function About({ of }: { of: Community }): ReactNode {
   const { t } = useTranslation();
@@ -115,7 +116,8 @@ export function CommunityScreen({ communityId }: { communityId: string }): React
     data: found,
     error,
     refetch,
-  } = useAnswer(getCommunity, { communityId }, { remember: true });
+  } = useAnswer(getCommunity, { communityId }, { remember: true, live: isReport });
+  useRefreshOnReturn();
   if (!found)
     return (
       <DetailScreen title={t('communities.community')}>

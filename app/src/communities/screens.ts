@@ -1,18 +1,18 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { defineScreen, defineTab } from '../navigation/define.ts';
+import { CommunitiesBadge } from './badge.tsx';
 import { CommunitiesScreen } from './communities-screen.tsx';
 import { CommunityScreen } from './community-screen.tsx';
 import { MembersScreen } from './moderation/members-screen.tsx';
 import { ReportsScreen } from './moderation/reports-screen.tsx';
 import { PostScreen } from './posts/post-screen.tsx';
-import { RepliesBadge } from './replies.tsx';
 
 export const communitiesTab = defineTab({
   path: 'communities',
   title: 'communities.title',
   role: 'coach',
   icon: UsersRound,
-  badge: RepliesBadge,
+  badge: CommunitiesBadge,
   getComponent: () => CommunitiesScreen,
 });
 

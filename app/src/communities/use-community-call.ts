@@ -1,6 +1,7 @@
 import type { Route } from '@coached/domain/contract/route';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { useIsLooking } from '../navigation/use-is-looking.ts';
 import { useClient } from '../sync/use-client.ts';
 
 const ANSWERS = /^\/api\/(communities|posts|replies|blocks)/;
@@ -15,6 +16,17 @@ export function useRefresh(): () => Promise<void> {
       }),
     [queries],
   );
+}
+
+/** A screen stays mounted while it is covered, for days in the case of a tab. */
+export function useRefreshOnReturn(): void {
+  const refresh = useRefresh();
+  const isLooking = useIsLooking();
+  const wasAway = useRef(false);
+  useEffect(() => {
+    if (isLooking && wasAway.current) void refresh();
+    wasAway.current = !isLooking;
+  }, [isLooking, refresh]);
 }
 
 /** Gives a function that makes a call, which needs a connection, and resolves once its result shows. */

@@ -26,7 +26,9 @@ export type LiveEvent =
   /** One of the coach's pending clients has come, changed or gone. */
   | { type: 'invite' }
   /** Someone has answered the user in a community. */
-  | { type: 'reply' };
+  | { type: 'reply' }
+  /** A post has been reported in a community that the user owns. */
+  | { type: 'report' };
 
 export function isThreadEvent(event: LiveEvent): event is ThreadEvent {
   return 'entries' in event;

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema.ts';
 import { handle } from '../http/handler.ts';
 import type { Limit } from '../http/limiter.ts';
+import { sendSignal } from '../sync/announce.ts';
 import { requireStanding } from './access.ts';
 import { openPost, pageOfPosts } from './feed.ts';
 
@@ -34,9 +35,19 @@ async function ownersPost(db: Database, userId: string, postId: string): Promise
   return post;
 }
 
+async function tellOwner(db: Database, communityId: string): Promise<void> {
+  const { ownerId } = await db
+    .selectFrom('communities')
+    .select('ownerId')
+    .where('id', '=', communityId)
+    .executeTakeFirstOrThrow();
+  await sendSignal(db, { userId: ownerId, event: { type: 'report' } });
+}
+
 export const moderationHandlers = [
   handle(routes.reportPost, async ({ postId }, { services, actor: { userId } }) => {
-    if ((await openPost(services.db, userId, postId)).isAuthor) throw new Refusal(noAccess);
+    const { post, isAuthor } = await openPost(services.db, userId, postId);
+    if (isAuthor) throw new Refusal(noAccess);
     await services.limiter.spend(REPORTS_PER_MEMBER, userId);
     await holding(services.db, 'posts', postId, async (db) => {
       await db
@@ -51,6 +62,7 @@ export const moderationHandlers = [
         .execute();
       if (open.length >= REPORTS_TO_HIDE)
         await db.updateTable('posts').set({ hidden: true }).where('id', '=', postId).execute();
+      await tellOwner(db, post.communityId);
     });
     return {};
   }),

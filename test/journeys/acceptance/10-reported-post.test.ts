@@ -15,6 +15,8 @@ test("10. Reported post: the third member's report hides a post, until the owner
     communityId,
   } = await busyCommunity(server);
   const postId = await publish(author, communityId, { text: 'Buy my tea' });
+  const owners = await open(owner, '/communities');
+  await expect(text(owners, 'Yours')).toBeVisible();
   for (const { api } of others) await api.call(reportPost, { postId });
   const page = await open(third, `/communities/${communityId}`);
 
@@ -25,7 +27,7 @@ test("10. Reported post: the third member's report hides a post, until the owner
 
   // Expected: it is hidden from the feed.
   await expect(text(page, 'No posts yet')).toBeVisible();
-  const owners = await open(owner, `/communities/${communityId}`);
+  await button(owners, /1 to review/).click();
   await button(owners, 'Review').click();
   await expect(text(owners, 'Hidden · 3 reports')).toBeVisible();
   await button(owners, 'Restore').click();

@@ -54,6 +54,7 @@ export function PostDialog({
       <TextField
         label={t('communities.field')}
         multiline
+        autoFocus
         value={text}
         error={fault}
         onChangeText={setText}
