@@ -2,6 +2,7 @@ import { addRole } from '@coached/domain/accounts/routes';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OtherRoleBadge } from '../chat/badges.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { HOME_TABS, useRole } from '../navigation/use-role.ts';
 import { useCall } from '../sync/use-call.ts';
@@ -25,6 +26,7 @@ export function RoleCard(): ReactNode {
       <ListRow
         leading={<IconTile glyph={ArrowLeftRight} size={40} />}
         title={t(`accounts.${hasRole ? 'switchTo' : 'addRole'}.${role}`)}
+        trailing={hasRole ? <OtherRoleBadge /> : undefined}
         onPress={hasRole ? switchOver : () => setAdding(true)}
       />
       {isAdding && (

@@ -1,7 +1,10 @@
 import type { Role } from '@coached/domain/accounts/profile';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useViewer } from '../accounts/person.tsx';
+import { useToReview } from '../communities/badge.tsx';
 import { useReplies } from '../communities/replies.tsx';
+import { useRole } from '../navigation/use-role.ts';
 import { CountBadge } from '../ui/count-badge.tsx';
 import { useThreads } from './use-threads.ts';
 
@@ -11,6 +14,21 @@ function useUnread(as: Role): number {
 
 export function ChatBadge(): ReactNode {
   return <CountBadge count={useUnread('client') + useReplies().length} />;
+}
+
+function CoachingBadge(): ReactNode {
+  return <CountBadge count={useUnread('coach') + useToReview()} />;
+}
+
+/** What waits in the role whose tabs are out of sight. */
+export function OtherRoleBadge(): ReactNode {
+  const role = useRole();
+  if (useViewer().roles.length < 2) return null;
+  return role === 'coach' ? <OwnCoachBadge /> : <CoachingBadge />;
+}
+
+export function OwnCoachBadge(): ReactNode {
+  return <CountBadge count={useUnread('client')} />;
 }
 
 export function InboxBadge(): ReactNode {

@@ -19,6 +19,7 @@ import { Row, Stack } from '../ui/layout.tsx';
 import { Menu } from '../ui/menu.tsx';
 import { Section } from '../ui/screen.tsx';
 import { Text } from '../ui/text.tsx';
+import { OwnCoachBadge } from './badges.tsx';
 import { ThreadRow } from './inbox.tsx';
 import { PersonThread } from './thread/thread-view.tsx';
 import { useThreads } from './use-threads.ts';
@@ -89,7 +90,7 @@ function CoachSection(): ReactNode {
 }
 
 const SECTIONS: Sections = [
-  { name: 'coach', title: 'chat.coach', component: CoachSection },
+  { name: 'coach', title: 'chat.coach', component: CoachSection, badge: OwnCoachBadge },
   {
     name: 'communities',
     title: 'communities.title',

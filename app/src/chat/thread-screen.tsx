@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AwaitedScreen, DeadEnd } from '../navigation/dead-end.tsx';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
 import { useGo } from '../navigation/use-go.ts';
+import { useActingAs } from '../navigation/use-role.ts';
 import { Button } from '../ui/button.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { Split } from '../ui/split.tsx';
@@ -18,6 +19,7 @@ export function ThreadScreen({ threadId, at }: { threadId: string; at?: string }
   const { bottom } = useSafeAreaInsets();
   const threads = useThreads().data?.threads;
   const thread = threads?.find(({ id }) => id === threadId);
+  useActingAs(thread?.role);
   if (!thread) return threads ? <DeadEnd problem={noAccess} /> : <AwaitedScreen />;
   const isCoach = thread.role === 'coach';
   const screen = (

@@ -4,6 +4,7 @@ import { clientScope, scope as scopeSchema } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { PersonProvider, useViewer } from '../accounts/person.tsx';
 import { AwaitedScreen, DeadEnd } from '../navigation/dead-end.tsx';
+import { useActingAs } from '../navigation/use-role.ts';
 import { useClient, useSelected } from '../sync/use-client.ts';
 import { useRow } from '../sync/use-rows.ts';
 import { useVisit } from '../sync/use-visit.ts';
@@ -16,6 +17,7 @@ function Visit({ clientId, children }: { clientId: string; children: ReactNode }
   useVisit(scope);
   const profile = useRow(scope, 'profiles', clientId);
   const isLost = useSelected(() => client.status().lost.includes(scope));
+  useActingAs(profile && 'coach');
   if (profile) return <PersonProvider profile={profile}>{children}</PersonProvider>;
   return isLost ? <DeadEnd problem={noAccess} /> : <AwaitedScreen />;
 }

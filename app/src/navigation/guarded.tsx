@@ -1,6 +1,6 @@
 import { noAccess } from '@coached/domain/contract/problem';
 import { useIsFocused } from '@react-navigation/native';
-import { createElement, type ReactNode, useEffect, useMemo } from 'react';
+import { createElement, type ReactNode, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { CrashGuard } from '../monitoring/crash-guard.tsx';
@@ -9,7 +9,7 @@ import { useHasPainted } from '../ui/use-first-screen.ts';
 import { DeadEnd } from './dead-end.tsx';
 import type { ScreenDefinition } from './define.ts';
 import { useGo } from './use-go.ts';
-import { HOME_TABS, useRememberRole, useRole } from './use-role.ts';
+import { HOME_TABS, useActingAs, useRole } from './use-role.ts';
 
 interface Props {
   screen: ScreenDefinition;
@@ -21,13 +21,10 @@ export function Guarded({ screen: { getComponent, role, path }, params }: Props)
   const { roles } = useViewer();
   const isAllowed = !role || roles.includes(role);
   const isFocused = useIsFocused();
-  const rememberRole = useRememberRole();
+  useActingAs(isAllowed ? role : undefined);
   const go = useGo();
   const home = HOME_TABS[useRole()];
   useOpeningTrace(`/${path}`);
-  useEffect(() => {
-    if (role && isAllowed && isFocused) rememberRole(role);
-  }, [role, isAllowed, isFocused, rememberRole]);
   const content = useMemo(() => createElement(getComponent(), params), [getComponent, params]);
 
   // A link opens its screen over the home tab, which can wait.

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { Portrait } from '../accounts/portrait.tsx';
+import { OtherRoleBadge } from '../chat/badges.tsx';
 import { SyncIndicator } from '../sync/sync-indicator.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Screen, type ScreenProps } from '../ui/screen.tsx';
@@ -29,6 +31,9 @@ export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
           >
             <Portrait of={viewer} />
           </Touchable>
+          <View style={{ position: 'absolute', top: -2, right: -4, pointerEvents: 'none' }}>
+            <OtherRoleBadge />
+          </View>
         </Row>
       }
     />

@@ -1,6 +1,7 @@
 import { defineDraft } from '@coached/client/store/drafts';
 import type { Role } from '@coached/domain/accounts/profile';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useViewer } from '../accounts/person.tsx';
 import { useClient, useDraft } from '../sync/use-client.ts';
 import { useAttempt } from '../ui/use-attempt.ts';
@@ -16,14 +17,13 @@ export function useRole(): Role {
   return roles.find((role) => role === last) ?? roles[0] ?? 'client';
 }
 
-export function useRememberRole(): (role: Role) => void {
+/** Notes, while this screen is the one on top, that the user is acting in this role. */
+export function useActingAs(role: Role | undefined): void {
   const client = useClient();
   const attempt = useAttempt();
-  return useCallback(
-    (role) => {
-      if (client.draft(lastRole) === role) return;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (role && isFocused && client.draft(lastRole) !== role)
       attempt(client.command((command) => command.setDraft(lastRole, role)));
-    },
-    [attempt, client],
-  );
+  }, [attempt, client, isFocused, role]);
 }

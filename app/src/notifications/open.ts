@@ -3,6 +3,7 @@ import { type Subject, subject as subjectSchema } from '@coached/domain/notifica
 import { ALL_HABITS } from '@coached/domain/reminders/items';
 import { useEffect } from 'react';
 import { type Go, useGo } from '../navigation/use-go.ts';
+import { useActingAs } from '../navigation/use-role.ts';
 import { usePlatform } from '../platform/platform.ts';
 
 const OPENERS: Record<Subject['kind'], (go: Go, id: string) => void> = {
@@ -23,6 +24,7 @@ const OPENERS: Record<Subject['kind'], (go: Go, id: string) => void> = {
 /** A screen only in name: it gives way to the one that a notification is about. */
 export function OpenScreen({ kind, id }: Subject): null {
   const go = useGo();
+  useActingAs(kind === 'message' || kind === 'reply' ? undefined : 'client');
   useEffect(
     () => (faultIn(subjectSchema, { kind, id }) ? go.back() : OPENERS[kind](go, id)),
     [go, kind, id],

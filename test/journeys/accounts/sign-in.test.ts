@@ -2,6 +2,8 @@ import { createInvite } from '@coached/domain/coaching/routes';
 import { getDashboard } from '@coached/domain/dashboard/routes';
 import { readRows } from '@coached/server/sync/read';
 import { expect, test } from '../../harness/browser.ts';
+import { chatting, say } from '../../harness/chat.ts';
+import { DESKTOP } from '../../harness/chromium.ts';
 import { newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, heading, text, untilSynced } from '../../harness/steps.ts';
 import { standInForPush } from '../reminders/steps.ts';
@@ -107,7 +109,9 @@ test('onboarding says what is wrong, and stores the weight as the first measurem
 });
 
 test('a client can add the coach role, and switch between the two', async ({ open, server }) => {
-  const page = await open(await newPerson(server, 'client'), '/clients');
+  const { coach, client, scope, threadId } = await chatting(server);
+  await say(coach, scope, 'How did it go?');
+  const page = await open(client, '/clients');
   await expect(text(page, "You don't have access.")).toBeVisible();
   await button(page, 'Go home').click();
   await button(page, 'Account and settings').click();
@@ -116,6 +120,13 @@ test('a client can add the coach role, and switch between the two', async ({ ope
   await expect(text(page, 'No clients yet')).toBeVisible();
 
   await button(page, 'Account and settings').click();
-  await button(page, 'Switch to my own training').click();
+  await button(page, 'Switch to my own training 1 unread').click();
   await expect(heading(page, 'Today')).toBeVisible();
+
+  await button(page, 'Account and settings').click();
+  await button(page, 'Switch to coaching').click();
+  await page.setViewportSize(DESKTOP);
+  await expect(button(page, 'Meal plans')).toBeVisible();
+  await page.goto(`/open/message/${threadId}`);
+  await expect(button(page, 'Train'), "a link brings its role's tabs").toBeVisible();
 });

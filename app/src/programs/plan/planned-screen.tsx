@@ -11,13 +11,17 @@ import { WorkoutCard } from './workout-card.tsx';
 
 function Planned({ workoutId }: { workoutId: string }): ReactNode {
   const dates = useDates();
-  const { scope, today } = usePerson();
+  const { scope, today, isViewer, displayName } = usePerson();
   const row = useShelvedRow(scope, 'scheduledWorkouts', workoutId);
   useShelf(scope, 'workoutLogs', row?.date ?? today);
   const workout = usePlan().workouts.find(({ id }) => id === workoutId);
   if (!workout) return row === undefined ? <AwaitedScreen /> : <DeadEnd problem={notFound} />;
   return (
-    <DetailScreen title={dates.day(workout.date, 'full')} width="form">
+    <DetailScreen
+      title={dates.day(workout.date, 'full')}
+      subtitle={!isViewer && displayName}
+      width="form"
+    >
       <WorkoutCard workout={workout} />
     </DetailScreen>
   );
