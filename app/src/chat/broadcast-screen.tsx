@@ -17,7 +17,6 @@ import { Button } from '../ui/button.tsx';
 import { ErrorBanner } from '../ui/failure.tsx';
 import { TextField } from '../ui/input.tsx';
 import { Row } from '../ui/layout.tsx';
-import { SwitchRow } from '../ui/switch-row.tsx';
 import { LaterDialog } from './compose/later-dialog.tsx';
 
 export function BroadcastScreen(): ReactNode {
@@ -71,21 +70,14 @@ export function BroadcastScreen(): ReactNode {
             chosen={chosen}
             onChange={setChosen}
             header={
-              <>
-                <TextField
-                  label={t('chat.field')}
-                  hint={t('chat.schedule.hint')}
-                  multiline
-                  value={text}
-                  error={fault}
-                  onChangeText={setText}
-                />
-                <SwitchRow
-                  label={t('chat.schedule.all')}
-                  value={chosen.length === clients.length}
-                  onChange={(isAll) => setChosen(isAll ? clients.map(({ id }) => id) : [])}
-                />
-              </>
+              <TextField
+                label={t('chat.field')}
+                hint={t('chat.schedule.hint')}
+                multiline
+                value={text}
+                error={fault}
+                onChangeText={setText}
+              />
             }
           />
         )}

@@ -30,6 +30,7 @@ export function TopicDialog({ topic, isFormCheck, onClose }: Props): ReactNode {
         clientId={clientId}
         topic={topic}
         isFormCheck={isFormCheck}
+        autoFocus={!isFormCheck}
         onSent={finish}
       />
     </Dialog>

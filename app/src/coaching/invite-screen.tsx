@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT } from '../accounts/sign-in/email-input.ts';
 import { DetailScreen } from '../navigation/detail-screen.tsx';
+import { UnsavedGuard } from '../navigation/unsaved-guard.tsx';
 import { useGo } from '../navigation/use-go.ts';
 import { useAnswer } from '../sync/use-answer.ts';
 import { useCall } from '../sync/use-call.ts';
@@ -37,7 +38,7 @@ function RecentInvites(): ReactNode {
 export function InviteScreen(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { control, handleSubmit } = useSchemaForm(inviteForm, { name: '', email: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(inviteForm, { name: '', email: '' });
   const create = useCall(createInvite, ({ id }) => go.instead('PendingClient', { inviteId: id }));
   const submit = (): void => void handleSubmit((typed) => create.mutate(pickBy(typed, Boolean)))();
   return (
@@ -76,6 +77,7 @@ export function InviteScreen(): ReactNode {
         />
       </Card>
       <RecentInvites />
+      <UnsavedGuard when={formState.isDirty} saving={create} />
     </DetailScreen>
   );
 }

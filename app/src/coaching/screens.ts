@@ -23,7 +23,6 @@ export const coachingScreens = {
   }),
   Join: defineScreen({
     path: 'join/:code?',
-    role: 'client',
     getComponent: () => JoinScreen,
   }),
 };

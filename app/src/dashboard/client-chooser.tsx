@@ -1,7 +1,7 @@
 import type { Invite } from '@coached/domain/coaching/routes';
 import type { DashboardClient } from '@coached/domain/dashboard/routes';
-import { difference, union, xor } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { difference, partition, union, xor } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portrait } from '../accounts/portrait.tsx';
 import { PendingRow } from '../coaching/pending/pending-row.tsx';
@@ -24,10 +24,13 @@ interface Props {
 export function ClientChooser({ header, chosen, onChange, ...roster }: Props): ReactNode {
   const { t } = useTranslation();
   const wordsOf = useClientWords();
-  const { field, matches, empty } = useClientSearch(roster);
-  const people = [...matches.clients, ...matches.pending];
+  const { field, matches, empty, isSearching } = useClientSearch(roster);
+  // Whoever came already chosen stands first, where that can be seen.
+  const [given] = useState(chosen);
+  const people = partition([...matches.clients, ...matches.pending], ({ id }) =>
+    given.includes(id),
+  ).flat();
   const ids = people.map(({ id }) => id);
-  const isNarrowed = ids.length > 1 && matches.clients.length < roster.clients.length;
   const check = (id: string): { checked: boolean; onPress: () => void } => ({
     checked: chosen.includes(id),
     onPress: () => onChange(xor(chosen, [id])),
@@ -40,9 +43,13 @@ export function ClientChooser({ header, chosen, onChange, ...roster }: Props): R
         <>
           {header}
           {field}
-          {isNarrowed && (
+          {ids.length > 1 && (
             <SwitchRow
-              label={t('dashboard.chooseShown', { count: ids.length })}
+              label={
+                isSearching
+                  ? t('dashboard.chooseShown', { count: ids.length })
+                  : t('dashboard.chooseAll')
+              }
               value={difference(ids, chosen).length === 0}
               onChange={(isAll) => onChange((isAll ? union : difference)(chosen, ids))}
             />

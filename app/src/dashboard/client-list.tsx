@@ -21,7 +21,11 @@ interface Props {
   open?: OpenClient;
 }
 
-export function ClientList({ search: { matches, empty }, asTable, open }: Props): ReactNode {
+export function ClientList({
+  search: { matches, empty, isSearching },
+  asTable,
+  open,
+}: Props): ReactNode {
   const go = useGo();
   const { apply, tag } = useArrangement();
   const across = useIsWide() ? 2 : 1;
@@ -46,7 +50,8 @@ export function ClientList({ search: { matches, empty }, asTable, open }: Props)
       renderItem={row}
       empty={empty}
       header={
-        matches.clients.length > 0 && (
+        matches.clients.length > 0 &&
+        !isSearching && (
           <>
             {!open && <Needs clients={clients} across={asTable ? 3 : across} />}
             <ArrangementBar asTable={asTable} />

@@ -9,6 +9,7 @@ import { Button } from '../ui/button.tsx';
 import { Row } from '../ui/layout.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { ClientList } from './client-list.tsx';
+import { Departures } from './departures.tsx';
 import { useClientSearch } from './use-client-search.tsx';
 import { useClients } from './use-clients.ts';
 
@@ -27,7 +28,12 @@ export function DashboardScreen(): ReactNode {
       title={t('dashboard.title')}
       width="full"
       fill
-      toolbar={!isWide && search.field}
+      toolbar={
+        <>
+          <Departures left={answer.data?.left} />
+          {!isWide && search.field}
+        </>
+      }
       actions={
         <Row>
           {isWide && search.field}

@@ -14,6 +14,7 @@ const SEARCH_FROM_CLIENTS = 6;
 
 export interface ClientSearch {
   field: ReactNode;
+  isSearching: boolean;
   /** By name or by tag. */
   matches: Roster;
   /** What to show when there is no match, or no client at all. */
@@ -35,6 +36,7 @@ export function useClientSearch({
     field: (count >= SEARCH_FROM_CLIENTS || query !== '') && (
       <SearchField label={t('dashboard.search', { count })} value={query} onChangeText={setQuery} />
     ),
+    isSearching: query.trim() !== '',
     matches: {
       clients: clients.filter(({ id, displayName }) => fits(displayName, ...tags.of(id))),
       pending: pending.filter(({ name, email }) => fits(name, email)),

@@ -1,11 +1,15 @@
-import { type DashboardClient, getDashboard, type Roster } from '@coached/domain/dashboard/routes';
+import {
+  type Dashboard,
+  type DashboardClient,
+  getDashboard,
+} from '@coached/domain/dashboard/routes';
 import { changesRoster } from '@coached/domain/sync/live';
 import { useTranslation } from 'react-i18next';
 import { useBodyWords } from '../progress/use-body-words.ts';
 import { type Answer, useAnswer } from '../sync/use-answer.ts';
 import { useDates } from '../time/use-dates.ts';
 
-export function useClients(): Answer<Roster> {
+export function useClients(): Answer<Dashboard> {
   return useAnswer(getDashboard, {}, { live: changesRoster, remember: true });
 }
 

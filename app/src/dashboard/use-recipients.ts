@@ -1,6 +1,9 @@
 import type { Roster } from '@coached/domain/dashboard/routes';
-import { intersection } from 'es-toolkit';
+import type { Day } from '@coached/domain/time/day';
+import { later } from '@coached/domain/time/instant';
+import { compact, intersection, isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import { usePerson } from '../accounts/person.tsx';
 
 const NOBODY: Roster = { clients: [], pending: [] };
 
@@ -9,20 +12,29 @@ interface Recipients {
   recipients: { clientIds: string[]; inviteIds: string[] };
   /** For a `ClientChooser`. */
   chooser: Roster & { chosen: string[]; onChange: (ids: string[]) => void };
+  /** The first day that is not over for `to`, or else for any client. */
+  firstDay: Day;
+  isChanged: boolean;
 }
 
 /** The choice of clients and pending clients to assign to, starting with `to`. */
-export function useRecipients(roster = NOBODY, to?: string): Recipients {
-  const [chosen, onChange] = useState(to ? [to] : []);
+export function useRecipients({ clients, pending } = NOBODY, to?: string): Recipients {
+  const given = compact([to]);
+  const [chosen, onChange] = useState(given);
   const among = (people: { id: string }[]): string[] =>
     intersection(
       chosen,
       people.map(({ id }) => id),
     );
-  const [clientIds, inviteIds] = [among(roster.clients), among(roster.pending)];
+  const [clientIds, inviteIds] = [among(clients), among(pending)];
   return {
     count: clientIds.length + inviteIds.length,
     recipients: { clientIds, inviteIds },
-    chooser: { ...roster, chosen, onChange },
+    chooser: { clients, pending, chosen, onChange },
+    firstDay: clients
+      .filter(({ id }) => !to || id === to)
+      .map(({ today }) => today)
+      .reduce(later, usePerson().today),
+    isChanged: !isEqual(chosen, given),
   };
 }

@@ -7,15 +7,20 @@ import { Dialog } from './dialog.tsx';
 import type { ChoiceProps } from './segmented.tsx';
 
 /** One choice that takes little room: a button that names it, and opens the rest. */
-export function Select<Value>({ onChange, ...props }: ChoiceProps<Value>): ReactNode {
+export function Select<Value>({
+  onChange,
+  showsLabel,
+  ...props
+}: ChoiceProps<Value> & { showsLabel?: boolean }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const chosen = props.options.find(({ value }) => value === props.value)?.label ?? props.label;
+  const name = t('app.labelled', { label: props.label, value: chosen });
   return (
     <>
       <Button
-        label={chosen}
-        name={t('app.labelled', { label: props.label, value: chosen })}
+        label={showsLabel ? name : chosen}
+        name={name}
         icon={ChevronDown}
         grow
         onPress={() => setOpen(true)}

@@ -32,6 +32,7 @@ interface Props {
   schema: Schema<string>;
   /** Something is attached, so it can go with no text. */
   hasMore?: boolean;
+  autoFocus?: boolean;
   busy?: boolean;
   error: Error | null;
   onChange: (text: string) => void;
@@ -46,6 +47,7 @@ export function WriteBox({
   text,
   schema,
   hasMore,
+  autoFocus,
   busy,
   error,
   onChange,
@@ -77,6 +79,7 @@ export function WriteBox({
           label={label}
           placeholder={label}
           multiline
+          autoFocus={autoFocus}
           readOnly={busy}
           value={text}
           invalid={fault !== undefined}

@@ -52,7 +52,6 @@ export const chat = {
     date: 'Date',
     time: 'Time',
     past: 'Pick a time that is still to come.',
-    all: 'All my clients',
     sendTo_one: 'Send to {{count, number}} client',
     sendTo_other: 'Send to {{count, number}} clients',
     confirm: 'Schedule',

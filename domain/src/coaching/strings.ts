@@ -65,7 +65,13 @@ export const coaching = {
     startDate: 'Start date',
     from: 'From {{date}}',
   },
-  join: { title: 'Link a coach', enterCode: 'Enter an invite code', accept: 'Link coach' },
+  join: {
+    title: 'Link a coach',
+    enterCode: 'Enter an invite code',
+    accept: 'Link coach',
+    done: 'Your coach is linked',
+    taken: 'You have a coach. To link another, end this coaching first.',
+  },
   link: {
     exists: 'You already have a coach. End that link in Settings first.',
     end: 'End coaching',

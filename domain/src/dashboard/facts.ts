@@ -37,6 +37,8 @@ export interface ClientFacts extends Tables<
   answers: Pick<CheckInAnswer, 'id' | 'title' | 'date'>[];
   thread: {
     unread: number;
+    /** What the client last wrote. */
+    asked: string | null;
     /** When the client last wrote, when they last sent a video, and when the coach last wrote. */
     askedAt: Instant | null;
     filmedAt: Instant | null;

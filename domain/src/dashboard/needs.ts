@@ -1,5 +1,6 @@
 import { maxBy, sortBy, takeRightWhile, takeWhile, uniqBy } from 'es-toolkit';
 import { ADHERENCE_DAYS, adherencePercent, markOf } from '../programs/adherence.ts';
+import { excerpt } from '../strings/excerpt.ts';
 import type { Row } from '../sync/entities.ts';
 import { type Day, dayIn, daysBetween } from '../time/day.ts';
 import { type ClientFacts, WEEK_DAYS } from './facts.ts';
@@ -7,6 +8,7 @@ import { type ClientFacts, WEEK_DAYS } from './facts.ts';
 const MISSES_IN_A_ROW = 2;
 const FALL_POINTS = 25;
 const STALL_WORKOUTS = 2;
+const QUOTED_LENGTH = 60;
 
 /** The most pressing first. */
 const NEED_KINDS = [
@@ -23,7 +25,8 @@ const NEED_KINDS = [
 
 /** A reason for a coach to look at a client. Its `mark` changes when there is something new to it. */
 export type Need = { mark: string } & (
-  | { kind: 'message' | 'formVideo' | 'planEnding'; date: Day }
+  | { kind: 'message' | 'formVideo'; date: Day; text: string }
+  | { kind: 'planEnding'; date: Day }
   | { kind: 'missed'; count: number }
   | { kind: 'checkIn'; answerId: string; title: string; date: Day }
   | { kind: 'noPlan'; endedOn: Day | null }
@@ -60,9 +63,10 @@ function waiting({ thread, timezone }: ClientFacts): Need | undefined {
   const { askedAt, filmedAt, unread } = thread;
   const answeredAt = thread.answeredAt ?? '';
   if (!askedAt || (askedAt < answeredAt && unread === 0)) return undefined;
+  const asked = { mark: askedAt, text: excerpt(thread.asked ?? '', QUOTED_LENGTH) };
   return filmedAt && filmedAt > answeredAt
-    ? { kind: 'formVideo', mark: askedAt, date: dayIn(timezone, filmedAt) }
-    : { kind: 'message', mark: askedAt, date: dayIn(timezone, askedAt) };
+    ? { ...asked, kind: 'formVideo', date: dayIn(timezone, filmedAt) }
+    : { ...asked, kind: 'message', date: dayIn(timezone, askedAt) };
 }
 
 function checkedIn({ answers, thread }: ClientFacts): Need | undefined {
@@ -104,6 +108,7 @@ export interface OpenNeed<Of> {
   need: Need;
 }
 
+/** The most pressing kind first, and within a kind, the earliest date. */
 export function openNeeds<Of extends { id: string; needs: Need[] }>(
   clients: readonly Of[],
   dismissed: readonly Row<'dismissals'>[],
@@ -114,6 +119,6 @@ export function openNeeds<Of extends { id: string; needs: Need[] }>(
   );
   return sortBy(
     all.filter(({ id, need }) => !marks.has(`${id} ${need.mark}`)),
-    [({ need }) => NEED_KINDS.indexOf(need.kind)],
+    [({ need }) => NEED_KINDS.indexOf(need.kind), ({ need }) => ('date' in need ? need.date : '')],
   );
 }

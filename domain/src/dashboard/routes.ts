@@ -1,6 +1,6 @@
 import { displayName } from '../accounts/profile.ts';
 import { invite } from '../coaching/routes.ts';
-import { type Infer, list, nothing, record, uuid } from '../contract/fields.ts';
+import { type Infer, instant, list, nothing, record, uuid } from '../contract/fields.ts';
 import { defineRoute } from '../contract/route.ts';
 import { uploadKey } from '../media/key.ts';
 import { summaryFields } from './summary.ts';
@@ -14,15 +14,23 @@ const client = record({
 
 export type DashboardClient = Infer<typeof client>;
 
-const roster = record({ clients: list(client, Infinity), pending: list(invite, Infinity) });
+export const LISTED_DEPARTURES = 10;
 
-export type Roster = Infer<typeof roster>;
+const dashboard = record({
+  clients: list(client, Infinity),
+  pending: list(invite, Infinity),
+  left: list(record({ displayName, endedAt: instant }), LISTED_DEPARTURES),
+});
+
+export type Dashboard = Infer<typeof dashboard>;
+export type Roster = Omit<Dashboard, 'left'>;
 
 export const getDashboard = defineRoute({
-  summary: "List the coach's clients with how each is doing, and those who have yet to join",
+  summary:
+    "List the coach's clients with how each is doing, those yet to join, and those who left this week",
   method: 'GET',
   path: '/api/dashboard',
   input: nothing,
-  output: roster,
+  output: dashboard,
   access: { role: 'coach' },
 });

@@ -25,6 +25,8 @@ export const dashboard = {
   noClientsHint: 'Invite someone, and they appear here as soon as they join.',
   inviteFirst: 'Invite your first client',
   noMatch: 'No client has that name or tag.',
+  left: 'Coaching has ended with {{names}}',
+  chooseAll: 'All my clients',
   chooseShown: 'All {{count, number}} shown',
   previous: 'Previous client (K)',
   next: 'Next client (J)',

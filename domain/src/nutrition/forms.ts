@@ -10,7 +10,6 @@ import { macros, type Macros, macrosFrom } from './macros.ts';
 import { nutritionProfile, type NutritionProfile } from './profile.ts';
 
 export const numbersForm = record({ name: foodName.trim(), typed: macros });
-export const nameForm = record({ name: requiredText(100).trim() });
 
 function densityOf(portion: { grams: number; macros: Macros }): Macros {
   return macrosFrom((field) => (portion.macros[field] * 100) / portion.grams);

@@ -85,8 +85,6 @@ export const programDays = defineEntity({
   media: ['videoKey'],
 });
 
-export const newProgramForm = record({ title: title.trim() });
-
 export const NEW_PROGRAM: Omit<Program, 'id' | 'title'> = {
   description: '',
   level: 'beginner',

@@ -107,7 +107,6 @@ export const programs = {
   },
 
   new: 'New program',
-  create: 'Create',
   copyAndEdit: 'Copy and edit',
   editor: {
     savesItself: 'Saves as you go',

@@ -30,6 +30,8 @@ export const app = {
   delete: 'Delete',
   discard: 'Discard',
   leave: 'Leave without saving?',
+  create: 'Create',
+  newName: 'Name',
   unsaved: "This isn't saved yet.",
   keepEditing: 'Keep editing',
   remove: 'Remove {{name}}',

@@ -18,6 +18,7 @@ export const THREAD_SIDES = sql`(
 
 const MESSAGE = sql.raw(tableOf('messages').json);
 
+/** Newest first. A message to many makes a tie, which must not bury those who are waiting. */
 export async function threadsOf(db: Database, userId: string): Promise<Thread[]> {
   const { rows } = await sql<Thread>`
     select thread_id as id, role, ended_at is not null as ended, ${personJson('side.other_id')} as other,
@@ -32,7 +33,7 @@ export async function threadsOf(db: Database, userId: string): Promise<Thread[]>
       where scope = side.scope order by sent_at desc limit 1
     ) newest on true
     where user_id = ${userId} and (ended_at is null or newest.sent_at is not null)
-    order by coalesce(newest.sent_at, started_at) desc`.execute(db);
+    order by coalesce(newest.sent_at, started_at) desc, first_unread_at, thread_id`.execute(db);
   return rows;
 }
 

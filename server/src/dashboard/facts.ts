@@ -87,6 +87,7 @@ const FACTS: Record<keyof GatheredFacts, string> = {
         select count(*) from messages
         where ${IN_THREAD} and sender_id <> client.coach_id and read_at is null
       ),
+      'asked', (array_agg(text order by sent_at desc) filter (where sender_id <> client.coach_id))[1],
       'askedAt', ${lastSent('sender_id <> client.coach_id')},
       'filmedAt', ${lastSent('sender_id <> client.coach_id and video_key is not null')},
       'answeredAt', ${lastSent('sender_id = client.coach_id')},

@@ -3,6 +3,7 @@ import { pendingClientsOf } from '../coaching/invites.ts';
 import type { Feature } from '../feature.ts';
 import { handle } from '../http/handler.ts';
 import { dashboardClients } from './clients.ts';
+import { departuresOf } from './departures.ts';
 import { handOverPrivateRows, PRIVATE_ENTITIES, settlePrivateRows } from './private-rows.ts';
 import { refreshDashboards } from './refresh.ts';
 
@@ -14,6 +15,7 @@ export const dashboard: Feature = {
     handle(getDashboard, async (_, { services, actor }) => ({
       clients: await dashboardClients(services, actor.userId),
       pending: await pendingClientsOf(services.db, actor.userId),
+      left: await departuresOf(services, actor.userId),
     })),
   ],
 };

@@ -18,7 +18,7 @@ import { addMs, HOUR_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import { sendScheduled } from '@coached/server/chat/scheduled';
 import { tellOfUnread } from '@coached/server/chat/unread';
 import { range } from 'es-toolkit';
-import { chatting, reading, say } from '../../harness/chat.ts';
+import { chatting, reading, say, threadOf } from '../../harness/chat.ts';
 import { download, plainImage, upload } from '../../harness/media.ts';
 import { newPerson, type TestPerson } from '../../harness/people.ts';
 import { refusalOf, serverForFile } from '../../harness/suite.ts';
@@ -92,6 +92,7 @@ test("one message to many reaches each of the coach's own clients once, and nobo
   const { coach, client } = await chatting(server);
   const [second, outsider] = [await newPerson(server, 'client'), (await chatting(server)).client];
   await link(server.services, coach.userId, second.userId);
+  await say(second, (await threadOf(server, second)).scope, 'Are you open?');
   const clientIds = [client.userId, second.userId, outsider.userId];
   await coach.write(
     coach.account,
@@ -111,6 +112,12 @@ test("one message to many reaches each of the coach's own clients once, and nobo
   );
 
   assert.deepEqual(await Promise.all([client, second, outsider].map(copies)), [1, 1, 0]);
+  const { threads } = await coach.api.call(listThreads, {});
+  assert.deepEqual(
+    threads.map(({ unread }) => unread),
+    [1, 0],
+    'whoever is waiting stays on top',
+  );
 });
 
 test('a message is pushed only if it is still unread, outside quiet hours, and without its words unless asked', async () => {

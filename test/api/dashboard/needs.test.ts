@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { link } from '@coached/dev/accounts/demo';
 import { workoutTopic } from '@coached/domain/chat/topic';
+import { endCoachLink } from '@coached/domain/coaching/routes';
 import { openNeeds } from '@coached/domain/dashboard/needs';
 import { getDashboard } from '@coached/domain/dashboard/routes';
 import { newKey } from '@coached/domain/media/key';
@@ -12,9 +14,10 @@ import { pullChanges } from '@coached/domain/sync/feed';
 import { daysFrom } from '@coached/domain/time/day';
 import { DAY_MS } from '@coached/domain/time/instant';
 import { pick } from 'es-toolkit';
-import { chatting, reading, say } from '../../harness/chat.ts';
+import { chatting, reading, say, threadOf } from '../../harness/chat.ts';
 import { sampleHabit, saveHabit } from '../../harness/habits.ts';
 import { assignMeals, diaryRows, ownTemplate } from '../../harness/nutrition.ts';
+import { newPerson } from '../../harness/people.ts';
 import { serverForFile } from '../../harness/suite.ts';
 import { saveForm } from '../../harness/templates.ts';
 import { enroll, FOUNDATIONS, saveLog, squatLog } from '../../harness/training.ts';
@@ -63,10 +66,10 @@ test('a missing plan, a run of misses, a fall and an ending plan each call for t
 });
 
 test('a message, a form video and a check-in wait until the coach has answered them', async () => {
-  const { coach, client, scope, kinds } = await practice();
+  const { coach, client, scope, row, kinds } = await practice();
   const ids = [await say(client, scope, 'Is this right?')];
   await coach.write(scope, reading(server, coach, ids));
-  assert.deepEqual(await kinds(), ['message']);
+  assert.partialDeepStrictEqual((await row()).needs, [{ kind: 'message', text: 'Is this right?' }]);
   ids.push(await say(client, scope, { videoKey: newKey(client.userId, randomUUID()) }));
   assert.deepEqual(await kinds(), ['formVideo']);
   await say(coach, scope, 'The gym is shut on Friday');
@@ -81,6 +84,35 @@ test('a message, a form video and a check-in wait until the coach has answered t
     topic: { kind: 'checkIn', ...pick(answer, ['id', 'title', 'date']), part: null },
   });
   assert.deepEqual(await kinds(), []);
+});
+
+test('whoever has waited longest for an answer comes first', async () => {
+  const { coach, client, scope } = await practice();
+  const other = await newPerson(server, 'client', { displayName: 'Alex Other' });
+  await link(server.services, coach.userId, other.userId);
+  await say(client, scope, 'First');
+  pass(1);
+  await say(other, (await threadOf(server, other)).scope, 'Second');
+  const { clients } = await coach.api.call(getDashboard, {});
+  assert.partialDeepStrictEqual(openNeeds(clients, []).slice(0, 2), [
+    { need: { text: 'First' } },
+    { need: { text: 'Second' } },
+  ]);
+});
+
+test('a client who leaves is named for a week, unless they come back', async () => {
+  const { coach, client } = await practice();
+  const leave = () => client.api.call(endCoachLink, { clientId: client.userId });
+  const left = async () =>
+    (await coach.api.call(getDashboard, {})).left.map(({ displayName }) => displayName);
+  await leave();
+  await link(server.services, coach.userId, client.userId);
+  assert.deepEqual(await left(), []);
+  await leave();
+  pass(6);
+  assert.deepEqual(await left(), ['Robin Client']);
+  pass(1);
+  assert.deepEqual(await left(), []);
 });
 
 test('a lift stalls on its second short workout, and a best is praised by a comment', async () => {

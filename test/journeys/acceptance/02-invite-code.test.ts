@@ -19,6 +19,7 @@ test('2. Invite code: a client who enters an invite code appears on the dashboar
   await field(client, 'Invite code').fill(code.toLowerCase());
   await expect(text(client, /^Casey Coach will be your coach, and will see/)).toBeVisible();
   await button(client, 'Link coach').click();
+  await expect(text(client, 'Say hello to Casey Coach.')).toBeVisible();
 
   // Expected: the client is on the dashboard, and the invite is used.
   await expect(button(dashboard, /Robin Client/)).toBeVisible();

@@ -13,7 +13,7 @@ test('a coach assigns a program, the client trains offline, and the coach sees i
 
   await goToTab(coach, 'Library');
   await button(coach, 'New program').click();
-  await field(coach, 'Program name').fill('Starter');
+  await field(coach, 'Name').fill('Starter');
   await button(coach, 'Create').click();
   await button(coach, 'Add a workout').click();
   await field(coach, 'Workout name').fill('Leg day');

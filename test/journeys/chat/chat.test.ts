@@ -112,7 +112,7 @@ test('a coach saves a reply, schedules a message, and writes to all their client
 
   await button(page, 'Message several clients').click();
   await field(page, 'Message').fill('The gym is shut on Friday');
-  await page.getByRole('switch', { name: 'All my clients' }).click();
+  await page.getByRole('checkbox', { name: 'Robin Client' }).click();
   await button(page, 'Send to 1 client').click();
 
   const phone = await open(client, '/chat');

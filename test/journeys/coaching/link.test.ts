@@ -17,6 +17,12 @@ test('when a client ends the link, their coach loses the open page at once', asy
 
   await expect(text(clientPage, 'Link a coach')).toBeVisible();
   await expect(text(coachPage, "You don't have access.")).toBeVisible();
+
+  await button(coachPage, 'Go home').click();
+  const notice = text(coachPage, 'Coaching has ended with Robin Client');
+  await expect(notice).toBeVisible();
+  await button(coachPage, 'Dismiss').click();
+  await expect(notice).toBeHidden();
 });
 
 test('a coach can end the link too', async ({ open, server }) => {

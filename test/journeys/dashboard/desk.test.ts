@@ -8,6 +8,7 @@ import { dailyBreakfast, ownTemplate } from '../../harness/nutrition.ts';
 import { coachAndClient, newEmail, newPerson } from '../../harness/people.ts';
 import { button, choose, field, goToTab, group, heading, text } from '../../harness/steps.ts';
 import { assignDay, saveLog, squatLog } from '../../harness/training.ts';
+import { retype } from '../programs/steps.ts';
 import { chooseFromMenu } from '../workouts/steps.ts';
 
 test('a program, a meal plan, a habit and an intake that are assigned to an invite are on Today at joining', async ({
@@ -19,10 +20,10 @@ test('a program, a meal plan, a habit and an intake that are assigned to an invi
   const coach = await open(author);
   await goToTab(coach, 'Library', 'Habits');
   await button(coach, 'New habit').click();
-  for (const title of ['Drink water', 'Drink wine']) {
-    await field(coach, 'Name').fill(title);
-    await expect(heading(coach, title)).toBeVisible();
-  }
+  await retype(coach, 'Name', 'Drink water');
+  await expect(coach.getByRole('dialog')).toBeHidden();
+  await field(coach, 'Name').fill('Drink wine');
+  await expect(heading(coach, 'Drink wine')).toBeVisible();
   await button(coach, 'Undo').click();
   await expect(field(coach, 'Name')).toHaveValue('Drink water');
   await coach.getByRole('switch').click();
@@ -41,6 +42,8 @@ test('a program, a meal plan, a habit and an intake that are assigned to an invi
   await button(coach, 'Invite a client').click();
   await field(coach, 'Name (optional)').fill('Robin');
   await field(coach, 'E-mail (optional)').fill(`mistyped-${address}`);
+  await button(coach, 'Back').click();
+  await button(coach, 'Keep editing').click();
   await button(coach, 'Create an invite').click();
   await button(coach, 'Edit name and e-mail').click();
   await field(coach, 'E-mail (optional)').fill(address);
@@ -60,10 +63,10 @@ test('a program, a meal plan, a habit and an intake that are assigned to an invi
   await button(coach, 'Send by e-mail').click();
   const code = inviteCodeIn((await server.mailbox.take(address)).text);
 
-  const client = await open(await newPerson(server, 'client'), `/join/${code}`);
+  // Someone who has only coached so far becomes a client by accepting.
+  const client = await open(await newPerson(server, 'coach'), `/join/${code}`);
   await button(client, 'Link coach').click();
   await expect(text(coach, 'This invite has been used.')).toBeVisible();
-  await button(client, 'Back').click();
   for (const title of ['Squat and bench', 'Banana', 'Drink water', 'Intake'])
     await expect(text(client, title)).toBeVisible();
 });

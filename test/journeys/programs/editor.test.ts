@@ -36,7 +36,7 @@ test('four weeks of three five-exercise days are built by keyboard and assigned 
 
   await goToTab(page, 'Library');
   await button(page, 'New program').click();
-  await retype(page.getByRole('dialog'), 'Program name', 'Base block');
+  await retype(page.getByRole('dialog'), 'Name', 'Base block');
   for (const adding of [
     'Add a workout',
     'Rest: add a workout on day 3',
@@ -59,8 +59,7 @@ test('four weeks of three five-exercise days are built by keyboard and assigned 
   await page.keyboard.type('2,5');
   await button(page, 'Copy').click();
   await button(page, 'Assign').click();
-  for (const index of range(10))
-    await page.getByRole('checkbox', { name: 'Robin Client' }).nth(index).click();
+  await page.getByRole('switch', { name: 'All my clients' }).click();
   await button(page, 'Assign to 10 clients').click();
   await expect(text(page, 'Assigned to 10 clients')).toBeVisible();
 
@@ -176,7 +175,7 @@ test("a coach's own exercise, with its video, reaches the client whose day is ta
   await assignDay(coach, client, {});
   const page = await open(coach, '/programs?section=exercises');
   await button(page, 'New exercise').click();
-  await field(page, 'Name').fill('Zebra lift');
+  await retype(page, 'Name', 'Zebra lift');
   await field(page, 'Cues, one a line').fill('Stand tall');
   const buffer = await readFile(join(MEDIA_FOLDER, 'back-squat.mp4'));
   await Promise.all([

@@ -25,10 +25,18 @@ interface Props {
   topic?: Topic;
   /** Offers the video camera first. */
   isFormCheck?: boolean;
+  autoFocus?: boolean;
   onSent?: () => void;
 }
 
-export function Composer({ threadId, clientId, topic, isFormCheck, onSent }: Props): ReactNode {
+export function Composer({
+  threadId,
+  clientId,
+  topic,
+  isFormCheck,
+  autoFocus,
+  onSent,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
   const sayTyping = useSayTyping(threadId);
@@ -68,6 +76,7 @@ export function Composer({ threadId, clientId, topic, isFormCheck, onSent }: Pro
         label={t('chat.field')}
         text={text}
         schema={messageText}
+        autoFocus={autoFocus}
         hasMore={attachment !== undefined}
         error={sending.error}
         onChange={(typed) => {

@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../sync/use-client.ts';
+import { useDeleteRow } from '../../sync/use-command.ts';
 import { useRows } from '../../sync/use-rows.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
@@ -18,7 +19,6 @@ import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useUndoable } from '../../ui/use-attempt.ts';
 
 type Reply = Row<'savedReplies'>;
 
@@ -37,7 +37,13 @@ function ReplyDialog({ reply, onClose }: { reply: Reply; onClose: () => void }):
       }
       onClose={onClose}
     >
-      <FormText control={form.control} name="text" label={t('chat.replies.text')} multiline />
+      <FormText
+        control={form.control}
+        name="text"
+        label={t('chat.replies.text')}
+        multiline
+        autoFocus
+      />
     </SaveDialog>
   );
 }
@@ -52,19 +58,12 @@ interface Props {
 export function SavedRepliesDialog({ typed, onChoose, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
-  const undoable = useUndoable();
   const scope = accountScope(client.userId);
+  const remove = useDeleteRow(scope, 'savedReplies');
   const replies = sortBy(useRows(scope, 'savedReplies'), ['id']);
   const [editing, setEditing] = useState<Reply>();
   if (editing) return <ReplyDialog reply={editing} onClose={() => setEditing(undefined)} />;
 
-  function remove(reply: Reply): void {
-    undoable(
-      client.command((command) => command.delete(scope, 'savedReplies', reply.id)),
-      t('app.removed', { name: t('chat.replies.one') }),
-      () => client.command((command) => command.create(scope, 'savedReplies', reply)),
-    );
-  }
   return (
     <Dialog
       title={t('chat.replies.title')}
@@ -99,7 +98,7 @@ export function SavedRepliesDialog({ typed, onChoose, onClose }: Props): ReactNo
           <IconButton
             label={t('app.remove', { name: excerpt(reply.text, 40) })}
             icon={Trash}
-            onPress={() => remove(reply)}
+            onPress={() => remove(reply, t('chat.replies.one'))}
           />
         </Card>
       ))}

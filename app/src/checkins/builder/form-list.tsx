@@ -7,7 +7,6 @@ import {
 } from '@coached/domain/checkins/ready-made';
 import { accountScope } from '@coached/domain/sync/scope';
 import { differenceBy, sortBy } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssignmentIcon } from '../../coaching/assigning/assign-buttons.tsx';
@@ -15,7 +14,6 @@ import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { useRows } from '../../sync/use-rows.ts';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
@@ -32,8 +30,7 @@ export function FormList({ onPick }: { onPick?: (formId: string) => void }): Rea
   const account = accountScope(client.userId);
   const forms = useRows(account, 'checkInForms');
   const questions = useRows(account, 'checkInQuestions');
-  const edit = (formId: string): void => go.to('CheckInBuilder', { formId });
-  const open = onPick ?? edit;
+  const open = onPick ?? ((formId: string): void => go.to('CheckInBuilder', { formId }));
   const readyMade = differenceBy(
     READY_MADE_FORMS.map((name) => readyMadeForm(name, t)),
     forms,
@@ -54,19 +51,6 @@ export function FormList({ onPick }: { onPick?: (formId: string) => void }): Rea
   return (
     <List
       items={sortBy(forms, ['title'])}
-      header={
-        <Button
-          label={t('checkIns.new')}
-          icon={Plus}
-          onPress={() =>
-            attempt(
-              createForm(client, { title: t('checkIns.new'), everyWeeks: 1, questions: [] }).then(
-                edit,
-              ),
-            )
-          }
-        />
-      }
       renderItem={(form) =>
         row({ ...form, questions: questionsOf(questions, form.id) }, () => open(form.id))
       }

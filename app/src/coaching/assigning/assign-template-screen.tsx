@@ -5,32 +5,34 @@ import {
   type TemplateKind,
 } from '@coached/domain/coaching/assignment';
 import { notFound } from '@coached/domain/contract/problem';
-import { accountScope } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { FormList } from '../../checkins/builder/form-list.tsx';
+import { NewCheckIn } from '../../checkins/builder/new-check-in.tsx';
 import { ClientChooser } from '../../dashboard/client-chooser.tsx';
 import { useClients } from '../../dashboard/use-clients.ts';
 import { useRecipients } from '../../dashboard/use-recipients.ts';
+import { NewHabit } from '../../habits/templates/new-habit.tsx';
 import { HabitTemplateList } from '../../habits/templates/template-list.tsx';
 import { DeadEnd } from '../../navigation/dead-end.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { UnsavedGuard } from '../../navigation/unsaved-guard.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { TemplateList } from '../../nutrition/planning/template-list.tsx';
 import { Answered } from '../../sync/answered.tsx';
 import { useCall } from '../../sync/use-call.ts';
-import { useRow } from '../../sync/use-rows.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ErrorBanner } from '../../ui/failure.tsx';
 import { FormPicker, useSchemaForm } from '../../ui/form.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { toast } from '../../ui/toast';
+import { WithOwn } from './with-own.tsx';
 
 const KINDS = {
-  habit: { entity: 'habitTemplates', Templates: HabitTemplateList },
-  checkIn: { entity: 'checkInForms', Templates: FormList },
+  habit: { entity: 'habitTemplates', Templates: HabitTemplateList, New: NewHabit },
+  checkIn: { entity: 'checkInForms', Templates: FormList, New: NewCheckIn },
 } as const;
 
 interface Params {
@@ -41,14 +43,18 @@ interface Params {
   to?: string;
 }
 
-function Recipients({ kind, templateId, to }: Params & { templateId: string }): ReactNode {
+function Recipients({
+  kind,
+  templateId,
+  title,
+  to,
+}: Params & { templateId: string; title: string }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const answer = useClients();
-  const { id: coachId, today } = usePerson();
-  const template = useRow(accountScope(coachId), KINDS[kind].entity, templateId);
-  const { control, handleSubmit } = useSchemaForm(startForm, { startDate: today });
-  const { count, recipients, chooser } = useRecipients(answer.data, to);
+  const { today } = usePerson();
+  const { control, handleSubmit, formState } = useSchemaForm(startForm, { startDate: today });
+  const { count, recipients, chooser, isChanged } = useRecipients(answer.data, to);
   const call = useCall(assignTemplate, () => {
     toast.success(t('programs.assign.done', { count }));
     go.back();
@@ -59,7 +65,7 @@ function Recipients({ kind, templateId, to }: Params & { templateId: string }): 
   return (
     <DetailScreen
       title={t(`coaching.assign.titles.${kind}`)}
-      subtitle={template?.title}
+      subtitle={title}
       width="form"
       fill
       footer={
@@ -95,6 +101,7 @@ function Recipients({ kind, templateId, to }: Params & { templateId: string }): 
           />
         )}
       </Answered>
+      <UnsavedGuard when={formState.isDirty || isChanged} saving={call} />
     </DetailScreen>
   );
 }
@@ -115,10 +122,15 @@ export function AssignTemplateScreen({
       </DetailScreen>
     );
   if (!TEMPLATE_KINDS.includes(kind)) return <DeadEnd problem={notFound} />;
-  if (templateId) return <Recipients kind={kind} templateId={templateId} to={to} />;
-  const { Templates } = KINDS[kind];
+  const { entity, Templates, New } = KINDS[kind];
+  if (templateId)
+    return (
+      <WithOwn entity={entity} id={templateId}>
+        {({ title }) => <Recipients kind={kind} templateId={templateId} title={title} to={to} />}
+      </WithOwn>
+    );
   return (
-    <DetailScreen title={t(`coaching.assign.titles.${kind}`)} width="form" fill>
+    <DetailScreen title={t(`coaching.assign.titles.${kind}`)} actions={<New />} width="form" fill>
       <Templates onPick={(picked) => go.to('AssignTemplate', { kind, to, templateId: picked })} />
     </DetailScreen>
   );

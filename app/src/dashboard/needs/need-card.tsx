@@ -60,7 +60,7 @@ export function NeedCard({ open }: { open: OpenNeed<DashboardClient> }): ReactNo
           <Text variant="label" numberOfLines={1}>
             {client.displayName}
           </Text>
-          <Caption numberOfLines={2}>{detail}</Caption>
+          <Caption>{detail}</Caption>
         </Stack>
         <Button label={t(`dashboard.needs.actions.${action}`)} onPress={() => go.to(...to)} />
       </Row>

@@ -47,7 +47,7 @@ export function useNeedWords({ client, need }: OpenNeed<DashboardClient>): NeedW
     case 'formVideo':
       return {
         reason: t(`dashboard.needs.${need.kind}`),
-        detail: dates.ago(need.date, today),
+        detail: facts(dates.ago(need.date, today), need.text),
         to: chat,
       };
     case 'checkIn':

@@ -24,8 +24,9 @@ export function ArrangementBar({ asTable }: { asTable?: boolean }): ReactNode {
   };
   if (asTable) return tags.length > 0 && <ChooseOne {...tagChoice} />;
   return (
-    <Row>
+    <Row wrap>
       <Select
+        showsLabel
         label={t('dashboard.sort')}
         options={orders}
         value={order}

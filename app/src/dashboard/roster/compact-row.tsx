@@ -40,7 +40,7 @@ export function CompactRow({
   const figures = (['habits', 'nutrition', 'weight'] as const).map(
     (column) =>
       words[column] &&
-      t('progress.reading', { label: t(`dashboard.columns.${column}`), amount: words[column] }),
+      t('app.labelled', { label: t(`dashboard.columns.${column}`), value: words[column] }),
   );
   const more = facts(...figures, ...useTags().of(client.id));
   return (

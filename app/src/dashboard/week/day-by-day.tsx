@@ -41,9 +41,7 @@ function Line({ label, days, cellOn }: LineProps): ReactNode {
   const dates = useDates();
   return (
     <Row role="group" aria-label={label} wrap gap={2} style={styles.line}>
-      <Caption numberOfLines={1} style={styles.label}>
-        {label}
-      </Caption>
+      <Caption style={styles.label}>{label}</Caption>
       <Row gap={0} style={styles.cells}>
         {days.map((day, index) => {
           const { spoken, shown } = cellOn(day, index);

@@ -1,11 +1,13 @@
+import { workoutTopic } from '@coached/domain/chat/topic';
 import type { ComparedExercise, ComparedSet } from '@coached/domain/dashboard/comparison';
-import type { LoggedExercise } from '@coached/domain/workouts/log';
+import type { LoggedExercise, WorkoutLog } from '@coached/domain/workouts/log';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
+import { TopicButton } from '../../chat/topic-dialog.tsx';
 import { useExercises } from '../../exercises/use-exercises.ts';
 import { useTargetText } from '../../programs/use-prescription-text.ts';
 import { facts } from '../../strings/facts.ts';
@@ -15,7 +17,10 @@ import { Caption, Text } from '../../ui/text.tsx';
 import { useAmounts } from '../../units/use-amounts.ts';
 import { useSetText } from '../../workouts/use-set-text.ts';
 
-const styles = StyleSheet.create({ number: { width: 20 } });
+const styles = StyleSheet.create({
+  number: { width: 20 },
+  comment: { marginTop: -8, marginRight: -10 },
+});
 
 /** With no column of reps to stand in, a bare "5" needs its word. */
 function useAskedText(): (target: NonNullable<ComparedSet['target']>) => string {
@@ -73,15 +78,26 @@ function SetLine({
 /** One exercise's working sets, as planned and as done. */
 export function SetComparison({
   exercise: { planned, logged, sets },
+  log,
 }: {
   exercise: ComparedExercise;
+  log: WorkoutLog;
 }): ReactNode {
   const { t } = useTranslation();
   const asked = useExercises(usePerson().scope).get(planned?.exerciseId ?? '');
   const isSwapped = asked && logged && asked.id !== logged.exerciseId;
   return (
     <Stack gap={2}>
-      <Text variant="label">{logged?.name ?? asked?.name}</Text>
+      <Row>
+        <Text variant="label" grow>
+          {logged?.name ?? asked?.name}
+        </Text>
+        {logged && (
+          <View style={styles.comment}>
+            <TopicButton topic={workoutTopic(log, logged)} />
+          </View>
+        )}
+      </Row>
       {isSwapped && <Caption>{t('dashboard.week.insteadOf', { name: asked.name })}</Caption>}
       <Row>
         <View style={styles.number} />

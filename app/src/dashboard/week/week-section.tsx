@@ -13,8 +13,8 @@ import { useRows, useShelf } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Card } from '../../ui/card.tsx';
 import { Empty } from '../../ui/empty.tsx';
+import { List } from '../../ui/list.tsx';
 import { Pager } from '../../ui/pager.tsx';
-import { Section } from '../../ui/screen.tsx';
 import { DayByDay } from './day-by-day.tsx';
 import { WorkoutReview } from './workout-review.tsx';
 
@@ -40,28 +40,33 @@ export function WeekSection(): ReactNode {
     ({ field }) => field === 'weightKg',
   );
   return (
-    <Section>
-      <Pager
-        title={t('dashboard.week.span', {
-          from: dates.day(first, 'short'),
-          to: dates.day(last, 'short'),
-        })}
-        earlier={t('app.previousWeek')}
-        later={t('app.nextWeek')}
-        onStep={(step) => setWeeksOn(weeksOn + step)}
-      />
-      <DayByDay first={first} />
-      {workouts.length === 0 && (
-        <Empty icon={Dumbbell} tone="neutral" title={t('dashboard.week.noWorkouts')} />
-      )}
-      {workouts.map((workout) => (
-        <WorkoutReview key={workout.id} workout={workout} />
-      ))}
-      {weight && (
-        <Card>
-          <FieldChart {...weight} />
-        </Card>
-      )}
-    </Section>
+    <List
+      spaced
+      firstScreenItems={2}
+      header={
+        <>
+          <Pager
+            title={t('dashboard.week.span', {
+              from: dates.day(first, 'short'),
+              to: dates.day(last, 'short'),
+            })}
+            earlier={t('app.previousWeek')}
+            later={t('app.nextWeek')}
+            onStep={(step) => setWeeksOn(weeksOn + step)}
+          />
+          <DayByDay first={first} />
+        </>
+      }
+      items={workouts}
+      renderItem={(workout) => <WorkoutReview workout={workout} />}
+      empty={<Empty icon={Dumbbell} tone="neutral" title={t('dashboard.week.noWorkouts')} />}
+      footer={
+        weight && (
+          <Card style={workouts.length === 0 && { marginTop: 12 }}>
+            <FieldChart {...weight} />
+          </Card>
+        )
+      }
+    />
   );
 }

@@ -31,7 +31,7 @@ function Done({ log, items }: { log: WorkoutLog; items: readonly Prescription[] 
     <>
       {said !== '' && <Banner icon={MessageCircle} text={said} />}
       {compareWorkout(items, log.exercises).map((exercise) => (
-        <SetComparison key={exercise.id} exercise={exercise} />
+        <SetComparison key={exercise.id} exercise={exercise} log={log} />
       ))}
     </>
   );

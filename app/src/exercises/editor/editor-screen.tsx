@@ -1,12 +1,12 @@
 import { deleteExercise, reviseExercise } from '@coached/client/exercises/editor';
+import { noAccess } from '@coached/domain/contract/problem';
 import { exerciseRemark } from '@coached/domain/exercises/exercise';
-import { bareExercise } from '@coached/domain/exercises/own';
 import type { Edit } from '@coached/domain/sync/entities';
 import { accountScope, LIBRARY } from '@coached/domain/sync/scope';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VideoField } from '../../media/video-field.tsx';
-import { AwaitedScreen } from '../../navigation/dead-end.tsx';
+import { AwaitedScreen, DeadEnd } from '../../navigation/dead-end.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useClient, useSelected } from '../../sync/use-client.ts';
@@ -37,17 +37,8 @@ export function ExerciseEditorScreen({ exerciseId }: { exerciseId: string }): Re
   );
   if (!hasArrived) return <AwaitedScreen />;
 
-  // A new exercise is stored with its first change.
-  const exercise =
-    own ??
-    bundled ??
-    bareExercise({
-      id: exerciseId,
-      name: t('exercises.editor.new'),
-      measure: 'reps',
-      load: 'weighted',
-      equipment: 'barbell',
-    });
+  const exercise = own ?? bundled;
+  if (!exercise) return <DeadEnd problem={noAccess} />;
   const edit = (fields: Edit<'exercises'>): void =>
     attempt(reviseExercise(client, exercise, fields).then(undo.remember));
   const removal = t(bundled ? 'exercises.editor.revert' : 'exercises.editor.delete');

@@ -1,9 +1,7 @@
 import { habitFromTemplate } from '@coached/domain/habits/template';
 import { accountScope } from '@coached/domain/sync/scope';
-import { WEEKDAYS } from '@coached/domain/time/day';
 import { sortBy } from 'es-toolkit';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
@@ -11,11 +9,9 @@ import { AssignmentIcon } from '../../coaching/assigning/assign-buttons.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { useRows } from '../../sync/use-rows.ts';
-import { Button } from '../../ui/button.tsx';
 import { Empty } from '../../ui/empty.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
-import { useAttempt } from '../../ui/use-attempt.ts';
 import { useHabitFacts } from '../use-habit-facts.ts';
 
 /** The coach's habits. A row opens its builder, or with `onPick`, is chosen. */
@@ -27,28 +23,14 @@ export function HabitTemplateList({
   const { t } = useTranslation();
   const go = useGo();
   const client = useClient();
-  const attempt = useAttempt();
   const habitFacts = useHabitFacts();
   const { today } = usePerson();
   const account = accountScope(client.userId);
   const edit = (templateId: string): void => go.to('HabitBuilder', { templateId });
 
-  async function create(): Promise<void> {
-    const blank = {
-      id: client.newId(),
-      title: t('habits.new'),
-      weekdays: [...WEEKDAYS],
-      reminderTime: null,
-      goal: null,
-    };
-    await client.command((command) => command.create(account, 'habitTemplates', blank));
-    edit(blank.id);
-  }
-
   return (
     <List
       items={sortBy(useRows(account, 'habitTemplates'), ['title'])}
-      header={<Button label={t('habits.new')} icon={Plus} onPress={() => attempt(create())} />}
       renderItem={(template) => (
         <ListRow
           leading={<AssignmentIcon kind="habit" />}

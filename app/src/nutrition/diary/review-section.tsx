@@ -1,4 +1,4 @@
-import { type NutritionDay, nutritionDay } from '@coached/domain/nutrition/day';
+import { nutritionDay, type NutritionDay } from '@coached/domain/nutrition/day';
 import { planOn } from '@coached/domain/nutrition/plan';
 import { adherenceWindow } from '@coached/domain/programs/adherence';
 import { accountScope } from '@coached/domain/sync/scope';
@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePerson, useViewer } from '../../accounts/person.tsx';
+import { AssignButtons } from '../../coaching/assigning/assign-buttons.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { FieldChart } from '../../progress/measurements/field-chart.tsx';
 import { useCharted } from '../../progress/measurements/use-charted.ts';
@@ -103,6 +104,7 @@ export function ReviewSection(): ReactNode {
       ) : (
         <NoMealPlan />
       )}
+      <AssignButtons to={clientId} kinds={['mealPlan']} />
       <Row wrap top gap={12}>
         <Card flush title={t('nutrition.diary.lastFortnight')} style={styles.half}>
           <View aria-hidden style={styles.row}>

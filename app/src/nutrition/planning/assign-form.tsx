@@ -4,7 +4,9 @@ import { assignMealPlan } from '@coached/domain/nutrition/routes';
 import type { Day } from '@coached/domain/time/day';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../accounts/person.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { UnsavedGuard } from '../../navigation/unsaved-guard.tsx';
 import { useCall } from '../../sync/use-call.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
@@ -22,7 +24,9 @@ interface Props extends OpenTemplate {
   eaters: Eater[];
   /** Pending clients, whose allergies are not known yet. */
   inviteIds?: string[];
-  earliest: Day;
+  firstDay: Day;
+  /** The choice of eaters is not what it began as. */
+  isChanged?: boolean;
   onDone: () => void;
   /** Lays the screen out around the card that takes the start date. */
   children: (card: ReactNode) => ReactNode;
@@ -36,13 +40,15 @@ export function AssignForm({
   action,
   eaters,
   inviteIds = [],
-  earliest,
+  firstDay,
+  isChanged = false,
   onDone,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [planId] = useState(useClient().newId);
-  const { control, handleSubmit } = useSchemaForm(startForm, { startDate: earliest });
+  const { today } = usePerson();
+  const { control, handleSubmit, formState } = useSchemaForm(startForm, { startDate: firstDay });
   const call = useCall(assignMealPlan, onDone);
   const [isWarning, setWarning] = useState(false);
   const atRisk = eaters.filter(({ allergies }) => allergyWarnings(meals, allergies).length > 0);
@@ -82,7 +88,7 @@ export function AssignForm({
             name="startDate"
             mode="date"
             label={t('programs.startDate')}
-            min={earliest}
+            min={today}
           />
           <Caption>{t('nutrition.plan.repeats')}</Caption>
           {inviteIds.length > 0 && <Caption>{t('nutrition.plan.allergiesUnknown')}</Caption>}
@@ -114,6 +120,7 @@ export function AssignForm({
           ))}
         </Dialog>
       )}
+      <UnsavedGuard when={formState.isDirty || isChanged} saving={call} />
     </DetailScreen>
   );
 }

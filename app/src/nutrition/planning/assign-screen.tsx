@@ -1,6 +1,5 @@
 import { listAllergies } from '@coached/domain/nutrition/routes';
 import { changesRows } from '@coached/domain/sync/live';
-import { later } from '@coached/domain/time/instant';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
@@ -29,7 +28,7 @@ function ForSelf(open: OpenTemplate): ReactNode {
       title={title}
       action={title}
       eaters={eaters}
-      earliest={today}
+      firstDay={today}
       onDone={() => go.toTab('Meals')}
     >
       {(card) => card}
@@ -40,10 +39,9 @@ function ForSelf(open: OpenTemplate): ReactNode {
 function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { today } = usePerson();
   const roster = useClients();
   const allergies = useAnswer(listAllergies, {}, { live: changesRows });
-  const { count, recipients, chooser } = useRecipients(roster.data, to);
+  const { count, recipients, chooser, firstDay, isChanged } = useRecipients(roster.data, to);
   const title = t('nutrition.plan.assign');
   const [clients, known] = [roster.data?.clients, allergies.data?.clients];
 
@@ -69,7 +67,8 @@ function ForClients({ to, ...open }: OpenTemplate & { to: string | undefined }):
       action={count > 0 ? t('programs.assign.to', { count }) : t('programs.assign.choose')}
       eaters={eaters}
       inviteIds={recipients.inviteIds}
-      earliest={clients.map((client) => client.today).reduce(later, today)}
+      firstDay={firstDay}
+      isChanged={isChanged}
       onDone={() => {
         toast.success(t('programs.assign.done', { count }));
         go.back();

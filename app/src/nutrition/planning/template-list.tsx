@@ -17,7 +17,7 @@ import { IconTile } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
-import { NewButton } from '../new-button.tsx';
+import { NewButton } from '../../ui/new-button.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 
 export function TemplateList({ onPick }: { onPick?: (templateId: string) => void }): ReactNode {

@@ -17,11 +17,11 @@ import { Dialog } from '../../ui/dialog.tsx';
 import { Empty } from '../../ui/empty.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
+import { NewButton } from '../../ui/new-button.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { DishDetails } from '../dish-details.tsx';
-import { NewButton } from '../new-button.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 import { useRecipes } from './use-recipes.tsx';
 

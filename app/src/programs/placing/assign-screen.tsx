@@ -9,13 +9,13 @@ import { ClientChooser } from '../../dashboard/client-chooser.tsx';
 import { useClients } from '../../dashboard/use-clients.ts';
 import { useRecipients } from '../../dashboard/use-recipients.ts';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { UnsavedGuard } from '../../navigation/unsaved-guard.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { Unanswered } from '../../sync/answered.tsx';
 import { useCall } from '../../sync/use-call.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Row } from '../../ui/layout.tsx';
 import { Select } from '../../ui/select.tsx';
-import { Text } from '../../ui/text.tsx';
 import { toast } from '../../ui/toast';
 import { useWeekOptions } from '../editor/slot-fields.tsx';
 import { ProgramList } from '../program-list.tsx';
@@ -42,16 +42,14 @@ function AssignForm({
   const { t } = useTranslation();
   const go = useGo();
   const [enrollmentId] = useState(useClient().newId);
-  const { count, recipients, chooser } = useRecipients(roster, to);
+  const { count, recipients, chooser, firstDay, isChanged } = useRecipients(roster, to);
   const [firstWeek, setFirstWeek] = useState(1);
   const weeks = useWeekOptions(days.at(-1)?.week ?? 1);
   const remaining = useMemo(() => days.filter(({ week }) => week >= firstWeek), [days, firstWeek]);
-  // It may already be tomorrow where a client lives.
-  const form = useTimetable(
-    remaining,
-    roster.clients.map(({ today }) => today).reduce(later, usePerson().today),
-    { firstWeek, from: after && isDay(after) ? addDays(after, 1) : undefined },
-  );
+  const form = useTimetable(remaining, usePerson().today, {
+    firstWeek,
+    from: after && isDay(after) ? later(addDays(after, 1), firstDay) : firstDay,
+  });
   const call = useCall(assignProgram, () => {
     toast.success(t('programs.assign.done', { count }));
     if (to) go.back();
@@ -82,8 +80,8 @@ function AssignForm({
           <>
             {weeks.length > 1 && (
               <Row>
-                <Text color="muted">{t('programs.assign.fromWeek')}</Text>
                 <Select
+                  showsLabel
                   label={t('programs.assign.fromWeek')}
                   options={weeks}
                   value={firstWeek}
@@ -96,6 +94,7 @@ function AssignForm({
         }
         {...chooser}
       />
+      <UnsavedGuard when={isChanged || form.isDirty} saving={call} />
     </DetailScreen>
   );
 }

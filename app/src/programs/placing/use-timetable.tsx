@@ -16,6 +16,7 @@ import { TimetableCard } from './timetable-card.tsx';
 
 export interface TimetableForm {
   card: ReactNode;
+  isDirty: boolean;
   /** Calls back with the timetable if it is valid, and otherwise shows what is wrong. */
   submit(onValid: (timetable: Timetable) => void): void;
 }
@@ -31,7 +32,7 @@ export function useTimetable(
   const count = dayNumbers(days).length;
   const start = later(earliest, wanted);
   const first = { startDate: start, weekdays: defaultWeekdays(days, start), time: DEFAULT_TIME };
-  const { control, handleSubmit, subscribe, getValues, setValue } = useSchemaForm(
+  const { control, handleSubmit, subscribe, getValues, setValue, formState } = useSchemaForm(
     timetableForm(count),
     first,
   );
@@ -75,6 +76,7 @@ export function useTimetable(
         )}
       </TimetableCard>
     ),
+    isDirty: formState.isDirty,
     submit: (onValid) => void handleSubmit(onValid)(),
   };
 }
