@@ -9,3 +9,7 @@ declare module '*.mp3' {
   const asset: number;
   export default asset;
 }
+
+declare module 'react-native-web' {
+  export function unstable_createElement(tag: string, props: object): import('react').ReactElement;
+}

@@ -25,10 +25,12 @@ async function analyzeInTheDark(page: Page) {
   );
 }
 
-/** A browser draws it, where a phone crashes. React Native for the web gives each Text a direction. */
+/** A browser draws it, where a phone crashes. */
 function textOutsideText(page: Page) {
   return page
-    .locator('xpath=//div[text()][not(ancestor-or-self::*[@dir="auto" or @data-sonner-toaster])]')
+    .locator(
+      'xpath=(//div | //*[@data-box])[text()][not(ancestor-or-self::*[@data-span or @data-sonner-toaster])]',
+    )
     .allTextContents();
 }
 

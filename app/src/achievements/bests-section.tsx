@@ -10,11 +10,11 @@ import { useGo } from '../navigation/use-go.ts';
 import { useDates } from '../time/use-dates.ts';
 import { IconButton } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
+import { Touchable } from '../ui/elements';
 import { Empty } from '../ui/empty.tsx';
 import { Row } from '../ui/layout.tsx';
 import { List } from '../ui/list.tsx';
 import { Caption, Text } from '../ui/text.tsx';
-import { Touchable } from '../ui/touchable.tsx';
 import { useAchievements } from './use-achievements.ts';
 import { useBestWords } from './use-best-words.ts';
 

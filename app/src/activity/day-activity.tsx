@@ -9,11 +9,11 @@ import { useGo } from '../navigation/use-go.ts';
 import { sourceName } from '../strings/source-name.ts';
 import { useRows } from '../sync/use-rows.ts';
 import { Card } from '../ui/card.tsx';
+import { Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Caption, Text } from '../ui/text.tsx';
 import { RADIUS } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 import { useMetricAmount } from './use-metric-amount.ts';
 
 const GLYPHS = { steps: KIND_GLYPHS.steps, sleepMinutes: KIND_GLYPHS.sleep };

@@ -3,7 +3,8 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../ui/elements';
 import { IconTile } from '../ui/icon.tsx';
 import { RADIUS } from '../ui/theme.ts';
 import { Poster } from './poster.tsx';
@@ -24,11 +25,11 @@ interface Props {
 /** The poster lies over an icon, which shows when there is none or it cannot be fetched. */
 export function ExerciseThumbnail({ exercise: { measure, posterKey }, fill }: Props): ReactNode {
   return (
-    <View aria-hidden style={fill && styles.filling}>
+    <Box aria-hidden style={fill && styles.filling}>
       <IconTile glyph={GLYPHS[measure]} />
       {posterKey !== null && (
         <Poster posterKey={posterKey} style={fill ? undefined : styles.rounded} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -3,7 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import CircleSmall from 'lucide-react-native/icons/circle-small';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Text } from '../ui/text.tsx';
 import { RADIUS, TARGET, useColors } from '../ui/theme.ts';
@@ -37,7 +38,7 @@ export function DayMark({
   const colors = useColors();
   const { glyph, ink, surface } = LOOKS[mark];
   return (
-    <View
+    <Box
       style={[
         styles.day,
         { backgroundColor: colors[surface], borderColor: colors[isToday ? 'text' : surface] },
@@ -47,6 +48,6 @@ export function DayMark({
         {label}
       </Text>
       {glyph && <Icon glyph={glyph} color={ink} size={14} />}
-    </View>
+    </Box>
   );
 }

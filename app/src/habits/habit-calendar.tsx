@@ -3,14 +3,13 @@ import { habitMark, type HabitStanding } from '@coached/domain/habits/standing';
 import { addDays, addMonths, type Day, startOfMonth } from '@coached/domain/time/day';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePerson } from '../accounts/person.tsx';
 import { useShelf } from '../sync/use-rows.ts';
 import { MonthGrid } from '../time/month-grid.tsx';
 import { useDates } from '../time/use-dates.ts';
 import { Card } from '../ui/card.tsx';
+import { Box, Touchable } from '../ui/elements';
 import { Pager } from '../ui/pager.tsx';
-import { Touchable } from '../ui/touchable.tsx';
 import { DayMark } from './day-mark.tsx';
 import { useTicking } from './use-ticking.tsx';
 
@@ -39,13 +38,13 @@ export function HabitCalendar({ habit }: { habit: HabitStanding }): ReactNode {
         {drawn}
       </Touchable>
     ) : (
-      <View
+      <Box
         accessible
         role="img"
         aria-label={t('app.labelled', { label: date, value: t(`habits.marks.${mark}`) })}
       >
         {drawn}
-      </View>
+      </Box>
     );
   }
 

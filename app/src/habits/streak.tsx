@@ -3,12 +3,12 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '../navigation/use-go.ts';
+import { Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Pill } from '../ui/pill.tsx';
 import { Text } from '../ui/text.tsx';
 import { TARGET } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 import { useHabits } from './use-habits.ts';
 
 export function StreakCount({ count }: { count: number }): ReactNode {

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { Logo } from '../ui/logo.tsx';
 import { Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS, TARGET } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 import { useGo } from './use-go.ts';
 import { type OwnTab, useOwnTabs } from './use-own-tabs.ts';
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { makeStyles, useIsWide } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 import { Notices } from './notices.tsx';
 import { useGo } from './use-go.ts';
 import { useOwnTabs } from './use-own-tabs.ts';
@@ -64,7 +63,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
               >
                 {label}
               </Text>
-              <View style={styles.badge}>{Badge && <Badge />}</View>
+              <Box style={styles.badge}>{Badge && <Badge />}</Box>
             </Touchable>
           );
         })}

@@ -5,10 +5,10 @@ import { useViewer } from '../accounts/person.tsx';
 import { Portrait } from '../accounts/portrait.tsx';
 import { OtherRoleBadge } from '../chat/badges.tsx';
 import { SyncIndicator } from '../sync/sync-indicator.tsx';
+import { Touchable } from '../ui/elements';
 import { Row } from '../ui/layout.tsx';
 import { Screen, type ScreenProps } from '../ui/screen.tsx';
 import { RADIUS } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 import { useGo } from './use-go.ts';
 
 /** A tab's screen. Its header also shows how sync stands, and leads to the account. */

@@ -10,9 +10,10 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Poster } from '../exercises/poster.tsx';
 import { useExercises } from '../exercises/use-exercises.ts';
+import { Box } from '../ui/elements';
 import type { Glyph } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
@@ -53,7 +54,7 @@ export function ProgramCover({
   const [unreachableId, setUnreachableId] = useState<string>();
   const posterKey = exercise?.id !== unreachableId && exercise?.posterKey;
   return (
-    <View style={[styles[size], { backgroundColor: surface }]}>
+    <Box style={[styles[size], { backgroundColor: surface }]}>
       {size !== 'thumbnail' && (
         <Row gap={4} style={styles.label}>
           <Text variant="tag" grow style={{ color: ink }}>
@@ -62,13 +63,13 @@ export function ProgramCover({
           {outline?.followAlong && <CirclePlay aria-hidden color={ink} size={18} />}
         </Row>
       )}
-      <View aria-hidden style={posterKey ? styles.printed : styles.picture}>
+      <Box aria-hidden style={posterKey ? styles.printed : styles.picture}>
         {posterKey ? (
           <Poster posterKey={posterKey} onError={() => setUnreachableId(exercise?.id)} />
         ) : (
           <Emblem color={ink} size={size === 'thumbnail' ? 24 : 56} />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

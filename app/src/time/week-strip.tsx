@@ -1,16 +1,15 @@
 import { type Day, daysFrom, startOfWeek } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePerson } from '../accounts/person.tsx';
 import { MARKS } from '../programs/plan/calendar-day.tsx';
 import { useDates } from '../time/use-dates.ts';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { tabStop } from '../ui/tab-order';
 import { Caption, Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
-import { Touchable } from '../ui/touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.control },
@@ -54,11 +53,11 @@ export function WeekStrip({ selected, markOf, onSelect }: Props): ReactNode {
             <Text variant="label" color={isSelected ? 'background' : ink}>
               {dates.day(day, 'dayOfMonth')}
             </Text>
-            <View style={styles.mark}>
+            <Box style={styles.mark}>
               {mark !== 'rest' && (
                 <Icon {...MARKS[mark]} {...(isSelected && { color: 'background' })} size={14} />
               )}
-            </View>
+            </Box>
           </Touchable>
         );
       })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
 
@@ -31,11 +32,11 @@ export function Avatar({
   size?: number;
 }): ReactNode {
   return (
-    <View aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
+    <Box aria-hidden style={[useStyles().avatar, { width: size, height: size }]}>
       <Text variant={size > 48 ? 'heading' : 'tag'} allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
       {uri !== undefined && <Image source={{ uri }} alt="" style={StyleSheet.absoluteFill} />}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Touchable } from './elements';
 import { type Glyph, Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { type Color, RADIUS, TARGET, useColors, useSurfaces } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const KINDS = {
   primary: { ink: 'onAccent', surface: 'accent' },

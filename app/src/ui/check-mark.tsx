@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Icon } from './icon.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
 
@@ -21,8 +21,8 @@ const useStyles = makeStyles((colors) => ({
 export function CheckMark({ checked }: { checked: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, checked && styles.checked]}>
+    <Box style={[styles.mark, checked && styles.checked]}>
       {checked && <Icon glyph={Check} color="onAccent" size={18} />}
-    </View>
+    </Box>
   );
 }

@@ -2,13 +2,13 @@ import { xor } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { Touchable } from './elements';
 import { Field, type FieldProps, useFieldNote } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { tabStop } from './tab-order';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   chip: {

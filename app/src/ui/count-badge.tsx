@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
 
@@ -22,7 +22,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View accessible role="img" aria-label={t('app.unread', { count })} style={styles.badge}>
+    <Box accessible role="img" aria-label={t('app.unread', { count })} style={styles.badge}>
       <Text
         variant="tag"
         color="onAccent"
@@ -35,6 +35,6 @@ export function CountBadge({ count }: { count: number }): ReactNode {
           number: Math.min(count, MOST_SHOWN),
         })}
       </Text>
-    </View>
+    </Box>
   );
 }

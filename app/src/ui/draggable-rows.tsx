@@ -1,8 +1,7 @@
-import { noop } from 'es-toolkit';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ComponentRef, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { announce } from './announce';
@@ -10,7 +9,6 @@ import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   row: { minHeight: TARGET, borderRadius: RADIUS.control, backgroundColor: colors.card },
@@ -71,12 +69,12 @@ export function DraggableRows({ rows, onSort }: SortableProps): ReactNode {
         renderItem={({ item, drag, isActive }) => (
           <Row gap={0} style={[styles.row, isActive && styles.lifted]}>
             {!item.isHeading && (
-              <Touchable
+              <Pressable
                 role="button"
                 aria-label={t('app.drag', { name: item.title })}
                 style={styles.handle}
                 onPressIn={drag}
-                onPress={noop}
+
                 ref={item.id === followed?.id ? takeFocus : undefined}
                 onKeyUp={({ nativeEvent }) => step(item, nativeEvent.key)}
                 accessibilityActions={[
@@ -86,7 +84,7 @@ export function DraggableRows({ rows, onSort }: SortableProps): ReactNode {
                 onAccessibilityAction={({ nativeEvent }) => step(item, nativeEvent.actionName)}
               >
                 <Icon glyph={GripVertical} color="muted" />
-              </Touchable>
+              </Pressable>
             )}
             <Text
               variant={item.isHeading ? 'label' : 'body'}

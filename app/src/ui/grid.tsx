@@ -1,6 +1,7 @@
 import { chunk, range } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Row } from './layout.tsx';
 import { List } from './list.tsx';
 import { Text } from './text.tsx';
@@ -54,9 +55,9 @@ export function Grid<Item extends { id: string }>({
           )}
           <Row gap={12} style={styles.row}>
             {range(columns).map((column) => (
-              <View key={cells[column]?.id ?? column} style={styles.cell}>
+              <Box key={cells[column]?.id ?? column} style={styles.cell}>
                 {cells[column] && renderItem(cells[column])}
-              </View>
+              </Box>
             ))}
           </Row>
         </>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { type Color, RADIUS, type Tone, TONES, useColors, useSurfaces } from './theme.ts';
 
 export type Glyph = LucideIcon;
@@ -27,8 +28,8 @@ export function IconTile({
 }: Omit<Props, 'color'> & { tone?: Tone }): ReactNode {
   const { ink, surface } = TONES[tone];
   return (
-    <View style={[styles.tile, useSurfaces()[surface], { width: size, height: size }]}>
+    <Box style={[styles.tile, useSurfaces()[surface], { width: size, height: size }]}>
       <Icon glyph={glyph} color={ink} size={Math.round(size * 0.46)} />
-    </View>
+    </Box>
   );
 }

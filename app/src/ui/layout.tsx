@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
+import type { BoxProps } from './elements-props.ts';
 
 const gaps = StyleSheet.create({
   0: { gap: 0 },
@@ -13,7 +15,7 @@ const gaps = StyleSheet.create({
   32: { gap: 32 },
 });
 
-export interface LayoutProps extends ViewProps {
+export interface LayoutProps extends BoxProps {
   gap?: keyof typeof gaps;
   /** Takes the space that its siblings leave. */
   grow?: boolean;
@@ -27,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 export function Stack({ gap = 12, grow, style, ...props }: LayoutProps): ReactNode {
-  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
+  return <Box {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({

@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CheckMark } from './check-mark.tsx';
+import { Box, Touchable } from './elements';
 import { Icon } from './icon.tsx';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { makeStyles } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   row: {
@@ -54,7 +53,7 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <Box style={styles.row}>{content}</Box>;
   const isLink = checked === undefined;
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './elements';
 import { LIST_SCROLLING } from './keyboard';
 import { Stack } from './layout.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
@@ -66,7 +67,7 @@ export function List<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <View
+        <Box
           style={
             spaced
               ? styles.spaced
@@ -78,7 +79,7 @@ export function List<Item extends { id: string }>({
           }
         >
           <Drawn item={item} renderItem={renderItem} />
-        </View>
+        </Box>
       )}
       ListEmptyComponent={empty ?? undefined}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : undefined}

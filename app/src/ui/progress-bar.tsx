@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { type Color, RADIUS, useColors } from './theme.ts';
 
 interface Props {
@@ -15,7 +15,7 @@ export function ProgressBar({ label, value, max, color = 'accent' }: Props): Rea
   const bar = { height: 6, borderRadius: RADIUS.round };
   const percent = max > 0 ? clamp((value / max) * 100, 0, 100) : 0;
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -23,7 +23,7 @@ export function ProgressBar({ label, value, max, color = 'accent' }: Props): Rea
       aria-valuenow={value}
       style={[bar, { backgroundColor: colors.line }]}
     >
-      <View style={[bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
-    </View>
+      <Box style={[bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </Box>
   );
 }

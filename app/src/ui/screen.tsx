@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './elements';
 import { useScreenFocus } from './focus';
 import { FormScroll, type FormScrollProps } from './keyboard';
 import { Row, Stack } from './layout.tsx';
@@ -55,9 +56,9 @@ export function Footer({
   children,
 }: Pick<ScreenProps, 'width' | 'children'>): ReactNode {
   return (
-    <View style={[useStyles().footer, { paddingBottom: 12 + useSafeAreaInsets().bottom }]}>
+    <Box style={[useStyles().footer, { paddingBottom: 12 + useSafeAreaInsets().bottom }]}>
       <Stack style={useColumn(width)}>{children}</Stack>
-    </View>
+    </Box>
   );
 }
 
@@ -78,13 +79,13 @@ export function Screen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const column = useColumn(width);
   return (
-    <View
+    <Box
       ref={useScreenFocus(title)}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <Stack style={[column, styles.header, isWide && styles.roomy]}>
         <Row>
-          {leading !== undefined && <View style={styles.leading}>{leading}</View>}
+          {leading !== undefined && <Box style={styles.leading}>{leading}</Box>}
           <Stack gap={0} grow>
             {eyebrow !== undefined && <Caption>{eyebrow}</Caption>}
             <Text variant={leading && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2}>
@@ -106,7 +107,7 @@ export function Screen({
         </FormScroll>
       )}
       {Boolean(footer) && <Footer width={width}>{footer}</Footer>}
-    </View>
+    </Box>
   );
 }
 

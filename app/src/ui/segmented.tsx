@@ -1,11 +1,11 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Option } from './chips.tsx';
+import { Touchable } from './elements';
 import { Row } from './layout.tsx';
 import { tabStop } from './tab-order';
 import { Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET, useIsWide } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 /** How much of the track stays in sight before the selected section. */
 const LEAD_IN = 130;
@@ -68,26 +68,30 @@ export function Segmented<Value>({
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <View
               key={option.label}
-              role="tab"
-              aria-selected={isSelected}
-              {...tabStop(isSelected)}
-              onPress={() => onChange(option.value)}
+              style={styles.content}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((known) => ({ ...known, [option.label]: layout.x }))
               }
-              style={[
-                styles.segment,
-                options.length <= 5 && styles.few,
-                isSelected && styles.selected,
-              ]}
             >
-              <Text variant="tag" color={isSelected ? 'text' : 'muted'}>
-                {option.label}
-              </Text>
-              {option.badge}
-            </Touchable>
+              <Touchable
+                role="tab"
+                aria-selected={isSelected}
+                {...tabStop(isSelected)}
+                onPress={() => onChange(option.value)}
+                style={[
+                  styles.segment,
+                  options.length <= 5 && styles.few,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <Text variant="tag" color={isSelected ? 'text' : 'muted'}>
+                  {option.label}
+                </Text>
+                {option.badge}
+              </Touchable>
+            </View>
           );
         })}
       </Row>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Touchable } from './elements';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TARGET },

@@ -1,6 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Span } from './elements';
+import type { SpanProps } from './elements-props.ts';
 import { type Color, FONT_FAMILY, makeStyles } from './theme.ts';
 
 const variants = StyleSheet.create({
@@ -23,7 +25,7 @@ const styles = StyleSheet.create({
 
 const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));
 
-interface Props extends TextProps {
+interface Props extends SpanProps {
   variant?: keyof typeof variants;
   color?: Color;
   /** Makes it a heading of this level for screen readers. */
@@ -45,7 +47,7 @@ export function Text({
   ...props
 }: Props): ReactNode {
   return (
-    <NativeText
+    <Span
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       style={[

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from './card.tsx';
+import { Touchable } from './elements';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { RADIUS } from './theme.ts';
-import { Touchable } from './touchable.tsx';
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS.card },

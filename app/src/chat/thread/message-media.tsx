@@ -8,10 +8,10 @@ import { MediaImage } from '../../media/media-image.tsx';
 import { UploadProgress } from '../../media/upload-state.tsx';
 import { VideoPlayer } from '../../media/video-player.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
+import { Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { makeStyles, RADIUS } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   frame: { width: 220, maxWidth: '100%' },

@@ -12,10 +12,10 @@ import { PORTRAIT } from '../../progress/photos/photo-tile.tsx';
 import { usePhotoName } from '../../progress/photos/use-photo-facts.ts';
 import { useBodyWords } from '../../progress/use-body-words.ts';
 import { useShelvedRow } from '../../sync/use-rows.ts';
+import { Touchable } from '../../ui/elements';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, TARGET } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 
 const useStyles = makeStyles((colors) => ({
   pip: { flex: 1, maxWidth: 18, height: 6, borderRadius: 3, backgroundColor: colors.line },

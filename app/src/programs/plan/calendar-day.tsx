@@ -7,10 +7,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { useDates } from '../../time/use-dates.ts';
+import { Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 
 export const MARKS = {
   done: { glyph: Check, color: 'accent' },

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { MediaImage } from '../../media/media-image.tsx';
 import { UploadState } from '../../media/upload-state.tsx';
 import { CheckMark } from '../../ui/check-mark.tsx';
+import { Touchable } from '../../ui/elements';
 import { Caption } from '../../ui/text.tsx';
 import { makeStyles, RADIUS } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 import { usePhotoName } from './use-photo-facts.ts';
 
 export const PORTRAIT = 3 / 4;

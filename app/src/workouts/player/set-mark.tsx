@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
+import { Touchable } from '../../ui/elements';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 import { useSetStyles } from './set-styles.ts';
 import { useChange } from './use-workout.ts';
 

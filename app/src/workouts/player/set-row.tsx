@@ -9,14 +9,14 @@ import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
 import { useTargetText } from '../../programs/use-prescription-text.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 import { useSetText } from '../use-set-text.ts';
 import { RpeCell } from './rpe-cell.tsx';
 import { SetInput } from './set-input.tsx';
@@ -83,9 +83,9 @@ export const SetRow = memo(function SetRow({
             )}
           </Stack>
           {line.isBest && (
-            <View accessible role="img" aria-label={t('workouts.player.newBest')}>
+            <Box accessible role="img" aria-label={t('workouts.player.newBest')}>
               <Icon glyph={Trophy} color="gold" size={16} />
-            </View>
+            </Box>
           )}
         </Row>
         {columns.hasTimer && !isDone && (

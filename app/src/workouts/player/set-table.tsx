@@ -8,10 +8,10 @@ import { termsOf } from '@coached/domain/workouts/terms';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useViewer } from '../../accounts/person.tsx';
 import { useClient, useSelected } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
+import { Box } from '../../ui/elements';
 import { Row } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { useAmounts } from '../../units/use-amounts.ts';
@@ -57,7 +57,7 @@ export function SetTable({
           {t('workouts.player.set')}
         </Caption>
         <Caption grow>{isLive && t('workouts.player.lastTime')}</Caption>
-        {hasTimer && <View style={styles.narrow} />}
+        {hasTimer && <Box style={styles.narrow} />}
         {setFields(exercise).map((field) => (
           <Caption key={field} centered style={styles.wide}>
             <FieldHeading field={field} exercise={exercise} />
@@ -68,7 +68,7 @@ export function SetTable({
             {t('workouts.terms.rpe.name')}
           </Caption>
         )}
-        <View style={styles.narrow} />
+        <Box style={styles.narrow} />
       </Row>
       <Rows
         itemId={itemId}

@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog } from '../../ui/dialog.tsx';
+import { Touchable } from '../../ui/elements';
 import { Pill } from '../../ui/pill.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TARGET, type Tone } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 
 const styles = StyleSheet.create({
   chip: { minHeight: TARGET, marginRight: 8, justifyContent: 'center' },
