@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { validate as isUuid } from 'uuid';
 import * as yup from 'yup';
@@ -46,6 +47,23 @@ export type RecordSchema<Shape extends yup.ObjectShape> = yup.ObjectSchema<
 export function record<Shape extends yup.ObjectShape>(shape: Shape): RecordSchema<Shape> {
   // yup's chained types cannot be resolved while Shape is generic.
   return yup.object(shape).noUnknown().defined() as unknown as RecordSchema<Shape>;
+}
+
+/**
+ * The same rules, for a record that comes many times over with most fields left out: yup takes as long
+ * over an absent field as over any other. It keeps a schema for each mix, so the fields must be few.
+ */
+export function sparse<Value extends yup.AnyObject>(
+  schema: yup.ObjectSchema<Value>,
+): yup.ISchema<Value> {
+  const optional = Object.entries(schema.describe().fields).flatMap(([name, field]) =>
+    'optional' in field && field.optional ? name : [],
+  );
+  const without = memoize((names: string) => schema.omit(names.split(',')));
+  // Only optional fields are dropped.
+  return yup.lazy((value) =>
+    without(optional.filter((name) => !(name in Object(value))).join()),
+  ) as unknown as yup.ISchema<Value>;
 }
 
 export function list<Item>(

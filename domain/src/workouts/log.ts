@@ -11,6 +11,7 @@ import {
   record,
   requiredText,
   rowId,
+  sparse,
   text,
 } from '../contract/fields.ts';
 import { exerciseFacts } from '../exercises/exercise.ts';
@@ -39,7 +40,7 @@ const loggedExercise = record({
   id: rowId,
   exerciseId: rowId,
   ...exerciseFacts,
-  sets: list(loggedSet, MAX_SETS_PER_EXERCISE),
+  sets: list(sparse(loggedSet), MAX_SETS_PER_EXERCISE),
   target: loggedTarget.optional(),
   /** Neighbours with the same group were a superset or circuit. */
   group: rowId.optional(),
@@ -71,7 +72,7 @@ const schema = record({
   note: workoutNote,
   /** How hard it was, from 1 (easy) to 5 (all out). */
   effort: integer(1, EFFORTS.length).nullable(),
-  exercises: list(loggedExercise, MAX_EXERCISES_PER_WORKOUT),
+  exercises: list(sparse(loggedExercise), MAX_EXERCISES_PER_WORKOUT),
 }).test('order', message('workouts.endsBeforeStart'), (log) => !(log.endedAt < log.startedAt));
 
 export type WorkoutLog = Infer<typeof schema>;
