@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
+import { Appearance as System, useWindowDimensions } from 'react-native';
 import { createRequiredContext } from './required-context.ts';
 import { SchemeContext, WideContext } from './theme.ts';
 
@@ -8,14 +8,23 @@ const WIDE_FROM = 900;
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
 
-const [ThemeContext, useTheme] =
-  createRequiredContext<[Theme, (theme: Theme) => void]>('Appearance');
+type Choice = [Theme, (theme: Theme) => void];
+
+const [ThemeContext, useTheme] = createRequiredContext<Choice>('Appearance');
 export { useTheme };
 
+/** On the web, `useColorScheme` misses a change if it renders between the change and its event. */
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = System.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function Appearance({ children }: { children: ReactNode }): ReactNode {
-  const choice = useState<Theme>('system');
-  const [theme] = choice;
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [theme, setTheme] = useState<Theme>('system');
+  const choice = useMemo((): Choice => [theme, setTheme], [theme]);
+  const system = useSyncExternalStore(onSchemeChange, () =>
+    System.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   return (
     <ThemeContext value={choice}>
       <SchemeContext value={theme === 'system' ? system : theme}>
