@@ -64,6 +64,8 @@ export function HabitsSection(): ReactNode {
     <List
       spaced
       items={habits}
+      // The owner's check boxes come first, and two are about as tall as a card.
+      firstScreenItems={Math.max(1, 6 - (isViewer ? Math.ceil(habits.length / 2) : 0))}
       header={hasAny && isViewer && <DueHabits title={t('app.today')} day={today} />}
       renderItem={(habit) => <HabitCard habit={habit} />}
       footer={hasAny && <AddHabitButton />}

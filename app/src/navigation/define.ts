@@ -23,6 +23,8 @@ export interface TabDefinition<Params> extends ScreenDefinition<Params> {
   icon: Glyph;
   /** Counts what is unread there. */
   badge?: () => ReactNode;
+  /** A browser builds it ahead of its first opening, so it must not keep what it finds as it mounts. */
+  builtAhead?: boolean;
 }
 
 export function defineScreen<Params = object>(

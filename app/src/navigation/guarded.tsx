@@ -1,15 +1,22 @@
 import { noAccess } from '@coached/domain/contract/problem';
 import { useIsFocused } from '@react-navigation/native';
-import { createElement, type ReactNode, useMemo } from 'react';
+import { Activity, createElement, memo, type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { CrashGuard } from '../monitoring/crash-guard.tsx';
-import { useOpeningTrace } from '../monitoring/use-monitor.ts';
-import { useHasPainted } from '../ui/use-first-screen.ts';
+import { OpeningTrace } from '../monitoring/use-monitor.ts';
 import { DeadEnd } from './dead-end.tsx';
 import type { ScreenDefinition } from './define.ts';
+import { QuietWhileCovered } from './quiet-while-covered.tsx';
 import { useGo } from './use-go.ts';
 import { HOME_TABS, useActingAs, useRole } from './use-role.ts';
+
+const Content = memo(function Content({
+  getComponent,
+  ...params
+}: Pick<ScreenDefinition, 'getComponent'>): ReactNode {
+  return createElement(getComponent(), params);
+});
 
 interface Props {
   screen: ScreenDefinition;
@@ -24,19 +31,26 @@ export function Guarded({ screen: { getComponent, role, path }, params }: Props)
   useActingAs(isAllowed ? role : undefined);
   const go = useGo();
   const home = HOME_TABS[useRole()];
-  useOpeningTrace(`/${path}`);
-  const content = useMemo(() => createElement(getComponent(), params), [getComponent, params]);
-
-  // A link opens its screen over the home tab, which can wait.
-  const isWanted = useHasPainted() || isFocused;
+  const [wasOpened, setOpened] = useState(isFocused);
+  if (isFocused && !wasOpened) setOpened(true);
 
   // In a browser a covered tab would otherwise still take the keyboard's focus.
   const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';
   return (
     <View style={{ flex: 1, display }}>
-      <CrashGuard onLeave={() => go.toTab(home)}>
-        {isAllowed ? isWanted && content : <DeadEnd problem={noAccess} />}
-      </CrashGuard>
+      {wasOpened && <OpeningTrace name={`/${path}`} />}
+      {/* Until it is opened, React builds it only when there is nothing else to do, and runs no effect. */}
+      <Activity mode={wasOpened ? 'visible' : 'hidden'}>
+        <QuietWhileCovered>
+          <CrashGuard onLeave={() => go.toTab(home)}>
+            {isAllowed ? (
+              <Content {...params} getComponent={getComponent} />
+            ) : (
+              <DeadEnd problem={noAccess} />
+            )}
+          </CrashGuard>
+        </QuietWhileCovered>
+      </Activity>
     </View>
   );
 }

@@ -11,9 +11,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { useOpenOnTap } from '../notifications/open.ts';
 import { usePlatform } from '../platform/platform.ts';
 import { useColors, useScheme } from '../ui/theme.ts';
+import { useHasPainted } from '../ui/use-first-screen.ts';
 import { useReopenPlayer } from '../workouts/player/use-stay-open.ts';
 import { Guarded } from './guarded.tsx';
 import { screens, tabs } from './screens.ts';
@@ -27,7 +29,9 @@ const Tab = createBottomTabNavigator();
 const HOME = { routes: [{ name: 'Tabs' }] };
 
 function Tabs(): ReactNode {
-  const [home] = useState(HOME_TABS[useRole()]);
+  const role = useRole();
+  const [home] = useState(HOME_TABS[role]);
+  const buildsAhead = useHasPainted() && Platform.OS === 'web';
   useReopenPlayer();
   // Not in the shell, which mounts before the navigator can be told where to go.
   useOpenOnTap();
@@ -39,7 +43,13 @@ function Tabs(): ReactNode {
       tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
     >
       {Object.entries(tabs).map(([name, tab]) => (
-        <Tab.Screen key={name} name={name}>
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            lazy: !(buildsAhead && tab.builtAhead && tab.role === role),
+          }}
+        >
           {({ route }) => <Guarded screen={tab} params={route.params} />}
         </Tab.Screen>
       ))}

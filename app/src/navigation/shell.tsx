@@ -9,6 +9,7 @@ import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
 import { useVisit } from '../sync/use-visit.ts';
 import { useIsWide } from '../ui/theme.ts';
+import { useHasPainted } from '../ui/use-first-screen.ts';
 import { Alarm } from '../workouts/alarm/alarm.tsx';
 import { RunningNotice } from '../workouts/running-notice.tsx';
 import { Notices } from './notices.tsx';
@@ -40,8 +41,13 @@ export function Shell({
   useVisit(threadId ? threadScope(threadId) : null);
   return (
     <View style={styles.shell}>
-      <LocalReminders />
-      <Wearables />
+      {useHasPainted() && (
+        <>
+          <LocalReminders />
+          <Wearables />
+          <KeepVideos />
+        </>
+      )}
       {isFramed && <Sidebar current={top?.under ?? [tab]} />}
       <View role="main" style={styles.main}>
         {children}
@@ -49,7 +55,6 @@ export function Shell({
       </View>
       <Alarm />
       <MessageAnnouncer />
-      <KeepVideos />
     </View>
   );
 }

@@ -12,6 +12,7 @@ export const mealsTab = defineTab({
   title: 'nutrition.meals',
   role: 'client',
   icon: Utensils,
+  builtAhead: true,
   getComponent: () => MealsScreen,
 });
 

@@ -9,6 +9,7 @@ export const progressTab = defineTab({
   title: 'progress.title',
   role: 'client',
   icon: ChartLine,
+  builtAhead: true,
   getComponent: () => ProgressScreen,
 });
 

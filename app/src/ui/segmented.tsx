@@ -51,11 +51,11 @@ export function Segmented<Value>({
   const content = isWide ? styles.bounded : styles.content;
   const track = useRef<ComponentRef<typeof ScrollView>>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const offset = offsets[options.find((option) => option.value === value)?.label ?? ''] ?? 0;
-  useEffect(
-    () => track.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN), animated: false }),
-    [offset],
-  );
+  const offset = offsets[options.find((option) => option.value === value)?.label ?? ''];
+  useEffect(() => {
+    if (offset !== undefined)
+      track.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN), animated: false });
+  }, [offset]);
   return (
     <ScrollView
       ref={track}

@@ -14,6 +14,7 @@ export const trainTab = defineTab({
   title: 'workouts.train',
   role: 'client',
   icon: Dumbbell,
+  builtAhead: true,
   getComponent: () => TrainScreen,
 });
 

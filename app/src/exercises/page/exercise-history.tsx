@@ -61,6 +61,7 @@ export function ExerciseHistory({
   return (
     <List
       items={[...sessions].reverse()}
+      firstScreenItems={1}
       renderItem={(session) => (
         <ListRow
           title={facts(dates.near(session.date, today), session.title)}

@@ -1,6 +1,6 @@
 import { distinctWorkouts } from '@coached/domain/devices/duplicates';
 import { dayMark } from '@coached/domain/programs/adherence';
-import { addMonths, startOfMonth } from '@coached/domain/time/day';
+import { addMonths, type Day, startOfMonth } from '@coached/domain/time/day';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,8 +24,8 @@ export function Calendar(): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { scope, today } = usePerson();
-  const [selected, setSelected] = useState(today);
-  const [month, setMonth] = useState(startOfMonth(today));
+  const [selected = today, setSelected] = useState<Day>();
+  const [month = startOfMonth(today), setMonth] = useState<Day>();
   useShelf(scope, 'scheduledWorkouts', month);
   useShelf(scope, 'workoutLogs', month);
   const { workouts } = usePlan();
