@@ -1,7 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ComponentRef, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, type View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { announce } from './announce';
