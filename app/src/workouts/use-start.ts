@@ -1,5 +1,5 @@
 import { runningWorkout, startWorkout } from '@coached/client/workouts/player';
-import type { Outline } from '@coached/domain/workouts/running/begin';
+import type { WorkoutOutline } from '@coached/domain/workouts/running/begin';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
 import { useGo } from '../navigation/use-go.ts';
@@ -8,7 +8,7 @@ import { toast } from '../ui/toast';
 import { useAttempt } from '../ui/use-attempt.ts';
 
 /** Gives a function that opens the player on a new workout, or on the one still running. */
-export function useStart(): (outline: Outline) => void {
+export function useStart(): (outline: WorkoutOutline) => void {
   const { t } = useTranslation();
   const go = useGo();
   const client = useClient();

@@ -1,6 +1,6 @@
 import { clientScope } from '@coached/domain/sync/scope';
 import type { Day } from '@coached/domain/time/day';
-import { beginWorkout, type Outline } from '@coached/domain/workouts/running/begin';
+import { beginWorkout, type WorkoutOutline } from '@coached/domain/workouts/running/begin';
 import { toLog } from '@coached/domain/workouts/running/logging';
 import type { RunningWorkout } from '@coached/domain/workouts/running/workout';
 import { loadForReplay } from '../achievements/replay.ts';
@@ -11,7 +11,11 @@ import { findExercise, standingsOf } from './standings.ts';
 export const runningWorkout = defineDraft<RunningWorkout>('running-workout');
 
 /** The workout as it would begin now, with its proposals. */
-export function prepareWorkout(client: Client, outline: Outline, today: Day): RunningWorkout {
+export function prepareWorkout(
+  client: Client,
+  outline: WorkoutOutline,
+  today: Day,
+): RunningWorkout {
   const standingAt = standingsOf(client);
   return beginWorkout(outline, {
     id: client.newId(),
@@ -25,7 +29,11 @@ export function prepareWorkout(client: Client, outline: Outline, today: Day): Ru
 }
 
 /** Does nothing while another workout is running. */
-export async function startWorkout(client: Client, outline: Outline, today: Day): Promise<void> {
+export async function startWorkout(
+  client: Client,
+  outline: WorkoutOutline,
+  today: Day,
+): Promise<void> {
   await loadForReplay(client, clientScope(client.userId));
   await client.command(async (command) => {
     if (await command.readDraft(runningWorkout)) return;

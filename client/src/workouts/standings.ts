@@ -1,6 +1,6 @@
 import type { Exercise } from '@coached/domain/exercises/exercise';
 import { clientScope, LIBRARY } from '@coached/domain/sync/scope';
-import type { Standing } from '@coached/domain/workouts/proposal';
+import type { ExerciseStanding } from '@coached/domain/workouts/proposal';
 import { achievementsOf } from '../achievements/achievements.ts';
 import type { Client } from '../client.ts';
 import { ownRack } from './settings.ts';
@@ -13,7 +13,7 @@ export function findExercise(client: Client, exerciseId: string): Exercise | und
   ].find(({ id }) => id === exerciseId);
 }
 
-export function standingsOf(client: Client): (exercise: Exercise) => Standing {
+export function standingsOf(client: Client): (exercise: Exercise) => ExerciseStanding {
   const scope = clientScope(client.userId);
   const { records } = achievementsOf(client, scope);
   return (exercise) => ({

@@ -1,6 +1,6 @@
 import { meanBy, orderBy, uniqBy } from 'es-toolkit';
 import { day, type Infer, integer, record, requiredText, rowId } from '../contract/fields.ts';
-import type { Reading } from '../progress/series.ts';
+import type { BodyReading } from '../progress/series.ts';
 import { defineEntity } from '../sync/entity.ts';
 import type { Day } from '../time/day.ts';
 
@@ -35,7 +35,7 @@ export function dailyActivity(
 }
 
 /** A watch and a phone count the same steps, so a day has the highest figure and never the sum. */
-export function activitySeries(rows: readonly DailyActivity[], metric: Metric): Reading[] {
+export function activitySeries(rows: readonly DailyActivity[], metric: Metric): BodyReading[] {
   const readings = rows.flatMap(({ date, source, [metric]: value }) =>
     value === null ? [] : { date, source, value },
   );
@@ -58,7 +58,7 @@ export function activityOn(
 
 /** Over the days that have a figure. Today's steps are still growing, so they count only alone. */
 export function dailyAverage(
-  series: readonly Reading[],
+  series: readonly BodyReading[],
   metric: Metric,
   today: Day,
 ): number | undefined {

@@ -38,7 +38,7 @@ const ADULT_YEARS = 18;
 const PROTEIN_SHARE = { min: 0.15, max: 0.3 };
 const FAT_SHARE = 0.3;
 
-export interface Proposal {
+export interface TargetProposal {
   targets: Macros;
   /** Why a goal of losing fat was given no deficit. */
   noDeficit?: 'young' | 'underweight' | 'pregnant';
@@ -47,7 +47,7 @@ export interface Proposal {
 function reasonAgainstDeficit(
   { pregnant, weightKg, heightCm }: Body,
   turnsThisYear: number,
-): Proposal['noDeficit'] {
+): TargetProposal['noDeficit'] {
   if (pregnant) return 'pregnant';
   // Someone who turns 18 this year may not have yet.
   if (turnsThisYear <= ADULT_YEARS) return 'young';
@@ -62,7 +62,7 @@ export function splitEnergy(kcal: number, proteinG: number): Macros {
 }
 
 /** Daily targets from the Mifflin–St Jeor equation for energy at rest. */
-export function proposeTargets(body: Body, goal: Goal | null, today: Day): Proposal {
+export function proposeTargets(body: Body, goal: Goal | null, today: Day): TargetProposal {
   const { constant, floorKcal } = BY_SEX[body.sex];
   const { energy, proteinPerKg } = BY_GOAL[goal ?? 'general'];
   const years = Number(today.slice(0, 4)) - body.birthYear;

@@ -85,14 +85,14 @@ export const scheduledWorkouts = defineEntity({
   media: ['videoKey'],
 });
 
-export type Standing = Enrollment['state'] | 'upcoming';
+export type EnrollmentStanding = Enrollment['state'] | 'upcoming';
 
 /** How an enrollment stands today. It follows from dates, so no job has to start or end a plan. */
 export function standingOf(
   { id, state, startDate, stateFrom }: Enrollment,
   workouts: readonly ScheduledWorkout[],
   today: Day,
-): Standing {
+): EnrollmentStanding {
   const hasDaysLeft = workouts.some(
     ({ enrollmentId, date }) => enrollmentId === id && date !== null && date >= today,
   );

@@ -3,9 +3,9 @@ import { estimatedMinutes } from './prescription.ts';
 import type { Program, ProgramDay } from './program.ts';
 import { dayNumbers } from './schedule.ts';
 
-export type Outline = NonNullable<Program['outline']>;
+export type ProgramOutline = NonNullable<Program['outline']>;
 
-export function outlineOf(days: readonly ProgramDay[]): Outline {
+export function outlineOf(days: readonly ProgramDay[]): ProgramOutline {
   const minutes = days.map(({ items }) => estimatedMinutes(items));
   return {
     daysPerWeek: dayNumbers(days).length,

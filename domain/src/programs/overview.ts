@@ -1,6 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { addDays, type Day } from '../time/day.ts';
-import { type Enrollment, type ScheduledWorkout, type Standing, standingOf } from './enrollment.ts';
+import {
+  type Enrollment,
+  type ScheduledWorkout,
+  type EnrollmentStanding,
+  standingOf,
+} from './enrollment.ts';
 import type { Plan } from './plan.ts';
 
 /** A workout on the calendar, with what became of it. */
@@ -14,7 +19,7 @@ export interface CalendarWorkout extends ScheduledWorkout {
 export interface PlanOverview {
   /** In order of date. */
   workouts: CalendarWorkout[];
-  enrollments: (Enrollment & { standing: Standing })[];
+  enrollments: (Enrollment & { standing: EnrollmentStanding })[];
 }
 
 /** Today, unless today's workout is already done or skipped. */

@@ -9,7 +9,7 @@ const DAILY_PULL = 0.15;
 export const TREND_MEMORY_DAYS = 45;
 export const NEAR_DAYS = 7;
 
-export interface Reading {
+export interface BodyReading {
   date: Day;
   value: number;
   source: string;
@@ -21,8 +21,8 @@ function gapDays(a: Day, b: Day): number {
 }
 
 /** One value a day, oldest first. A manual value beats a device's, and a later entry an earlier. */
-export function seriesOf(entries: readonly Measurement[], field: BodyField): Reading[] {
-  const byDate = new Map<Day, Reading>();
+export function seriesOf(entries: readonly Measurement[], field: BodyField): BodyReading[] {
+  const byDate = new Map<Day, BodyReading>();
   const readings = entries.flatMap(({ id, date, source, [field]: value }) =>
     value == null ? [] : { id, date, value, source },
   );
@@ -32,8 +32,8 @@ export function seriesOf(entries: readonly Measurement[], field: BodyField): Rea
 }
 
 /** An exponential moving average, which after a gap trusts the new reading more. */
-function smoothed(series: readonly Reading[]): Reading[] {
-  let last: Reading | undefined;
+function smoothed(series: readonly BodyReading[]): BodyReading[] {
+  let last: BodyReading | undefined;
   return series.map((reading) => {
     const kept = last ? (1 - DAILY_PULL) ** gapDays(last.date, reading.date) : 0;
     last = { ...reading, value: kept * (last?.value ?? 0) + (1 - kept) * reading.value };
@@ -42,7 +42,7 @@ function smoothed(series: readonly Reading[]): Reading[] {
 }
 
 /** An average lags behind its readings. Running it back again cancels that, and keeps its end. */
-export function trendOf(series: readonly Reading[]): Reading[] {
+export function trendOf(series: readonly BodyReading[]): BodyReading[] {
   return smoothed(smoothed(series).reverse()).reverse();
 }
 
@@ -54,11 +54,12 @@ export function weightNear(entries: readonly Measurement[], day: Day): number | 
 
 /** A series from a day on. Only weight swings enough from day to day to need a trend. */
 export function seriesSince(
-  series: readonly Reading[],
+  series: readonly BodyReading[],
   field: BodyField,
   from: string,
-): { readings: Reading[]; trend: Reading[] | undefined } {
-  const within = (all: readonly Reading[]): Reading[] => all.filter(({ date }) => date >= from);
+): { readings: BodyReading[]; trend: BodyReading[] | undefined } {
+  const within = (all: readonly BodyReading[]): BodyReading[] =>
+    all.filter(({ date }) => date >= from);
   const readings = within(series);
   return {
     readings,

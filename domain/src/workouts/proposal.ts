@@ -24,14 +24,14 @@ export interface Advice {
 }
 
 /** What is known of one lifter at one exercise. */
-export interface Standing {
+export interface ExerciseStanding {
   exercise: Exercise;
   record: ExerciseRecord | undefined;
   trainingMaxKg: number | undefined;
   rack: Rack;
 }
 
-export interface Proposal {
+export interface SetProposal {
   weightKg: number | undefined;
   reps: number | undefined;
   advice?: Advice;
@@ -46,8 +46,8 @@ function repsPossibleAt(percent: number): number {
 
 function byPercent(
   percent: number,
-  { exercise, record, trainingMaxKg, rack }: Standing,
-): Omit<Proposal, 'reps'> {
+  { exercise, record, trainingMaxKg, rack }: ExerciseStanding,
+): Omit<SetProposal, 'reps'> {
   const maxKg = trainingMaxKg ?? record?.bests.find(({ kind }) => kind === 'estOneRepMax')?.value;
   if (maxKg === undefined)
     return { weightKg: undefined, advice: { reason: 'noMax', count: repsPossibleAt(percent) } };
@@ -58,7 +58,11 @@ function byPercent(
 }
 
 /** Scales last time's heaviest set to today's reps and effort, counting the reps left to spare. */
-function byRpe(rpe: number, same: Proposal, { exercise, record, rack }: Standing): Proposal {
+function byRpe(
+  rpe: number,
+  same: SetProposal,
+  { exercise, record, rack }: ExerciseStanding,
+): SetProposal {
   const top = maxBy(record?.lastSets.filter(isWorking) ?? [], ({ weightKg = 0 }) => weightKg);
   if (!top?.weightKg || !top.reps || !same.reps || exercise.load !== 'weighted') return same;
   const possibleThen = top.reps + 10 - (top.rpe ?? record?.lastTarget?.rpe ?? rpe);
@@ -78,8 +82,8 @@ function byRule(
   { rule, stepKg, backOff }: Progression,
   { targetReps = 1, maxReps = targetReps }: SetTarget,
   last: LoggedSet,
-  { exercise, record, rack }: Standing,
-): Proposal {
+  { exercise, record, rack }: ExerciseStanding,
+): SetProposal {
   const { weightKg: lastKg = 0, reps: lastReps = 0 } = last;
   const harder = exercise.load === 'assisted' ? -1 : 1;
   const isLoaded = exercise.load === 'added' || lastKg > 0;
@@ -110,7 +114,7 @@ function byRule(
 }
 
 /** A coach's 100 kg is 220.46 lb, which nobody can load. In the lifter's own unit it stands. */
-function inOwnUnit(weightKg: number, { exercise, rack }: Standing): number {
+function inOwnUnit(weightKg: number, { exercise, rack }: ExerciseStanding): number {
   const isRound = toShown(weightKg, unitOf('weight', rack.units)) % 0.25 === 0;
   return isRound ? weightKg : loadableKg(weightKg, exercise, rack);
 }
@@ -120,8 +124,8 @@ export function propose(
   target: SetTarget,
   nth: number,
   progression: Progression | undefined,
-  standing: Standing,
-): Proposal {
+  standing: ExerciseStanding,
+): SetProposal {
   const { exercise, record } = standing;
   const lastSets = record?.lastSets.filter(isWorking) ?? [];
   const last = lastSets[nth] ?? lastSets.at(-1);

@@ -1,5 +1,5 @@
 import { BODY_QUANTITIES } from '@coached/domain/progress/measurement';
-import type { Reading } from '@coached/domain/progress/series';
+import type { BodyReading } from '@coached/domain/progress/series';
 import { toShown, unitOf } from '@coached/domain/units/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function FieldChart({ field, readings, trend, latest }: Charted): ReactNo
   const words = useBodyWords();
   const { today } = usePerson();
   const unit = unitOf(BODY_QUANTITIES[field].dimension, useViewer().units);
-  const shown = (reading: Reading): Reading & { stored: number } => ({
+  const shown = (reading: BodyReading): BodyReading & { stored: number } => ({
     ...reading,
     stored: reading.value,
     value: toShown(reading.value, unit),

@@ -1,6 +1,6 @@
 import { BODY_FIELDS, type BodyField } from '@coached/domain/progress/measurement';
 import {
-  type Reading,
+  type BodyReading,
   seriesOf,
   seriesSince,
   TREND_MEMORY_DAYS,
@@ -13,10 +13,10 @@ import { useRows, useShelf } from '../../sync/use-rows.ts';
 /** One field over the chosen time. */
 export interface Charted {
   field: BodyField;
-  readings: Reading[];
-  trend: Reading[] | undefined;
+  readings: BodyReading[];
+  trend: BodyReading[] | undefined;
   /** It may be from before that time. */
-  latest: Reading;
+  latest: BodyReading;
 }
 
 /** The fields that have been measured, over the last so many days or with `undefined`, all time. */

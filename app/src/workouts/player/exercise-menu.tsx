@@ -4,7 +4,7 @@ import {
   insertExercise,
   joinNext,
   moveExercise,
-  positionOf,
+  exerciseIndex,
   removeExercise,
   splitGroup,
 } from '@coached/domain/workouts/running/exercises';
@@ -43,7 +43,7 @@ export function ExerciseMenu({ exercise, prescription, isGrouped }: Props): Reac
   const undoable = useUndoable();
   const { id, group } = prescription;
   const { name } = exercise;
-  const position = useWorkout((workout) => positionOf(workout, id)) ?? 0;
+  const position = useWorkout((workout) => exerciseIndex(workout, id)) ?? 0;
   const next = useWorkout(({ exercises }) => exercises[position + 1]?.prescription);
 
   const topic = useWorkout((workout) => workoutTopic(workout, { id, name }));
@@ -53,7 +53,7 @@ export function ExerciseMenu({ exercise, prescription, isGrouped }: Props): Reac
     let removed: RunningExercise | undefined;
     undoable(
       store((workout) => {
-        removed = workout.exercises[positionOf(workout, id)];
+        removed = workout.exercises[exerciseIndex(workout, id)];
         return removeExercise(workout, id);
       }),
       t('app.removed', { name }),

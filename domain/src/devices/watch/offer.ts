@@ -1,7 +1,7 @@
 import { message, type Say } from '../../strings/message.ts';
 import { toShown, type Unit, unitOf, type UnitSystem } from '../../units/units.ts';
 import type { WorkoutLog } from '../../workouts/log.ts';
-import { positionOf } from '../../workouts/running/exercises.ts';
+import { exerciseIndex } from '../../workouts/running/exercises.ts';
 import { asLogged } from '../../workouts/running/logging.ts';
 import { turnAfter } from '../../workouts/running/order.ts';
 import { completeTurn } from '../../workouts/running/tick.ts';
@@ -69,7 +69,7 @@ export function offerWorkout(
     const total = all.filter((each) => each.series === series).length;
     sets.push({
       id: set.id,
-      exercise: positionOf(fresh, owner.prescription.id),
+      exercise: exerciseIndex(fresh, owner.prescription.id),
       label: say(message(`devices.watch.sets.${series}`, { number, total })),
       dials: dialsOf(turn, units, say),
       restSeconds: completeTurn(fresh, turn, fresh.startedAt, turnAfter).countdown?.seconds ?? 0,

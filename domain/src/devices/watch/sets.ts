@@ -2,7 +2,7 @@ import { pick, uniqBy } from 'es-toolkit';
 import type { Instant } from '../../time/instant.ts';
 import { toStored } from '../../units/units.ts';
 import type { LoggedExercise, WorkoutLog } from '../../workouts/log.ts';
-import { positionOf } from '../../workouts/running/exercises.ts';
+import { exerciseIndex } from '../../workouts/running/exercises.ts';
 import { endAfter, fromLog } from '../../workouts/running/logging.ts';
 import { addSet } from '../../workouts/running/sets.ts';
 import { completeTurn } from '../../workouts/running/tick.ts';
@@ -75,7 +75,7 @@ export function workoutWithSet(workout: RunningWorkout, wrist: WristSet): Runnin
     wrist,
     workout.exercises.map(({ prescription }) => prescription),
   );
-  const owner = workout.exercises[positionOf(workout, exercise.id)];
+  const owner = workout.exercises[exerciseIndex(workout, exercise.id)];
   if (!owner) {
     const { exercises } = fromLog(
       watchLog(workout.id, { ...wrist, exercise, set }),

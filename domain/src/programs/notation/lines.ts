@@ -5,13 +5,13 @@ import type { Exercise } from '../../exercises/exercise.ts';
 import { message } from '../../strings/message.ts';
 import { unitOf, type UnitSystem } from '../../units/units.ts';
 import { type Prescription, setTargets, usualPrescription } from '../prescription.ts';
-import { type Reading, readPrescription, type Typed } from './read.ts';
+import { type ReadNotation, readPrescription, type Typed } from './read.ts';
 
 export const MAX_LINE_LENGTH = 300;
 export const pastedText = text(10_000);
 
 /** One line of a workout, as it was understood. */
-export type Line = { written: string; name: string; group?: string; notes?: string } & Reading;
+export type Line = { written: string; name: string; group?: string; notes?: string } & ReadNotation;
 
 /** A bullet, a number in a list, or a superset's mark such as "A1". */
 const MARK = /^\s*(?:[-*•–]\s*)?(?:\d+[.)]\s+|([a-z])\d[.):]?\s+|[a-z][.)]\s+)?/i;

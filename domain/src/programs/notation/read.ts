@@ -21,7 +21,7 @@ export type Typed = Partial<
   >
 >;
 
-export type Reading = { typed: Typed; error?: never } | { typed?: never; error: Message };
+export type ReadNotation = { typed: Typed; error?: never } | { typed?: never; error: Message };
 
 /** What the phrases say, before their lists are shared out among the sets. */
 interface Said extends Typed {
@@ -171,7 +171,7 @@ function sharedOut({
 }
 
 /** Reads a prescription as coaches write it: `3x8-10 @RPE8 rest 90s`. It guesses at nothing. */
-export function readPrescription(written: string, system: UnitSystem): Reading {
+export function readPrescription(written: string, system: UnitSystem): ReadNotation {
   const said: Said = {};
   let unread = tidied(written);
   for (const [pattern, meaning] of RULES) {

@@ -3,14 +3,14 @@ import type { BestKind } from '../../achievements/record.ts';
 import { measureOf, type Prescription, setTargets } from '../../programs/prescription.ts';
 import type { Day } from '../../time/day.ts';
 import type { Instant } from '../../time/instant.ts';
-import { propose, type Standing } from '../proposal.ts';
+import { propose, type ExerciseStanding } from '../proposal.ts';
 import { type SetField, setFields, type SetValues } from '../set.ts';
 import { followAlong } from './follow-along.ts';
 import { withShares } from './sets.ts';
 import type { RunningExercise, RunningSet, RunningWorkout } from './workout.ts';
 
 /** What a workout starts from: a day of the plan, a routine, an old log, or nothing but a title. */
-export interface Outline {
+export interface WorkoutOutline {
   title: string;
   items: readonly Prescription[];
   notes?: string;
@@ -22,7 +22,7 @@ export interface Start {
   id: string;
   now: Instant;
   today: Day;
-  standingAt(exerciseId: string): Standing | undefined;
+  standingAt(exerciseId: string): ExerciseStanding | undefined;
 }
 
 const WARMUP_SHARES = { lightest: 0.4, heaviest: 0.8, only: 0.6 };
@@ -59,7 +59,7 @@ function drops({ id, dropSets = 0 }: Prescription, values: SetValues): RunningSe
   }));
 }
 
-function believable({ record }: Standing, sets: readonly RunningSet[]): SetValues {
+function believable({ record }: ExerciseStanding, sets: readonly RunningSet[]): SetValues {
   if (!record) return {};
   function most(field: SetField, kind?: BestKind): number | undefined {
     const seen = [...(record?.lastSets ?? []), ...sets.map(({ values }) => values)].map(
@@ -76,7 +76,10 @@ function believable({ record }: Standing, sets: readonly RunningSet[]): SetValue
   };
 }
 
-export function beginExercise(prescription: Prescription, standing: Standing): RunningExercise {
+export function beginExercise(
+  prescription: Prescription,
+  standing: ExerciseStanding,
+): RunningExercise {
   const { record, rack } = standing;
   const exercise = { ...standing.exercise, measure: measureOf(prescription, standing.exercise) };
   const targets = setTargets(prescription);
@@ -118,7 +121,7 @@ export function beginExercise(prescription: Prescription, standing: Standing): R
   };
 }
 
-export function beginWorkout(outline: Outline, start: Start): RunningWorkout {
+export function beginWorkout(outline: WorkoutOutline, start: Start): RunningWorkout {
   const workout: RunningWorkout = {
     id: start.id,
     date: start.today,

@@ -1,13 +1,13 @@
 import { omit, pick } from 'es-toolkit';
 import { type Prescription, usualPrescription } from '../../programs/prescription.ts';
 import { MAX_EXERCISES_PER_WORKOUT } from '../log.ts';
-import type { Standing } from '../proposal.ts';
+import type { ExerciseStanding } from '../proposal.ts';
 import { itemOf } from '../routine.ts';
 import { isWorking } from '../set.ts';
 import { beginExercise } from './begin.ts';
 import { type RunningExercise, type RunningWorkout, withExercise } from './workout.ts';
 
-export function positionOf({ exercises }: RunningWorkout, itemId: string): number {
+export function exerciseIndex({ exercises }: RunningWorkout, itemId: string): number {
   return exercises.findIndex(({ prescription }) => prescription.id === itemId);
 }
 
@@ -27,7 +27,7 @@ export function insertExercise(
 export function addExercise(
   workout: RunningWorkout,
   id: string,
-  standing: Standing,
+  standing: ExerciseStanding,
 ): RunningWorkout {
   const { exercise, record } = standing;
   const item =
@@ -49,7 +49,7 @@ export function moveExercise(
   itemId: string,
   step: number,
 ): RunningWorkout {
-  const position = positionOf(workout, itemId);
+  const position = exerciseIndex(workout, itemId);
   const moved = workout.exercises[position];
   return moved ? insertExercise(workout, moved, Math.max(0, position + step)) : workout;
 }
@@ -61,9 +61,9 @@ export function swapExercise(
   workout: RunningWorkout,
   itemId: string,
   newId: string,
-  standing: Standing,
+  standing: ExerciseStanding,
 ): RunningWorkout {
-  const position = positionOf(workout, itemId);
+  const position = exerciseIndex(workout, itemId);
   const old = workout.exercises[position];
   if (!old) return workout;
   const { prescription } = old;
@@ -103,7 +103,7 @@ export function joinNext(
   itemId: string,
   newGroup: string,
 ): RunningWorkout {
-  const position = positionOf(workout, itemId);
+  const position = exerciseIndex(workout, itemId);
   const pair = workout.exercises
     .slice(position, position + 2)
     .map(({ prescription }) => prescription);
