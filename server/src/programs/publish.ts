@@ -8,6 +8,7 @@ import { clientScope } from '@coached/domain/sync/scope';
 import { addDays, dayIn } from '@coached/domain/time/day';
 import type { Instant } from '@coached/domain/time/instant';
 import { completedIds } from '@coached/domain/workouts/log';
+import { forEachAsync } from 'es-toolkit';
 import { sql } from 'kysely';
 import { todayOf } from '../accounts/users.ts';
 import type { Database } from '../database/schema.ts';
@@ -16,6 +17,8 @@ import { commitChanges } from '../sync/commit.ts';
 import { readRow, readRows } from '../sync/read.ts';
 import { writeAs, type Writer } from '../sync/writer.ts';
 import { type ProgramSource, readProgram } from './source.ts';
+
+const CLIENTS_AT_ONCE = 3;
 
 /** Gives each coached client's plan of this program that still has workouts to come, or is paused. */
 export async function followersOf(
@@ -73,11 +76,15 @@ export async function publish(
   const behind = (await followersOf(services.db, coachId, programId, services.clock())).filter(
     (each) => each.revision !== revision,
   );
-  // One client at a time, so that nobody's logging waits long. A repeat passes over those who are done.
-  for (const follower of behind) {
-    const claims = claimsToCoach({ clientIds: [follower.clientId] });
-    await writeAs(services, { userId: coachId, claims }, (writer) =>
-      updatePlan(writer, follower, source, revision),
-    );
-  }
+  // Each client in a transaction of their own, so that nobody's logging waits long. A repeat passes over those who are done.
+  await forEachAsync(
+    behind,
+    async (follower) => {
+      const claims = claimsToCoach({ clientIds: [follower.clientId] });
+      await writeAs(services, { userId: coachId, claims }, (writer) =>
+        updatePlan(writer, follower, source, revision),
+      );
+    },
+    { concurrency: CLIENTS_AT_ONCE },
+  );
 }
