@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { type DBSchema, deleteDB, type IDBPObjectStore, openDB } from 'idb';
+import { type DBSchema, deleteDB, type IDBPObjectStore, openDB, unwrap } from 'idb';
 import {
   type Operation,
   type Reader,
@@ -45,7 +45,8 @@ function readerOf(records: Records<'readonly'> | Records<'readwrite'>): Reader {
   };
 }
 
-function apply(records: Records<'readwrite'>, operation: Operation): Promise<unknown> {
+/** On the bare store, since a promise for each of a page's records costs as much as storing it. */
+function apply(records: IDBObjectStore, operation: Operation): IDBRequest {
   const { table } = operation;
   switch (operation.kind) {
     case 'put':
@@ -74,8 +75,10 @@ export async function openIndexedDbStorage(name: string): Promise<Storage> {
     async write(plan) {
       const transaction = db.transaction('records', 'readwrite', { durability: 'strict' });
       const { store, done } = transaction;
-      const applying = plan(readerOf(store)).then(async (operations) => {
-        await Promise.all(operations.map(async (operation) => apply(store, operation)));
+      const applying = plan(readerOf(store)).then((operations) => {
+        const records = unwrap(store);
+        for (const operation of operations) apply(records, operation);
+        transaction.commit();
         return operations;
       });
       // A request that fails undoes the others by itself, but one that cannot be made does not.
