@@ -1,9 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openSqliteStorage } from '@coached/client/storage/sqlite';
 import { dropScope } from '@coached/client/sync/rows';
 import { startWorkout } from '@coached/client/workouts/player';
-import { acceptInvite } from '@coached/domain/coaching/routes';
+import { commit } from '@coached/dev/demo/step';
+import { dailyActivity } from '@coached/domain/activity/activity';
+import { acceptInvite, createInvite } from '@coached/domain/coaching/routes';
+import { setBlocked } from '@coached/domain/communities/routes';
+import { createRow } from '@coached/domain/sync/change';
 import { entitiesIn } from '@coached/domain/sync/entities';
 import { LIBRARY } from '@coached/domain/sync/scope';
 import { toDay } from '@coached/domain/time/day';
@@ -16,6 +21,7 @@ import { newDisk, openDevice } from '../harness/device.ts';
 import { sampleHabit, saveHabit } from '../harness/habits.ts';
 import { savePhoto } from '../harness/progress.ts';
 import { MONDAY_NOON, startServer } from '../harness/server.ts';
+import { giveTemplate, saveForm } from '../harness/templates.ts';
 import { sampleDay, saveLog, squatLog } from '../harness/training.ts';
 import { exportOf } from '../harness/transfer.ts';
 
@@ -39,6 +45,33 @@ for (const {
   if (caller && !recasts && route.method !== 'DELETE' && route !== acceptInvite)
     await attemptAsync(async () => cast[caller].api.call(route, await input(cast, caller)));
 }
+
+// What those calls leave empty.
+const today = owner.today();
+const about = { id: randomUUID(), clientId: owner.userId };
+await commit(server.services, coach.account, [
+  createRow('clientTags', { ...about, tag: 'Online' }),
+  createRow('clientNotes', { ...about, date: today, text: 'Knee' }),
+  createRow('dismissals', { ...about, kind: 'missed', mark: '' }),
+]);
+await commit(server.services, owner.scope, [
+  createRow('dailyActivities', dailyActivity('garmin', today, { steps: 8000, sleepMinutes: 450 })),
+  createRow('nutritionEntries', {
+    id: `myfitnesspal:${today}`,
+    date: today,
+    source: 'myfitnesspal',
+    kcal: 2000,
+    proteinG: 120,
+    carbsG: 220,
+    fatG: 70,
+  }),
+]);
+const invite = await coach.api.call(createInvite, { name: 'Ida Holm' });
+await giveTemplate(coach, 'checkIn', (await saveForm(coach)).formId, {
+  clientIds: [owner.userId],
+  inviteIds: [invite.id],
+});
+await owner.api.call(setBlocked, { userId: cast.stranger.userId, blocked: true });
 
 // The rows whose figures the test has worked out by hand.
 await saveLog(owner, squatLog('2027-02-22', [[100, 5]], { id: 'first' }));
