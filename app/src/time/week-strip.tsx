@@ -1,8 +1,8 @@
+import type { DayMark } from '@coached/domain/programs/adherence';
 import { type Day, daysFrom, startOfWeek } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../accounts/person.tsx';
-import { MARKS } from '../programs/plan/calendar-day.tsx';
 import { useDates } from '../time/use-dates.ts';
 import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
@@ -10,6 +10,7 @@ import { Row } from '../ui/layout.tsx';
 import { tabStop } from '../ui/tab-order';
 import { Caption, Text } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
+import { MARKS } from './marks.ts';
 
 const useStyles = makeStyles((colors) => ({
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.control },
@@ -19,7 +20,7 @@ const useStyles = makeStyles((colors) => ({
 
 interface Props {
   selected: Day;
-  markOf: (day: Day) => { mark: keyof typeof MARKS | 'rest'; label: string } | undefined;
+  markOf: (day: Day) => { mark: DayMark; label: string } | undefined;
   onSelect: (day: Day) => void;
 }
 

@@ -5,7 +5,7 @@ export const progress = {
   newEntry: 'Add measurements',
   correctEntry: 'Correct measurements',
   deviceEntry: 'What you change is saved as your own entry, which counts in place of this one.',
-  entryDeleted: 'Entry deleted',
+  entry: 'Entry',
   date: 'Date',
   needsValue: 'Enter at least one value.',
   inTheFuture: 'Pick today or an earlier date.',

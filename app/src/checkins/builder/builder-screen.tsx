@@ -15,10 +15,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuilderActions } from '../../coaching/assigning/builder-actions.tsx';
 import { TemplatePublication } from '../../coaching/assigning/template-publication.tsx';
-import { WithOwn } from '../../coaching/assigning/with-own.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useClient } from '../../sync/use-client.ts';
 import { useRows } from '../../sync/use-rows.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ChoiceField } from '../../ui/chips.tsx';
@@ -110,8 +110,8 @@ function Builder({ form }: { form: CheckInForm }): ReactNode {
 
 export function CheckInBuilderScreen({ formId }: { formId: string }): ReactNode {
   return (
-    <WithOwn entity="checkInForms" id={formId}>
+    <WithRow own entity="checkInForms" id={formId}>
       {(form) => <Builder key={form.id} form={form} />}
-    </WithOwn>
+    </WithRow>
   );
 }

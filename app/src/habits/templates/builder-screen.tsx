@@ -3,9 +3,9 @@ import { accountScope } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { BuilderActions } from '../../coaching/assigning/builder-actions.tsx';
 import { TemplatePublication } from '../../coaching/assigning/template-publication.tsx';
-import { WithOwn } from '../../coaching/assigning/with-own.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useClient } from '../../sync/use-client.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Card } from '../../ui/card.tsx';
 import { useUndo } from '../../ui/undo.tsx';
 import { HabitFields } from '../habit-fields.tsx';
@@ -44,8 +44,8 @@ function Builder({ template }: { template: HabitTemplate }): ReactNode {
 
 export function HabitBuilderScreen({ templateId }: { templateId: string }): ReactNode {
   return (
-    <WithOwn entity="habitTemplates" id={templateId}>
+    <WithRow own entity="habitTemplates" id={templateId}>
       {(template) => <Builder key={template.id} template={template} />}
-    </WithOwn>
+    </WithRow>
   );
 }

@@ -1,22 +1,14 @@
 import type { DayMark } from '@coached/domain/programs/adherence';
 import type { Day } from '@coached/domain/time/day';
-import Check from 'lucide-react-native/icons/check';
-import CircleSmall from 'lucide-react-native/icons/circle-small';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
+import { MARKS } from '../../time/marks.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
-
-export const MARKS = {
-  done: { glyph: Check, color: 'accent' },
-  missed: { glyph: X, color: 'red' },
-  planned: { glyph: CircleSmall, color: 'text' },
-} as const;
 
 const useStyles = makeStyles((colors) => ({
   day: {

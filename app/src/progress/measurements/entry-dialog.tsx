@@ -14,12 +14,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { useClient } from '../../sync/use-client.ts';
+import { useDeleteRow } from '../../sync/use-command.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FormPicker, FormText, useSchemaForm } from '../../ui/form.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
-import { useUndoable } from '../../ui/use-attempt.ts';
 import { keypadFor } from '../../units/keypad.ts';
 import { useAmounts } from '../../units/use-amounts.ts';
 
@@ -32,15 +32,10 @@ interface Props {
 
 function DeleteButton({ entry, onClose }: Required<Props>): ReactNode {
   const { t } = useTranslation();
-  const client = useClient();
-  const undoable = useUndoable();
-  const { scope } = usePerson();
+  const deleteEntry = useDeleteRow(usePerson().scope, 'measurements');
   function remove(): void {
-    undoable(
-      client.command((command) => command.delete(scope, 'measurements', entry.id)).then(onClose),
-      t('progress.entryDeleted'),
-      () => client.command((command) => command.create(scope, 'measurements', entry)),
-    );
+    onClose();
+    deleteEntry(entry, t('progress.entry'));
   }
   return <Button label={t('app.delete')} kind="danger" icon={Trash} onPress={remove} />;
 }

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ForPerson } from '../../coaching/for-person.tsx';
 import { MediaImage } from '../../media/media-image.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Stats } from '../../ui/stats.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { useBodyWords } from '../use-body-words.ts';
 import { PORTRAIT } from './photo-tile.tsx';
 import { usePhotoName, useWeightKgNear } from './use-photo-facts.ts';
-import { WithPhoto } from './with-photo.tsx';
 
 function Side({
   photo,
@@ -74,11 +74,13 @@ export function CompareScreen({
 }): ReactNode {
   return (
     <ForPerson clientId={clientId}>
-      <WithPhoto id={photoId}>
+      <WithRow entity="progressPhotos" id={photoId}>
         {(one) => (
-          <WithPhoto id={otherId}>{(other) => <Comparison one={one} other={other} />}</WithPhoto>
+          <WithRow entity="progressPhotos" id={otherId}>
+            {(other) => <Comparison one={one} other={other} />}
+          </WithRow>
         )}
-      </WithPhoto>
+      </WithRow>
     </ForPerson>
   );
 }

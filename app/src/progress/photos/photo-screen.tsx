@@ -10,12 +10,12 @@ import { MediaImage } from '../../media/media-image.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { useClient } from '../../sync/use-client.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Confirm } from '../../ui/dialog.tsx';
 import { Menu } from '../../ui/menu.tsx';
 import { useBodyWords } from '../use-body-words.ts';
 import { DetailsDialog } from './details-dialog.tsx';
 import { usePhotoName, useWeightKgNear } from './use-photo-facts.ts';
-import { WithPhoto } from './with-photo.tsx';
 
 function PhotoMenu({ photo }: { photo: ProgressPhoto }): ReactNode {
   const { t } = useTranslation();
@@ -103,7 +103,9 @@ export function PhotoScreen({
 }): ReactNode {
   return (
     <ForPerson clientId={clientId}>
-      <WithPhoto id={photoId}>{(photo) => <PhotoDetail photo={photo} />}</WithPhoto>
+      <WithRow entity="progressPhotos" id={photoId}>
+        {(photo) => <PhotoDetail photo={photo} />}
+      </WithRow>
     </ForPerson>
   );
 }

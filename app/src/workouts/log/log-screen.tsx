@@ -5,12 +5,12 @@ import { usePerson } from '../../accounts/person.tsx';
 import { ForPerson } from '../../coaching/for-person.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { facts } from '../../strings/facts.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { useDates } from '../../time/use-dates.ts';
 import { Split } from '../../ui/split.tsx';
 import { HistoryList } from '../history-list.tsx';
 import { LogDetails } from './log-details.tsx';
 import { LogMenu } from './log-menu.tsx';
-import { WithLog } from './with-log.tsx';
 
 function Log({ log }: { log: WorkoutLog }): ReactNode {
   const { isViewer, displayName, today } = usePerson();
@@ -30,7 +30,9 @@ export function LogScreen({ logId, clientId }: { logId: string; clientId?: strin
   return (
     <ForPerson clientId={clientId}>
       <Split listTitle={t('workouts.history')} list={<HistoryList currentId={logId} />}>
-        <WithLog logId={logId}>{(log) => <Log log={log} />}</WithLog>
+        <WithRow entity="workoutLogs" id={logId}>
+          {(log) => <Log log={log} />}
+        </WithRow>
       </Split>
     </ForPerson>
   );

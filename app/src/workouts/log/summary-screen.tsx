@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '../../navigation/use-go.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { LogDetails } from './log-details.tsx';
 import { LogMenu } from './log-menu.tsx';
-import { WithLog } from './with-log.tsx';
 
 export function SummaryScreen({ logId }: { logId: string }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   return (
-    <WithLog logId={logId}>
+    <WithRow entity="workoutLogs" id={logId}>
       {(log) => (
         <Screen
           eyebrow={log.title}
@@ -24,6 +24,6 @@ export function SummaryScreen({ logId }: { logId: string }): ReactNode {
           <LogDetails log={log} />
         </Screen>
       )}
-    </WithLog>
+    </WithRow>
   );
 }
