@@ -1,4 +1,4 @@
-import { dayMark } from '@coached/domain/programs/adherence';
+import { calendarMark } from '@coached/domain/programs/overview';
 import type { Day } from '@coached/domain/time/day';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,16 +9,18 @@ import { DayHabits } from '../habits/day-habits.tsx';
 import { StreakPill } from '../habits/streak.tsx';
 import { TabScreen } from '../navigation/tab-screen.tsx';
 import { DayMeals } from '../nutrition/diary/day-meals.tsx';
-import { DayTraining } from '../programs/plan/day-training.tsx';
 import { usePlan } from '../programs/plan/use-plan.ts';
+import { useRows } from '../sync/use-rows.ts';
 import { useDates } from '../time/use-dates.ts';
 import { WeekStrip } from '../time/week-strip.tsx';
 import { useHasPainted } from '../ui/use-first-screen.ts';
+import { DayTraining } from './day-training.tsx';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { today } = usePerson();
+  const { scope, today } = usePerson();
+  const logs = useRows(scope, 'workoutLogs');
   const { workouts } = usePlan();
   // A choice of day holds only until midnight.
   const [chosen, setChosen] = useState<{ day: Day; on: Day }>();
@@ -32,7 +34,7 @@ export function TodayScreen(): ReactNode {
       <WeekStrip
         selected={day}
         markOf={(each) => {
-          const mark = dayMark(workouts, each, today);
+          const mark = calendarMark(workouts, logs, each, today);
           return { mark, label: t(`programs.marks.${mark}`) };
         }}
         onSelect={(next) => setChosen({ day: next, on: today })}

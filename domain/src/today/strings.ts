@@ -3,5 +3,6 @@ export const today = {
   go: 'Go to Today',
   noPlan: 'No plan yet — browse programs or ask your coach.',
   nextUp: "Recover well. Here's what comes next.",
+  toDo: 'Still to do',
   catchUp: 'A missed workout still counts if you do it late.',
 };

@@ -1,6 +1,6 @@
-import { distinctWorkouts } from '@coached/domain/devices/duplicates';
-import { dayMark } from '@coached/domain/programs/adherence';
+import { calendarMark } from '@coached/domain/programs/overview';
 import { addMonths, type Day, startOfMonth } from '@coached/domain/time/day';
+import { dayOfTraining } from '@coached/domain/today/training';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,18 +29,11 @@ export function Calendar(): ReactNode {
   useShelf(scope, 'scheduledWorkouts', month);
   useShelf(scope, 'workoutLogs', month);
   const { workouts } = usePlan();
-  const plannedLogIds = new Set(workouts.map(({ logId }) => logId));
-  const extras = distinctWorkouts(useRows(scope, 'workoutLogs')).filter(
-    ({ id }) => !plannedLogIds.has(id),
-  );
-  const marked = [...workouts, ...extras.map(({ date }) => ({ date, done: true }))];
+  const logs = useRows(scope, 'workoutLogs');
+  const { due, logged } = dayOfTraining(workouts, logs, selected, today);
   const rows = [
-    ...workouts
-      .filter(({ date }) => date === selected)
-      .map((workout) => <WorkoutRow key={workout.id} workout={workout} />),
-    ...extras
-      .filter(({ date }) => date === selected)
-      .map((log) => <LogRow key={log.id} log={log} />),
+    ...due.map((workout) => <WorkoutRow key={workout.id} workout={workout} />),
+    ...logged.map((log) => <LogRow key={log.id} log={log} />),
   ];
 
   return (
@@ -56,7 +49,7 @@ export function Calendar(): ReactNode {
           {(day) => (
             <CalendarDay
               day={day}
-              mark={dayMark(marked, day, today)}
+              mark={calendarMark(workouts, logs, day, today)}
               isSelected={day === selected}
               onSelect={setSelected}
             />

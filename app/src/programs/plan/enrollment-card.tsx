@@ -1,7 +1,9 @@
 import {
   type CalendarWorkout,
   firstFreeDay,
-  type PlanOverview,
+  isOnBreak,
+  replanStart,
+  type StandingEnrollment,
 } from '@coached/domain/programs/overview';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -22,7 +24,7 @@ import { EnrollmentMenu } from './enrollment-menu.tsx';
 import { PauseDialog } from './pause-dialog.tsx';
 
 interface Props {
-  enrollment: PlanOverview['enrollments'][number];
+  enrollment: StandingEnrollment;
   workouts: CalendarWorkout[];
 }
 
@@ -36,16 +38,12 @@ export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
   const { id: enrollmentId, title, standing, stateFrom, weekdays, time } = enrollment;
   const progress = { done: workouts.filter(({ done }) => done).length, total: workouts.length };
   const date = useDates().day(stateFrom, 'short');
-  const isOnBreak = standing === 'upcoming' && enrollment.startDate <= today;
-  const freeDay = firstFreeDay(workouts, today);
-  const nextStart = standing === 'upcoming' ? stateFrom : freeDay;
+  const isAway = isOnBreak(enrollment, today);
 
   function resume(): void {
-    if (isOnBreak)
-      attempt(
-        act('replanEnrollment', { enrollmentId, from: today, startDate: freeDay, weekdays, time }),
-      );
-    else go.to('ResumeProgram', { enrollmentId, clientId });
+    if (!isAway) return go.to('ResumeProgram', { enrollmentId, clientId });
+    const startDate = firstFreeDay(workouts, today);
+    attempt(act('replanEnrollment', { enrollmentId, from: today, startDate, weekdays, time }));
   }
 
   return (
@@ -57,12 +55,12 @@ export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
           </Text>
           <Caption>
             {facts(
-              t(isOnBreak ? 'programs.pause.until' : `programs.standings.${standing}`, { date }),
+              t(isAway ? 'programs.pause.until' : `programs.standings.${standing}`, { date }),
               standing === 'active' && t('app.doneOf', progress),
             )}
           </Caption>
         </Stack>
-        {standing === 'paused' || isOnBreak ? (
+        {standing === 'paused' || isAway ? (
           <Button label={t('programs.resume')} icon={Play} onPress={resume} />
         ) : (
           <Button
@@ -73,7 +71,7 @@ export function EnrollmentCard({ enrollment, workouts }: Props): ReactNode {
         )}
         <EnrollmentMenu
           enrollment={enrollment}
-          startDate={standing === 'paused' ? undefined : nextStart}
+          startDate={replanStart(enrollment, workouts, today)}
         />
       </Row>
       {standing === 'active' && (

@@ -4,10 +4,11 @@ import { type ReactNode, useEffect } from 'react';
 import { usePerson } from '../../accounts/person.tsx';
 import { useExercises } from '../../exercises/use-exercises.ts';
 import { useClient, useSelected } from '../../sync/use-client.ts';
+import { useRows } from '../../sync/use-rows.ts';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { usePlan } from './use-plan.ts';
 
-/** Keeps the current program's videos on the device. Those of coming workouts get the room first. */
+/** Keeps the videos of the current program and the routines. Coming workouts get the room first. */
 export function KeepVideos(): ReactNode {
   const { media } = useClient();
   const attempt = useAttempt();
@@ -21,6 +22,7 @@ export function KeepVideos(): ReactNode {
   const wanted = [
     ...workouts.filter(({ date }) => date >= today),
     ...workouts.filter(({ enrollmentId }) => currentIds.includes(enrollmentId)),
+    ...useRows(scope, 'routines'),
   ];
   const ids = uniq(wanted.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)));
   // One string, so that the effect runs only when the list differs.

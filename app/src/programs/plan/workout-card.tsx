@@ -2,6 +2,7 @@ import type { CalendarWorkout } from '@coached/domain/programs/overview';
 import { estimatedMinutes } from '@coached/domain/programs/prescription';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
@@ -11,11 +12,15 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
+import { TARGET } from '../../ui/theme.ts';
 import { StartButton } from '../../workouts/start-button.tsx';
 import { ItemLines } from '../item-lines.tsx';
 import { MarkPill } from './mark-pill.tsx';
 import { WatchButton } from './watch-button.tsx';
 import { WorkoutMenu } from './workout-menu.tsx';
+
+// As tall with the menu as without it.
+const styles = StyleSheet.create({ title: { minHeight: TARGET } });
 
 export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function WorkoutCard({ workout }: { workout: CalendarWorkout }): ReactNod
             workout.tailored && t('programs.tailor.tag'),
           )}
         </Caption>
-        <Row>
+        <Row style={styles.title}>
           <Text variant="heading" level={2} grow>
             {title}
           </Text>
