@@ -31,6 +31,10 @@ test('an exercise is found by its name, its nickname, or with a typo', () => {
     'Bench press',
     'Dumbbell curl',
   ]);
+  assert.deepEqual(
+    ['dips', 'pull ups', 'squats'].map((query) => search(query)[0]?.name),
+    ['Dip', 'Pull-up', 'Back squat'],
+  );
 });
 
 test('a dose reads as a coach means it', () => {

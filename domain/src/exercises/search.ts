@@ -2,11 +2,16 @@ import { keyBy, partition, sortBy, words } from 'es-toolkit';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import type { Exercise } from './exercise.ts';
 
+/** People ask for "dips" and "pull ups". */
+function singular(word: string): string {
+  return word.toLowerCase().replace(/(\w[^s])s$/, '$1');
+}
+
 /** By how many words the search differs from the exercise's closest name or nickname. */
 function extraWords({ name, nicknames }: Exercise, hit: SearchResult): number {
   const extras = [name, ...nicknames].map((each) => {
     const [asked, others] = partition(words(each.toLowerCase()), (word) =>
-      hit.terms.includes(word),
+      hit.terms.includes(singular(word)),
     );
     return others.length + Math.max(0, hit.queryTerms.length - asked.length);
   });
@@ -21,6 +26,7 @@ export function createExerciseSearch(
   const alphabetical = sortBy(exercises, ['name']);
   const index = new MiniSearch<Exercise>({
     fields: ['name', 'nicknames', 'equipment'],
+    processTerm: singular,
     searchOptions: {
       prefix: true,
       fuzzy: (term) => term.length > 4 && 0.2,
