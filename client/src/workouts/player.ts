@@ -21,6 +21,7 @@ export function prepareWorkout(
     id: client.newId(),
     now: client.now(),
     today,
+    logs: client.rows(clientScope(client.userId), 'workoutLogs'),
     standingAt(exerciseId) {
       const exercise = findExercise(client, exerciseId);
       return exercise && standingAt(exercise);

@@ -45,6 +45,7 @@ function train(
       id: newId(),
       now,
       today: date,
+      logs: [],
       standingAt(exerciseId) {
         const exercise = exercises.find(({ id }) => id === exerciseId);
         return exercise && { exercise, record: undefined, trainingMaxKg: undefined, rack };

@@ -3,7 +3,12 @@ import { distinctWorkouts } from '../devices/duplicates.ts';
 import { addDays, type Day } from '../time/day.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
 import { dayMark, type DayMark } from './adherence.ts';
-import { type Enrollment, type ScheduledWorkout, type EnrollmentStanding, standingOf } from './enrollment.ts';
+import {
+  type Enrollment,
+  type ScheduledWorkout,
+  type EnrollmentStanding,
+  standingOf,
+} from './enrollment.ts';
 import type { Plan } from './plan.ts';
 
 /** A workout on the calendar, with what became of it. */

@@ -112,6 +112,11 @@ export function setTargets(item: Prescription): SetTarget[] {
   }));
 }
 
+/** The least that any set asks for, which is 0 if one has no target. */
+export function fewestReps(item: Prescription): number {
+  return Math.min(...setTargets(item).map(({ targetReps = 0 }) => targetReps));
+}
+
 /** What the sets are measured in: time if nothing else is asked, and otherwise the exercise's own. */
 export function measureOf(target: SetTarget, exercise: Exercise): Exercise['measure'] {
   return target.targetSeconds && !target.targetReps && !target.targetMeters

@@ -124,6 +124,11 @@ export function loadableKg(weightKg: number, exercise: Equipped, from: Rack): nu
   return Math.max(1, Math.round(weightKg / stepKg)) * stepKg;
 }
 
+/** A part of a weight, as near as it can be loaded, and never more than the whole. */
+export function shareKg(fullKg: number, share: number, exercise: Equipped, from: Rack): number {
+  return Math.min(fullKg, loadableKg(fullKg * share, exercise, from));
+}
+
 /** A load changed by about this much. A change too small to load becomes the smallest that can be. */
 export function changedLoadKg(
   weightKg: number,

@@ -3,14 +3,14 @@ import { type Infer, list, record, rowId } from '../contract/fields.ts';
 import {
   MAX_EXTRA_SETS,
   PRESCRIBED_QUANTITIES,
-  type Prescription,
   prescription,
+  type Prescription,
   type SetTarget,
   usualPrescription,
 } from '../programs/prescription.ts';
 import { title } from '../programs/program.ts';
 import { defineEntity } from '../sync/entity.ts';
-import { type LoggedExercise, MAX_EXERCISES_PER_WORKOUT } from './log.ts';
+import { type LoggedExercise, MAX_EXERCISES_PER_WORKOUT, type WorkoutLog } from './log.ts';
 import { isWorking, type LoggedSet } from './set.ts';
 
 const schema = record({ id: rowId, title, items: list(prescription, MAX_EXERCISES_PER_WORKOUT) });
@@ -53,4 +53,36 @@ export function itemOf(logged: LoggedExercise): Prescription {
     dropSets: countOf('drop'),
     restSeconds: logged.restSeconds ?? usual.restSeconds,
   };
+}
+
+/** The routine from which a workout was started. */
+export function routineBehind(log: WorkoutLog, all: readonly Routine[]): Routine | undefined {
+  return log.scheduledWorkoutId === null ? all.find((each) => each.title === log.title) : undefined;
+}
+
+function layoutOf(items: readonly Prescription[]): unknown[] {
+  return items.map(({ exerciseId, sets, restSeconds, group }) => [
+    exerciseId,
+    sets,
+    restSeconds,
+    group,
+  ]);
+}
+
+/**
+ * A routine with a log's order, swaps, supersets, rests and additions, or undefined if it has them
+ * all. What was left out stays, since that is usually for one day.
+ */
+export function itemsAfter({ items }: Routine, log: WorkoutLog): Prescription[] | undefined {
+  const done = log.exercises.filter(({ sets }) => sets.length > 0).map(itemOf);
+  const after = done.map((logged) => {
+    const item = items.find(
+      ({ id, exerciseId }) => id === logged.id && exerciseId === logged.exerciseId,
+    );
+    const { group, restSeconds } = logged;
+    return item ? { ...item, group, restSeconds, sets: Math.max(item.sets, logged.sets) } : logged;
+  });
+  for (const [position, item] of items.entries())
+    if (!done.some(({ id }) => id === item.id)) after.splice(position, 0, item);
+  return isEqual(layoutOf(after), layoutOf(items)) ? undefined : after;
 }

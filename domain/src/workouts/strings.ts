@@ -76,6 +76,9 @@ export const workouts = {
     saved: 'Saved under Train, in My plan',
     replaces: 'This replaces your routine of the same name.',
 
+    differs: "Keep today's changes in the routine?",
+    update: 'Keep',
+    updated: 'Routine updated',
     exercises_one: '1 exercise',
     exercises_other: '{{count, number}} exercises',
   },

@@ -78,6 +78,17 @@ test('offline, a workout is built from nothing, saved as a routine, edited and s
   await button(page, 'Start workout').click();
   await expect(text(page, 'The blue keg')).toBeVisible();
   await expect(field(setRow(page, 1), 'Weight (kg)')).toHaveValue('15');
+
+  await button(page, 'Add an exercise').click();
+  await page.getByRole('searchbox').fill('dips');
+  await page.keyboard.press('Enter');
+  await expect(heading(page, 'Dip')).toBeVisible();
+  await logSet(page, 1);
+  await finishEarly(page);
+  await button(page, 'Keep').click();
+  await button(page, 'Done').press('Enter');
+  await expect(button(page, /^Yard work Today/)).toBeVisible();
+  await expect(button(page, /^Yard work 4 exercises/)).toBeVisible();
   await expect
     .poll(() => readRows(server.services.db, client.scope, 'exercises'))
     .toMatchObject([{ name: 'Keg toss' }]);

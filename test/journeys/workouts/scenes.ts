@@ -128,7 +128,7 @@ export const scenes: Record<string, Scene> = {
     act: (page) => quickWorkout(page, '65'),
     shows: 'First personal best',
   },
-  history: { as: 'demoClient', path: '/train/history', shows: 'Synced' },
+  history: { as: 'demoClient', path: '/train/history', shows: 'Weekly sets per muscle' },
   'history-empty': { as: 'newClient', path: '/train/history', shows: 'No workouts yet' },
   log: {
     as: 'demoClient',

@@ -22,6 +22,7 @@ import { Stats } from '../../ui/stats.tsx';
 import { useFirstScreen, useHasPainted } from '../../ui/use-first-screen.ts';
 import { useAmounts } from '../../units/use-amounts.ts';
 import { MuscleBars } from '../muscles/muscle-bars.tsx';
+import { UpdateOffer } from '../routines/update-offer.tsx';
 import { Feedback } from './feedback.tsx';
 import { LoggedSets } from './logged-sets.tsx';
 
@@ -30,11 +31,20 @@ const styles = StyleSheet.create({
   sets: { paddingHorizontal: 16, paddingBottom: 16 },
 });
 
-export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
+interface Props {
+  log: WorkoutLog;
+  /** The workout has just been finished. */
+  isFresh?: boolean;
+}
+
+export function LogDetails({ log, isFresh }: Props): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const amounts = useAmounts();
-  const { scope, clientId } = usePerson();
+  const { scope, clientId, isViewer } = usePerson();
+  // Someone who looks back at their own log has come for its sets.
+  const leadsWithSets = isViewer && !isFresh;
+  const feedback = <Feedback key={log.id} log={log} />;
   const tags = useBlockTags(log.exercises);
   const { distanceMeters, kcal } = log.origin ?? {};
   const volume = volumeKg(log);
@@ -64,7 +74,8 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
       />
       <LogAchievements log={log} />
       <Recordings log={log} />
-      <Feedback key={log.id} log={log} />
+      {isFresh && <UpdateOffer log={log} />}
+      {!leadsWithSets && feedback}
       {useFirstScreen(log.exercises, 2).map((exercise) => (
         <Card key={exercise.id} flush role="group" aria-label={exercise.name}>
           <Row gap={0} style={styles.title}>
@@ -89,6 +100,7 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
       ))}
       {useHasPainted() && (
         <>
+          {leadsWithSets && feedback}
           {muscles.length > 0 && <MuscleBars muscles={muscles} />}
           <Discussion topic={workoutTopic(log)} />
         </>

@@ -10,7 +10,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { useGo } from '../../navigation/use-go.ts';
-import { SyncPill } from '../../sync/sync-pill.tsx';
 import { useClient } from '../../sync/use-client.ts';
 import { useDeleteRow } from '../../sync/use-command.ts';
 import { Menu } from '../../ui/menu.tsx';
@@ -19,7 +18,7 @@ import { SaveRoutineDialog } from '../routines/save-routine-dialog.tsx';
 import { useStart } from '../use-start.ts';
 import { DetailsDialog } from './details-dialog.tsx';
 
-/** Whether a log has synced, and what its owner can do with it. */
+/** What a log's owner can do with it. */
 export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
@@ -39,31 +38,28 @@ export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
   }
 
   return (
-    <>
-      <SyncPill entity="workoutLogs" id={log.id} />
-      <Menu
-        label={t('app.optionsFor', { name: log.title })}
-        title={log.title}
-        items={[
-          outline.items.length > 0 && {
-            label: t('workouts.repeat'),
-            icon: Repeat,
-            onPress: () => start(outline),
-          },
-          outline.items.length > 0 && {
-            label: t('workouts.routines.save'),
-            icon: Bookmark,
-            dialog: (close) => <SaveRoutineDialog {...outline} onClose={close} />,
-          },
-          { label: t('workouts.correction.title'), icon: Pencil, onPress: correct },
-          {
-            label: t('workouts.details.title'),
-            icon: CalendarDays,
-            dialog: (close) => <DetailsDialog log={log} onClose={close} />,
-          },
-          { label: t('workouts.delete'), icon: Trash, destructive: true, onPress: remove },
-        ]}
-      />
-    </>
+    <Menu
+      label={t('app.optionsFor', { name: log.title })}
+      title={log.title}
+      items={[
+        outline.items.length > 0 && {
+          label: t('workouts.repeat'),
+          icon: Repeat,
+          onPress: () => start(outline),
+        },
+        outline.items.length > 0 && {
+          label: t('workouts.routines.save'),
+          icon: Bookmark,
+          dialog: (close) => <SaveRoutineDialog {...outline} onClose={close} />,
+        },
+        { label: t('workouts.correction.title'), icon: Pencil, onPress: correct },
+        {
+          label: t('workouts.details.title'),
+          icon: CalendarDays,
+          dialog: (close) => <DetailsDialog log={log} onClose={close} />,
+        },
+        { label: t('workouts.delete'), icon: Trash, destructive: true, onPress: remove },
+      ]}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { usePerson } from '../../accounts/person.tsx';
 import { ForPerson } from '../../coaching/for-person.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { facts } from '../../strings/facts.ts';
+import { SyncPill } from '../../sync/sync-pill.tsx';
 import { WithRow } from '../../sync/with-row.tsx';
 import { useDates } from '../../time/use-dates.ts';
 import { Split } from '../../ui/split.tsx';
@@ -18,7 +19,14 @@ function Log({ log }: { log: WorkoutLog }): ReactNode {
     <DetailScreen
       title={log.title}
       subtitle={facts(!isViewer && displayName, useDates().near(log.date, today))}
-      actions={isViewer && <LogMenu log={log} />}
+      actions={
+        isViewer && (
+          <>
+            <SyncPill entity="workoutLogs" id={log.id} />
+            <LogMenu log={log} />
+          </>
+        )
+      }
     >
       <LogDetails log={log} />
     </DetailScreen>

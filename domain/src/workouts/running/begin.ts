@@ -1,10 +1,18 @@
 import { compact, pick, range } from 'es-toolkit';
 import type { BestKind } from '../../achievements/record.ts';
-import { measureOf, type Prescription, setTargets } from '../../programs/prescription.ts';
+import {
+  fewestReps,
+  measureOf,
+  type Prescription,
+  setTargets,
+} from '../../programs/prescription.ts';
 import type { Day } from '../../time/day.ts';
 import type { Instant } from '../../time/instant.ts';
+import { namesakesOf, withLastTime } from '../last-time.ts';
+import type { WorkoutLog } from '../log.ts';
 import { propose, type ExerciseStanding } from '../proposal.ts';
 import { type SetField, setFields, type SetValues } from '../set.ts';
+import { proposeWarmups } from '../warmups.ts';
 import { followAlong } from './follow-along.ts';
 import { withShares } from './sets.ts';
 import type { RunningExercise, RunningSet, RunningWorkout } from './workout.ts';
@@ -22,30 +30,27 @@ export interface Start {
   id: string;
   now: Instant;
   today: Day;
+  /** The lifter's recent ones. */
+  logs: readonly WorkoutLog[];
   standingAt(exerciseId: string): ExerciseStanding | undefined;
 }
 
-const WARMUP_SHARES = { lightest: 0.4, heaviest: 0.8, only: 0.6 };
 const DROP_SHARE = 0.8;
 
 const UNTOUCHED = { unreadable: {}, doneAt: null };
 
-/** They climb towards the working weight, with fewer reps as they do. */
-function warmups({ id, warmupSets = 0 }: Prescription, first: SetValues): RunningSet[] {
-  const { lightest, heaviest, only } = WARMUP_SHARES;
-  return range(warmupSets).map((nth) => {
-    const share =
-      warmupSets === 1 ? only : lightest + ((heaviest - lightest) * nth) / (warmupSets - 1);
-    const reps = first.reps && Math.min(Math.max(first.reps, 5), Math.round(13 - 12.5 * share));
-    return {
-      ...UNTOUCHED,
-      id: `${id}:w${nth + 1}`,
-      kind: 'warmup',
-      share,
-      target: {},
-      values: { ...first, reps },
-    };
-  });
+function warmups(
+  { id, warmupSets = 0 }: Prescription,
+  first: SetValues,
+  standing: ExerciseStanding,
+): RunningSet[] {
+  return proposeWarmups(warmupSets, first, standing).map((warmup, nth) => ({
+    ...UNTOUCHED,
+    ...warmup,
+    id: `${id}:w${nth + 1}`,
+    kind: 'warmup',
+    target: {},
+  }));
 }
 
 function drops({ id, dropSets = 0 }: Prescription, values: SetValues): RunningSet[] {
@@ -100,14 +105,15 @@ export function beginExercise(
       kind: isAmong(prescription.toFailure) ? 'failure' : undefined,
       target: { ...target, amrap: isAmong(prescription.amrap) },
       values: pick(values, setFields(exercise)),
+      proposedKg: values.weightKg,
     };
   });
   const sets = [
-    ...warmups(prescription, working[0]?.values ?? {}),
+    ...warmups(prescription, working[0]?.values ?? {}, standing),
     ...working,
     ...drops(prescription, working.at(-1)?.values ?? {}),
   ];
-  const reps = Math.min(...targets.map(({ targetReps = 0 }) => targetReps));
+  const reps = fewestReps(prescription);
   return {
     prescription,
     exercise,
@@ -122,6 +128,7 @@ export function beginExercise(
 }
 
 export function beginWorkout(outline: WorkoutOutline, start: Start): RunningWorkout {
+  const namesakes = namesakesOf(outline.title, start.logs, start.today);
   const workout: RunningWorkout = {
     id: start.id,
     date: start.today,
@@ -133,7 +140,7 @@ export function beginWorkout(outline: WorkoutOutline, start: Start): RunningWork
     isMeantToFollow: outline.followAlong,
     exercises: outline.items.flatMap((item) => {
       const standing = start.standingAt(item.exerciseId);
-      return standing ? beginExercise(item, standing) : [];
+      return standing ? beginExercise(item, withLastTime(standing, item, namesakes)) : [];
     }),
     openId: null,
     countdown: null,

@@ -10,11 +10,11 @@ import { toShown } from '../../units/units.ts';
 import { workoutLogs } from '../log.ts';
 import { setsPerMuscle } from '../muscles.ts';
 import { USUAL_RACKS } from '../rack.ts';
-import { itemOf } from '../routine.ts';
+import { itemOf, itemsAfter } from '../routine.ts';
 import { beginWorkout } from './begin.ts';
 import { exerciseToCorrect } from './checks.ts';
 import { secondsLeft, timeSet } from './countdown.ts';
-import { swapExercise } from './exercises.ts';
+import { represcribe, swapExercise } from './exercises.ts';
 import { catchUp, followAlong } from './follow-along.ts';
 import { fromLog, loggedExercises, toLog } from './logging.ts';
 import { carryWeight, typeInSet } from './sets.ts';
@@ -55,6 +55,7 @@ function begin(items, { logs = [], now = start, ...standing } = {}) {
       id: 'log',
       now,
       today: toDay('2027-03-01'),
+      logs,
       standingAt: () => ({ exercise: squat, record, rack, ...standing }),
     },
   );
@@ -155,6 +156,59 @@ describe('logging', () => {
       rack,
     });
     assert.deepEqual([setsOf(swapped), setsOf(swapped, 1)], ['100×5', 'undefined×5 undefined×5']);
+  });
+});
+
+/** A log of sets written as "w20×10 100×5", where w marks a warm-up. */
+function logOf(title, written, daysAgo = 1) {
+  const sets = written.split(' ').map((set, nth) => {
+    const [weightKg, reps] = set.replace('w', '').split('×').map(Number);
+    return { id: `${nth}`, kind: set.startsWith('w') ? 'warmup' : undefined, weightKg, reps };
+  });
+  const startedAt = after(-daysAgo * 86_400);
+  const exercises = [{ ...squat, id: 'a', exerciseId: 'squat', sets }];
+  return { id: title, title, startedAt, date: startedAt.slice(0, 10), exercises };
+}
+
+describe("a lifter's own ways", () => {
+  const heavy = { targetReps: 3, warmupSets: 2 };
+  const legs = logOf('Legs', 'w20×10 w140×2 190×3 170×3 170×3', 7);
+
+  test('their warm-ups come back, and a heavier top set leaves the back-off sets alone', () => {
+    const workout = type(begin(heavy, { logs: [legs] }), 'a:1', 195);
+    assert.equal(setsOf(workout), '20×10 140×2 195×3 170×3 170×3');
+    assert.match(setsOf(type(workout, 'a:2', 175)), /195×3 175×3 175×3$/);
+  });
+
+  test("warm-ups follow today's weight if they were never chosen, or would be heavier than it", () => {
+    for (const log of [legs, logOf('Legs', 'w20×5 w40×3 50×3')]) {
+      const workout = begin({ ...heavy, sets: 1, weightKg: 100 }, { logs: [log] });
+      assert.equal(setsOf(workout), '40×5 80×3 100×3');
+    }
+  });
+
+  test("a heavy day starts from the last heavy day's weights, not a light day's in between", () => {
+    const between = (sets, earlier = legs) =>
+      setsOf(begin({ targetReps: 3 }, { logs: [earlier, logOf('Other', sets)] }));
+    assert.equal(between('120×8'), '190×3 170×3 170×3');
+    assert.equal(between('192.5×3'), '192.5×3 192.5×3 192.5×3');
+    assert.equal(between('120×8', logOf('Legs', '60×3', 400)), '120×3 120×3 120×3');
+  });
+
+  test('warm-ups that were passed over are not counted as left to do', () => {
+    assert.deepEqual(progressOf(toggleSet(begin(heavy), 'a:w1', start)), { done: 1, total: 5 });
+    assert.deepEqual(progressOf(toggleSet(begin(heavy), 'a:1', start)), { done: 1, total: 3 });
+  });
+
+  test('a routine takes a changed rest, and keeps its RPE and what was left out', () => {
+    const workout = toggleSet(begin([{}, { rpe: 8 }]), 'b:1', start);
+    const items = workout.exercises.map((each) => each.prescription);
+    assert.equal(itemsAfter({ items }, toLog(workout, start)), undefined);
+    const log = toLog(represcribe(workout, 'b', { restSeconds: 240 }), start);
+    assert.partialDeepStrictEqual(itemsAfter({ items }, log), [
+      { id: 'a', restSeconds: 90 },
+      { id: 'b', sets: 3, rpe: 8, restSeconds: 240 },
+    ]);
   });
 });
 

@@ -2,7 +2,7 @@ import { isEqual, omit, pick } from 'es-toolkit';
 import type { Exercise } from '../../exercises/exercise.ts';
 import { parseQuantity } from '../../units/quantity.ts';
 import type { UnitSystem } from '../../units/units.ts';
-import { loadableKg, type Rack } from '../rack.ts';
+import { type Rack, shareKg } from '../rack.ts';
 import { isWorking, MAX_SETS_PER_EXERCISE, quantityOf, type SetField } from '../set.ts';
 import { locate, type RunningSet, type RunningWorkout, withExercise, withSet } from './workout.ts';
 
@@ -24,11 +24,7 @@ export function withShares(sets: RunningSet[], exercise: Exercise, rack: Rack): 
   return sets.map((set) => {
     const fullKg = working.at(set.kind === 'warmup' ? 0 : -1)?.values.weightKg;
     if (!set.share || set.doneAt || !fullKg) return set;
-    return withValue(
-      set,
-      'weightKg',
-      Math.min(fullKg, loadableKg(fullKg * set.share, exercise, rack)),
-    );
+    return withValue(set, 'weightKg', shareKg(fullKg, set.share, exercise, rack));
   });
 }
 
@@ -52,12 +48,12 @@ export function typeInSet(
   return withSet(workout, setId, () => set);
 }
 
-function loadOf({ target }: RunningSet): object {
-  return pick(target, ['weightKg', 'percentOfMax', 'rpe', 'targetReps']);
+function loadOf({ target, proposedKg }: RunningSet): object {
+  return { ...pick(target, ['weightKg', 'percentOfMax', 'rpe', 'targetReps']), proposedKg };
 }
 
 /**
- * Gives a working set's weight to those after it that are prescribed alike and not yet done. It
+ * Gives a working set's weight to those after it that began alike and are not yet done. It
  * waits until the field is left, or a mistyped 6000 would leave 600 in all of them.
  */
 export function carryWeight(workout: RunningWorkout, setId: string, rack: Rack): RunningWorkout {
@@ -81,6 +77,7 @@ function copyOf(set: RunningSet | undefined, id: string): RunningSet {
     id,
     target: { ...set?.target, amrap: false },
     values: set?.values ?? {},
+    proposedKg: set?.proposedKg,
     unreadable: {},
     doneAt: null,
   };

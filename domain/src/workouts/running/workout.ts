@@ -5,11 +5,13 @@ import type { Day } from '../../time/day.ts';
 import type { Instant } from '../../time/instant.ts';
 import type { LoggedExercise } from '../log.ts';
 import type { Advice } from '../proposal.ts';
-import type { LoggedSet, SetField, SetValues } from '../set.ts';
+import { isWorking, type LoggedSet, type SetField, type SetValues } from '../set.ts';
 
 export interface RunningSet extends Pick<LoggedSet, 'id' | 'kind' | 'rpe'> {
   target: SetTarget & { amrap?: boolean };
   values: SetValues;
+  /** The weight that it began with, which tells a top set from its back-off sets. */
+  proposedKg?: number;
   /** A warm-up's or drop's part of the working weight, which it follows until one is typed. */
   share?: number;
   /** What was typed where it could not be read, kept so that it is still there to correct. */
@@ -93,10 +95,16 @@ export function withSet(
   }));
 }
 
+/** Warm-ups that were passed over are no longer owed once the work has begun. */
+function countedSets({ sets }: RunningExercise): RunningSet[] {
+  const hasBegun = sets.some((set) => set.doneAt && isWorking(set));
+  return hasBegun ? sets.filter((set) => set.doneAt || set.kind !== 'warmup') : sets;
+}
+
 export function progressOf({ exercises }: Pick<RunningWorkout, 'exercises'>): {
   done: number;
   total: number;
 } {
-  const sets = exercises.flatMap((exercise) => exercise.sets);
+  const sets = exercises.flatMap(countedSets);
   return { done: sets.filter((set) => set.doneAt).length, total: sets.length };
 }
