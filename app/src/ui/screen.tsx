@@ -112,9 +112,9 @@ export function Screen({
 }
 
 /** Scrolling content for one section of a screen that is set to `fill`. */
-export function Section({ children, ref }: Pick<FormScrollProps, 'children' | 'ref'>): ReactNode {
+export function Section({ children, ...props }: FormScrollProps): ReactNode {
   return (
-    <FormScroll ref={ref}>
+    <FormScroll {...props}>
       <Stack style={{ paddingBottom: 24 + useSafeAreaInsets().bottom }}>{children}</Stack>
     </FormScroll>
   );

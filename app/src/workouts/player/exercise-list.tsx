@@ -12,6 +12,7 @@ import { useFirstScreen, useHasPainted } from '../../ui/use-first-screen.ts';
 import { AddExercise } from './choose-exercise.tsx';
 import { ClosedExercise } from './closed-exercise.tsx';
 import { OpenExercise } from './open-exercise.tsx';
+import { RevealContext, useReveal } from './use-reveal.ts';
 import { useWorkout } from './use-workout.ts';
 
 /** Leaves the exercise before the open one in sight. */
@@ -29,6 +30,7 @@ export function ExerciseList({
 }): ReactNode {
   const { t } = useTranslation();
   const scroll = useRef<Scroller>(null);
+  const [reveal, scrolling] = useReveal(scroll);
   const opened = useRef<string[]>([]);
   const items =
     useWorkout(({ exercises }) => exercises.map(({ prescription }) => prescription)) ?? [];
@@ -47,7 +49,7 @@ export function ExerciseList({
   }
 
   return (
-    <Section ref={scroll}>
+    <Section ref={scroll} {...scrolling}>
       {header}
       {items.length === 0 && (
         <Empty
@@ -62,7 +64,9 @@ export function ExerciseList({
             key={id}
             onLayout={({ nativeEvent }) => bringIntoSight(nativeEvent.layout, id, index === 0)}
           >
-            <OpenExercise itemId={id} tag={tags.get(id)} />
+            <RevealContext value={reveal}>
+              <OpenExercise itemId={id} tag={tags.get(id)} />
+            </RevealContext>
           </View>
         ) : (
           <ClosedExercise key={id} itemId={id} tag={tags.get(id)?.label} />

@@ -45,7 +45,7 @@ export function SetInput({ set, field, exercise, invalid }: Props): ReactNode {
           change((workout) => carryWeight(workout, set.id, ownRack(client)));
         setTyping(undefined);
       }}
-      style={[styles.wide, styles.input, set.doneAt !== null && styles.clear]}
+      style={[styles[field], styles.input, set.doneAt !== null && styles.clear]}
     />
   );
 }

@@ -2,13 +2,14 @@ import { vouchFor } from '@coached/domain/workouts/running/checks';
 import type { SetLine } from '@coached/domain/workouts/running/lines';
 import { toggleSet } from '@coached/domain/workouts/running/tick';
 import { SET_QUANTITIES } from '@coached/domain/workouts/set';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../ui/banner.tsx';
 import { FieldError } from '../../ui/field.tsx';
 import { useAmounts } from '../../units/use-amounts.ts';
 import { useSetStyles } from './set-styles.ts';
+import { RevealContext } from './use-reveal.ts';
 import { useChange } from './use-workout.ts';
 
 interface Props {
@@ -21,6 +22,8 @@ export function SetObstacle({ set, obstacle: { kind, field, error, most } }: Pro
   const { t } = useTranslation();
   const change = useChange();
   const amounts = useAmounts();
+  const view = useRef<ComponentRef<typeof View>>(null);
+  const reveal = use(RevealContext);
   const amount = (value = 0): string => amounts.full(value, SET_QUANTITIES[field].dimension);
 
   function vouch(): void {
@@ -31,7 +34,7 @@ export function SetObstacle({ set, obstacle: { kind, field, error, most } }: Pro
   }
 
   return (
-    <View style={useSetStyles().under}>
+    <View ref={view} style={useSetStyles().under} onLayout={() => reveal(view.current)}>
       {kind === 'doubted' ? (
         <Banner
           tone="gold"

@@ -73,21 +73,24 @@ export const SetRow = memo(function SetRow({
     >
       <Row gap={4}>
         <SetMark itemId={itemId} setId={set.id} kind={set.kind} number={number} />
-        <Row gap={4} grow>
-          <Stack gap={0} style={styles.past}>
-            <Caption figures>{last ? setText(last, exercise, 'bare') : t('app.none')}</Caption>
-            {series === 'working' && (columns.hasTargets || set.target.amrap) && (
-              <Text variant="tag" color="accent" figures>
-                {targetText(set.target)}
-              </Text>
-            )}
-          </Stack>
-          {line.isBest && (
-            <Box accessible role="img" aria-label={t('workouts.player.newBest')}>
-              <Icon glyph={Trophy} color="gold" size={16} />
-            </Box>
+        <Stack gap={0} grow>
+          <Caption figures>{last ? setText(last, exercise, 'bare') : t('app.none')}</Caption>
+          {series === 'working' && (columns.hasTargets || set.target.amrap) && (
+            <Text variant="tag" color="accent" figures>
+              {targetText(set.target)}
+            </Text>
           )}
-        </Row>
+        </Stack>
+        {line.isBest && (
+          <Box
+            accessible
+            role="img"
+            aria-label={t('workouts.player.newBest')}
+            style={styles.trophy}
+          >
+            <Icon glyph={Trophy} color="gold" size={14} />
+          </Box>
+        )}
         {columns.hasTimer && !isDone && (
           <IconButton
             label={t('workouts.player.startTimer')}

@@ -2,12 +2,15 @@ import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
 
 /** The columns of the table of sets, which its headings and cells share. */
 export const useSetStyles = makeStyles((colors) => ({
-  row: { paddingLeft: 4, paddingRight: 12, paddingVertical: 4 },
+  row: { paddingRight: 8, paddingVertical: 4 },
   doneRow: { backgroundColor: colors.accentSoft },
-  past: { flexShrink: 1 },
-  under: { paddingLeft: 12 },
+  trophy: { position: 'absolute', left: 3, pointerEvents: 'none' },
+  under: { paddingLeft: 16 },
   narrow: { width: TARGET },
-  wide: { width: 64 },
+  weightKg: { width: 62 },
+  reps: { width: TARGET },
+  seconds: { width: 64 },
+  distanceMeters: { width: 64 },
   square: {
     width: TARGET,
     height: TARGET,

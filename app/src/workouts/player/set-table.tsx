@@ -47,7 +47,9 @@ export function SetTable({
   const itemId = prescription.id;
   const isLive = useWorkout(({ mode }) => mode) !== 'correction';
   const logsRpe = useSelected((client) => ownSettings(client).logsRpe);
-  const holdsRpe = useRunningExercise(itemId, ({ sets }) => sets.some(({ rpe }) => rpe));
+  const holdsRpe = useRunningExercise(itemId, ({ sets, lastSets }) =>
+    [...sets, ...lastSets].some(({ rpe }) => rpe),
+  );
   const hasRpe = holdsRpe || logsRpe || termsOf(prescription).includes('rpe');
   const hasTimer = isLive && exercise.measure === 'time';
   return (
@@ -59,7 +61,7 @@ export function SetTable({
         <Caption grow>{isLive && t('workouts.player.lastTime')}</Caption>
         {hasTimer && <Box style={styles.narrow} />}
         {setFields(exercise).map((field) => (
-          <Caption key={field} centered style={styles.wide}>
+          <Caption key={field} centered style={styles[field]}>
             <FieldHeading field={field} exercise={exercise} />
           </Caption>
         ))}
