@@ -11,7 +11,7 @@ interface FoodWords {
   macros(macros: Macros): string;
   dish(dish: Pick<Dish, 'ingredients' | 'typed'>): string;
   kcal(macros: Macros): string;
-  /** In grams, and in portions too where it comes to a round number of them. */
+  /** By weight, and in portions too where it comes to a round number of them. */
   amount(ingredient: Ingredient): string;
   traits(traits: readonly Trait[]): string;
 }
@@ -32,7 +32,7 @@ export function useFoodWords(): FoodWords {
     dish: (dish) => macros(macrosOf(dish)),
     kcal: ({ kcal }) => (isShown ? amounts.full(kcal, 'energy', 0) : ''),
     amount({ food: { portion }, grams }) {
-      const weight = amounts.full(grams, 'grams', 1);
+      const weight = amounts.full(grams, 'food', 1);
       const count = portion ? grams / portion.grams : NaN;
       if (!portion || !Number.isInteger(count * 2)) return weight;
       return facts(

@@ -1,5 +1,11 @@
 import { formatClock } from '@coached/domain/units/clock';
-import { type Dimension, toShown, type UnitSystem, unitOf } from '@coached/domain/units/units';
+import {
+  type Dimension,
+  dimensionFor,
+  toShown,
+  unitOf,
+  type UnitSystem,
+} from '@coached/domain/units/units';
 import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +51,7 @@ export function useAmounts(): Amounts {
         if (dimension === 'duration' && value >= 60) return formatClock(value);
         if (dimension === 'reps' || dimension === 'sets')
           return t(`units.${dimension}`, { count: value });
-        const shown = dimension === 'distance' && value < 1000 ? 'shortDistance' : dimension;
+        const shown = dimensionFor(value, dimension);
         const amount = grouped.format(toShown(value, unitOf(shown, system), decimals));
         return t('units.amount', { amount, symbol: symbol(shown) });
       },

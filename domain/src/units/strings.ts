@@ -10,6 +10,7 @@ export const units = {
     mi: 'mi',
     kcal: 'kcal',
     g: 'g',
+    oz: 'oz',
     percent: '%',
     reps: 'reps',
     sets: 'sets',

@@ -3,7 +3,7 @@ import { round } from 'es-toolkit';
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
-/** How many of the stored unit (kilograms, centimetres, metres) each shown unit is. */
+/** How many of the stored unit (kilograms, centimetres, metres, grams) each shown unit is. */
 const SIZES = {
   kg: 1,
   lb: 0.45359237,
@@ -14,6 +14,7 @@ const SIZES = {
   mi: 1609.344,
   kcal: 1,
   g: 1,
+  oz: 28.349523125,
   percent: 1,
   reps: 1,
   sets: 1,
@@ -34,6 +35,7 @@ const UNITS = {
   shortDistance: { metric: 'm', imperial: 'm' },
   energy: { metric: 'kcal', imperial: 'kcal' },
   grams: { metric: 'g', imperial: 'g' },
+  food: { metric: 'g', imperial: 'oz' },
   percent: { metric: 'percent', imperial: 'percent' },
   reps: { metric: 'reps', imperial: 'reps' },
   sets: { metric: 'sets', imperial: 'sets' },
@@ -44,6 +46,12 @@ export type Dimension = keyof typeof UNITS;
 
 export function unitOf(dimension: Dimension, system: UnitSystem): Unit {
   return UNITS[dimension][system];
+}
+
+/** Nobody runs 0.06 miles, or weighs out 0.1 oz of paprika. */
+export function dimensionFor(stored: number, dimension: Dimension): Dimension {
+  if (dimension === 'distance' && stored < SIZES.km) return 'shortDistance';
+  return dimension === 'food' && stored < SIZES.oz ? 'grams' : dimension;
 }
 
 export function toStored(shown: number, unit: Unit): number {

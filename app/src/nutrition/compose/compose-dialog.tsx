@@ -82,7 +82,13 @@ export function ComposeDialog({ title, from, onDone, onClose }: Props): ReactNod
       actions={way === 'foods' || way === 'numbers' ? action : undefined}
     >
       <Segmented label={t('nutrition.compose.ways')} options={ways} value={way} onChange={setWay} />
-      {way === 'foods' && <IngredientsEditor ingredients={ingredients} onChange={setIngredients} />}
+      {way === 'foods' && (
+        <IngredientsEditor
+          ingredients={ingredients}
+          autoFocus={ingredients.length === 0}
+          onChange={setIngredients}
+        />
+      )}
       {way === 'foods' && ingredients.length > 1 && (
         <TextField
           label={t('nutrition.compose.optionalName')}

@@ -16,7 +16,12 @@ import { useFoodWords } from '../use-food-words.ts';
 import { OwnFoodDialog } from './own-food-dialog.tsx';
 import { useFoodSearch } from './use-food-search.ts';
 
-export function FoodFinder({ onPick }: { onPick: (food: Food) => void }): ReactNode {
+interface Props {
+  autoFocus?: boolean;
+  onPick: (food: Food) => void;
+}
+
+export function FoodFinder({ autoFocus, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useFoodWords();
   const [query, setQuery] = useState('');
@@ -33,6 +38,7 @@ export function FoodFinder({ onPick }: { onPick: (food: Food) => void }): ReactN
       <SearchField
         label={t('nutrition.compose.searchFoods')}
         value={query}
+        autoFocus={autoFocus}
         onChangeText={setQuery}
       />
       {state === 'offline' && <Caption>{t('nutrition.compose.offline')}</Caption>}

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { QuantityField } from '../../units/quantity-field.tsx';
 import { useFoodWords } from '../use-food-words.ts';
@@ -22,27 +22,29 @@ const styles = StyleSheet.create({ card: { padding: 12 }, buttons: { marginTop: 
 
 interface Props {
   ingredients: Ingredient[];
+  autoFocus?: boolean;
   /** An amount that cannot be read is given as NaN. */
   onChange: (ingredients: Ingredient[]) => void;
 }
 
-export function IngredientsEditor({ ingredients, onChange }: Props): ReactNode {
+export function IngredientsEditor({ ingredients, autoFocus, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useFoodWords();
   return (
     <>
-      <FoodFinder onPick={(food) => onChange(withPortions(ingredients, food, 1))} />
+      <FoodFinder
+        autoFocus={autoFocus}
+        onPick={(food) => onChange(withPortions(ingredients, food, 1))}
+      />
       {ingredients.map((ingredient) => {
         const { food, grams } = ingredient;
         const { name } = food;
         return (
           <Card key={food.id} role="group" aria-label={name} gap={4} style={styles.card}>
-            <Row>
-              <Text variant="label" grow>
-                {name}
-              </Text>
-              {grams > 0 && <Caption>{words.amount(ingredient)}</Caption>}
-            </Row>
+            <Stack gap={0}>
+              <Text variant="label">{name}</Text>
+              <Caption>{grams > 0 ? words.amount(ingredient) : t('app.none')}</Caption>
+            </Stack>
             <Row top>
               <QuantityField
                 inForm
