@@ -6,5 +6,10 @@ export function deviceTimezone(): string {
 }
 
 export function deviceUnits(): UnitSystem {
-  return getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric';
+  const [{ measurementSystem, regionCode }] = getLocales();
+  // A browser does not say, and many far from America are set to its English.
+  const isAmerican = measurementSystem
+    ? measurementSystem === 'us'
+    : regionCode === 'US' && deviceTimezone().startsWith('America/');
+  return isAmerican ? 'imperial' : 'metric';
 }
