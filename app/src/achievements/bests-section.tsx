@@ -1,5 +1,5 @@
 import type { ExerciseRecord } from '@coached/domain/achievements/record';
-import { sortBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
@@ -64,7 +64,7 @@ export function BestsSection(): ReactNode {
   return (
     <List
       spaced
-      items={sortBy(records, ['name'])}
+      items={orderBy(records, ['lastStartedAt', 'name'], ['desc', 'asc'])}
       renderItem={(record) => <RecordCard record={record} />}
       empty={
         <Empty

@@ -1,5 +1,5 @@
 import { areTwins } from '@coached/domain/devices/duplicates';
-import { countableSpan } from '@coached/domain/devices/workout';
+import { countableAs, countableSpan } from '@coached/domain/devices/workout';
 import { completedIds, type WorkoutLog } from '@coached/domain/workouts/log';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Watch from 'lucide-react-native/icons/watch';
@@ -40,8 +40,10 @@ function Counting({ log }: { log: WorkoutLog }): ReactNode {
   useShelf(scope, 'scheduledWorkouts', from, through);
   useShelf(scope, 'workoutLogs', from, through);
   const [isChoosing, setChoosing] = useState(false);
-  const planned = usePlan().workouts.find(({ id }) => id === log.scheduledWorkoutId);
-  if (!planned && !isViewer) return null;
+  const { workouts } = usePlan();
+  const planned = workouts.find(({ id }) => id === log.scheduledWorkoutId);
+  const canCount = isViewer && countableAs(workouts, log.date).length > 0;
+  if (!planned && !canCount) return null;
   return (
     <>
       <ListRow

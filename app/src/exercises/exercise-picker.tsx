@@ -15,6 +15,7 @@ interface Props {
   /** Whose exercises are offered beside the library's. */
   scope?: Scope;
   label?: string;
+  autoFocus?: boolean;
   mostMatches?: number;
   /** Shown until something is typed. */
   suggestions?: readonly ExerciseGroup[];
@@ -27,6 +28,7 @@ interface Props {
 export function ExercisePicker({
   scope = LIBRARY,
   label,
+  autoFocus,
   mostMatches = 5,
   suggestions = [],
   onPick,
@@ -51,6 +53,7 @@ export function ExercisePicker({
       <SearchField
         label={label ?? t('exercises.add')}
         value={query}
+        autoFocus={autoFocus}
         onChangeText={setQuery}
         blurOnSubmit={false}
         onSubmitEditing={() => pick(matches[0])}

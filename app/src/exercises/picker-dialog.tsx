@@ -40,6 +40,7 @@ export function PickerDialog({ title, suggestions, onPick, onClose }: Props): Re
       <ExercisePicker
         scope={scope}
         label={t('workouts.ownExercise.search')}
+        autoFocus={suggestions.every(({ exercises }) => exercises.length === 0)}
         mostMatches={MOST_MATCHES}
         suggestions={suggestions}
         onPick={pick}

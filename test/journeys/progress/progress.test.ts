@@ -18,7 +18,7 @@ import {
   text,
   untilSynced,
 } from '../../harness/steps.ts';
-import { chooseFromLibrary, compareFirstAndLast } from './steps.ts';
+import { chooseFromLibrary } from './steps.ts';
 
 test("measurements are added, corrected and deleted offline, in pounds, and beat a device's", async ({
   open,
@@ -100,7 +100,7 @@ test('a photo added offline is upright with no location, survives a restart, and
   await untilSynced(page);
 
   const desk = await open(coach, `/clients/${client.userId}/photos`);
-  await compareFirstAndLast(desk);
+  await button(desk, 'Compare').click();
   await expect(desk.getByRole('group').locator('img')).toHaveCount(2);
   await expect(group(desk, 'Time between')).toContainText('90 days');
   await expect(group(desk, 'Weight change')).toContainText('−3.5 kg');

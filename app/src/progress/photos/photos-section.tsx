@@ -46,8 +46,11 @@ export function PhotosSection(): ReactNode {
   const [comparing, setComparing] = useState<string[]>();
 
   function press({ id }: ProgressPhoto): void {
-    if (!comparing) return go.to('Photo', { photoId: id, clientId });
-    const chosen = xor(comparing, [id]);
+    if (comparing) compare(xor(comparing, [id]));
+    else go.to('Photo', { photoId: id, clientId });
+  }
+
+  function compare(chosen: string[]): void {
     const [photoId, otherId] = chosen;
     setComparing(otherId ? undefined : chosen);
     if (photoId && otherId) go.to('ComparePhotos', { photoId, otherId, clientId });
@@ -69,7 +72,9 @@ export function PhotosSection(): ReactNode {
             <Button
               label={t('progress.photos.compare')}
               icon={Columns}
-              onPress={() => setComparing([])}
+              onPress={() =>
+                compare(isComplete && photos.length === 2 ? photos.map(({ id }) => id) : [])
+              }
             />
           )}
         </Row>

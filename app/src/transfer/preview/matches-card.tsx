@@ -75,6 +75,7 @@ export function MatchesCard({ named, changed, onChange }: Props): ReactNode {
           <ExercisePicker
             scope={scope}
             label={t('transfer.matches.search')}
+            autoFocus
             mostMatches={20}
             onPick={(match) => settle(opened, match)}
           />
