@@ -19,7 +19,7 @@ import { range } from 'es-toolkit';
 import { newDisk, openDevice, until } from '../harness/device.ts';
 import { newPerson, type TestPerson } from '../harness/people.ts';
 import { serverForFile } from '../harness/suite.ts';
-import { enroll, sampleProgram, squatLog } from '../harness/training.ts';
+import { enroll, sampleProgram, saveLog, squatLog } from '../harness/training.ts';
 
 const server = await serverForFile();
 const { db } = server.services;
@@ -92,6 +92,21 @@ test('the third failure marks an item failed; it outlives a restart, and goes on
   );
   await restarted.sync();
   assert.deepEqual([log.state(restarted), await logsOnServer(client)], ['synced', 1]);
+});
+
+test('a failed workout arrives ahead of a later one, and so keeps the badge that it earned', async () => {
+  const client = await newPerson(server, 'client');
+  await saveLog(client, squatLog('2027-02-01', [[60, 5]]));
+  const network = faultyNetwork(() => Promise.reject(new Error('One bar of signal')));
+  const device = await openDevice(server, client, { network });
+  const logs = ['2027-02-08', '2027-02-15'].map((date) => squatLog(date, [[65, 5]]));
+  for (const log of logs)
+    await device.command((command) => command.create(client.scope, 'workoutLogs', log));
+  await syncTimes(device, 3);
+
+  network.fault = undefined;
+  await device.sync();
+  assert.partialDeepStrictEqual(device.rows(client.scope, 'badges'), [{ earnedBy: logs[0].id }]);
 });
 
 test('being offline, told to slow down or told to update only waits', async () => {

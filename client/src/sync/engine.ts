@@ -1,7 +1,7 @@
 import { accountDeleted } from '@coached/domain/accounts/deletion-routes';
 import { isRefusal, Refusal } from '@coached/domain/contract/problem';
 import type { Scope } from '@coached/domain/sync/scope';
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { NoAnswer } from '../api.ts';
 import { StorageFailure } from '../storage/failure.ts';
@@ -61,6 +61,9 @@ export function createEngine(device: Device, following: Following, onStatus: () 
 
   /** One page at a time, so that a new write does not wait behind years of history. */
   async function round(): Promise<void> {
+    // What failed gets a head start, or a later workout would take an earlier one's badge. Any
+    // fault here is met again below.
+    await push(device, 'failed', new Set()).catch(noop);
     const tried = new Set<string>();
     let more = true;
     while (more && !isHalting) {
