@@ -1,17 +1,25 @@
 import { notFound } from '@coached/domain/contract/problem';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../accounts/person.tsx';
 import { ForPerson } from '../../coaching/for-person.tsx';
+import { ExerciseRows } from '../../exercises/exercise-rows.tsx';
+import { useExercises } from '../../exercises/use-exercises.ts';
 import { AwaitedScreen, DeadEnd } from '../../navigation/dead-end.tsx';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
+import { useGo } from '../../navigation/use-go.ts';
 import { useShelf, useShelvedRow } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { usePlan } from './use-plan.ts';
 import { WorkoutCard } from './workout-card.tsx';
 
 function Planned({ workoutId }: { workoutId: string }): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
   const dates = useDates();
-  const { scope, today, isViewer, displayName } = usePerson();
+  const { scope, today, clientId, isViewer, displayName } = usePerson();
+  const exercises = useExercises(scope);
   const row = useShelvedRow(scope, 'scheduledWorkouts', workoutId);
   useShelf(scope, 'workoutLogs', row?.date ?? today);
   const workout = usePlan().workouts.find(({ id }) => id === workoutId);
@@ -23,6 +31,11 @@ function Planned({ workoutId }: { workoutId: string }): ReactNode {
       width="form"
     >
       <WorkoutCard workout={workout} />
+      <ExerciseRows
+        title={t('workouts.exercise.cues')}
+        exercises={uniq(workout.items.flatMap(({ exerciseId }) => exercises.get(exerciseId) ?? []))}
+        onPress={({ id }) => go.to('Exercise', { exerciseId: id, clientId })}
+      />
     </DetailScreen>
   );
 }
