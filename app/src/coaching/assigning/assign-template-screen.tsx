@@ -22,13 +22,13 @@ import { useGo } from '../../navigation/use-go.ts';
 import { TemplateList } from '../../nutrition/planning/template-list.tsx';
 import { Answered } from '../../sync/answered.tsx';
 import { useCall } from '../../sync/use-call.ts';
+import { WithRow } from '../../sync/with-row.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ErrorBanner } from '../../ui/failure.tsx';
 import { FormPicker, useSchemaForm } from '../../ui/form.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { toast } from '../../ui/toast';
-import { WithOwn } from './with-own.tsx';
 
 const KINDS = {
   habit: { entity: 'habitTemplates', Templates: HabitTemplateList, New: NewHabit },
@@ -125,9 +125,9 @@ export function AssignTemplateScreen({
   const { entity, Templates, New } = KINDS[kind];
   if (templateId)
     return (
-      <WithOwn entity={entity} id={templateId}>
+      <WithRow own entity={entity} id={templateId}>
         {({ title }) => <Recipients kind={kind} templateId={templateId} title={title} to={to} />}
-      </WithOwn>
+      </WithRow>
     );
   return (
     <DetailScreen title={t(`coaching.assign.titles.${kind}`)} actions={<New />} width="form" fill>
