@@ -55,13 +55,15 @@ function settle(): void {
   const screen = usableIn(document, SCREEN).at(-1);
   if (!screen) return;
   const title = screen.dataset.screen ?? '';
-  const isNew = screen !== shown?.screen || title !== shown.title;
+  // A title that follows what is being typed is no news.
+  const isNew =
+    screen !== shown?.screen || (title !== shown.title && !focused?.matches('input:focus'));
+  if (title !== shown?.title) document.title = title;
   shown = { screen, title };
-  if (isNew) document.title = title;
 
   const dialog = usableIn(document, DIALOG).at(-1);
   if (focused && !isUsable(focused)) refugeIn(dialog ?? screen, isNew && !dialog)?.focus(IN_PLACE);
-  else if (!isNew || dialog || focused?.matches('input:focus')) return;
+  else if (!isNew || dialog) return;
   else if (focused && screen.contains(focused)) announce(title);
   else headingOf(screen)?.focus(IN_PLACE);
 }

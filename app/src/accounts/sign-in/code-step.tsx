@@ -54,6 +54,7 @@ export function CodeStep({ applicant, onVerified, onBack }: Props): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onChange={isWrong ? enter.reset : undefined}
         onSubmitEditing={submit}
       />
       {needsRole && (

@@ -14,6 +14,7 @@ export interface Face {
   plan: WatchPlan;
   outbox: WatchEvent[];
   isInReach: boolean;
+  steps?: number;
   session?: { workout: WatchWorkout; startedAt: Instant; restEndsAt?: Instant };
 }
 
@@ -41,7 +42,10 @@ function turn(face: Face, field: string, clicks: number): void {
 export const FACE_CONTROLS: Record<string, (face: Face, subject: string, now: Instant) => void> = {
   up: (face, field) => turn(face, field, 1),
   down: (face, field) => turn(face, field, -1),
-  steps: (face, count, now) => note(face, now, { steps: Number(count) }),
+  steps(face, count, now) {
+    face.steps = Number(count);
+    note(face, now, { steps: face.steps });
+  },
   reach(face) {
     face.isInReach = !face.isInReach;
   },

@@ -47,6 +47,7 @@ function draw(face: Face, now: Instant): string {
       `<b>${line(workout?.title ?? word('restDay'))}</b>`,
       workout !== undefined &&
         (workout.state === 'finished' ? line(word('finished')) : button(word('start'), 'start')),
+      `<p>${escape(word('steps'))} ${face.steps?.toLocaleString('en') ?? '—'}</p>`,
       `<p>${escape(word('habits'))}</p>`,
       ...habitsOn(face).map(({ id, title, done }) =>
         button(`${done ? '✓' : '○'} ${title}`, 'habit', id),
