@@ -33,6 +33,7 @@ test('with only a keyboard, the focus is never lost and what happens is said', a
 
   await test.step('Enter in a form shows its fault, and then saves', async () => {
     await use(button(page, 'Add habit'));
+    await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
     await use(field(page, 'Name'));
     await expect(field(page, 'Name')).toHaveAccessibleDescription('Fill this in.');
     await keyboard.type('Stretch');
@@ -58,6 +59,14 @@ test('with only a keyboard, the focus is never lost and what happens is said', a
     await expect(page.getByRole('tab', { name: 'Badges', selected: true })).toBeFocused();
   });
 
-  await say(coach, scope, 'Well done');
-  await hear(page, 'Casey Coach wrote: Well done');
+  await test.step('a message is read out, and Tab passes the conversation to answer it', async () => {
+    await say(coach, scope, 'Well done');
+    await hear(page, 'Casey Coach wrote: Well done');
+    await use(button(page, /^Chat/), 'Shift+Tab');
+    await expect(heading(page, 'Chat')).toBeFocused();
+    await expect(page.getByRole('log')).toContainText('Well done');
+    await tabTo(page.getByRole('log'));
+    await keyboard.press('Tab');
+    await expect(button(page, 'Add a photo or video')).toBeFocused();
+  });
 });

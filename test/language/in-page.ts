@@ -4,7 +4,9 @@
 export function wordsInPage() {
   return [...document.body.querySelectorAll('*')]
     .filter(
-      (element) => element.checkVisibility() && !element.closest('[data-sonner-toaster], textarea'),
+      (element) =>
+        element.checkVisibility() &&
+        !element.closest('[data-sonner-toaster], #announcements, textarea'),
     )
     .flatMap((element) => [
       ...['aria-label', 'aria-valuetext', 'placeholder', 'alt'].map(
@@ -49,7 +51,9 @@ export function clippedInPage() {
 
   return [...document.body.querySelectorAll('*')]
     .filter(
-      (element) => element.checkVisibility() && !element.closest('[data-sonner-toaster], textarea'),
+      (element) =>
+        element.checkVisibility() &&
+        !element.closest('[data-sonner-toaster], #announcements, textarea'),
     )
     .flatMap((element) =>
       [...element.childNodes]

@@ -14,6 +14,11 @@ function skipRegionsWithControls(): void {
     region.tabIndex = region.querySelector(TABBABLE) ? -1 : 0;
 }
 
+/** Each message has a button. Tab goes on from the last, and Shift+Tab reaches them newest first. */
+function skipConversation(log: HTMLElement): void {
+  [...log.querySelectorAll<HTMLElement>(TABBABLE)].at(-1)?.focus({ preventScroll: true });
+}
+
 /** It does not choose, since a choice may close a dialog or load a section. */
 function moveInGroup(member: HTMLElement, event: KeyboardEvent): void {
   const members = [...(member.closest(GROUP)?.querySelectorAll<HTMLElement>(MEMBER) ?? [])];
@@ -36,9 +41,11 @@ function moveInGroup(member: HTMLElement, event: KeyboardEvent): void {
 document.addEventListener(
   'keydown',
   (event) => {
-    const { key, target } = event;
+    const { key, shiftKey, target } = event;
+    if (!(target instanceof HTMLElement)) return;
     if (key === 'Tab') skipRegionsWithControls();
-    else if (target instanceof HTMLElement && target.matches(MEMBER)) moveInGroup(target, event);
+    if (key === 'Tab' && !shiftKey && target.role === 'log') skipConversation(target);
+    if (target.matches(MEMBER)) moveInGroup(target, event);
   },
   { capture: true },
 );

@@ -12,6 +12,7 @@ import { useGo } from '../../navigation/use-go.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { useCommand } from '../../sync/use-command.ts';
 import { useRow, useRows, useShelvedRow } from '../../sync/use-rows.ts';
+import { announce } from '../../ui/announce';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Empty } from '../../ui/empty.tsx';
@@ -35,7 +36,10 @@ function Form({ round }: { round: Round }): ReactNode {
     Object.keys(faults).length > 0 ? t('checkIns.faulty') : isBlank(answers) && t('checkIns.blank');
   const sending = useMutation({
     mutationFn: () => sendCheckIn(client, round, answers),
-    onSuccess: () => go.instead('CheckInAnswer', { answerId: round.id }),
+    onSuccess() {
+      announce(t('app.finished', { action: t('checkIns.send') }));
+      go.instead('CheckInAnswer', { answerId: round.id });
+    },
   });
 
   function change(key: string, text: string): void {
