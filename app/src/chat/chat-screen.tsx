@@ -1,4 +1,3 @@
-import type { Thread } from '@coached/domain/chat/routes';
 import { partition } from 'es-toolkit';
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
@@ -22,16 +21,12 @@ import { Text } from '../ui/text.tsx';
 import { OwnCoachBadge } from './badges.tsx';
 import { ThreadRow } from './inbox.tsx';
 import { PersonThread } from './thread/thread-view.tsx';
-import { useThreads } from './use-threads.ts';
-
-function useOwnThreads(): Thread[] {
-  return useThreads().data?.threads.filter(({ role }) => role === 'client') ?? [];
-}
+import { useThreadsAs } from './use-threads.ts';
 
 function NoCoach(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const earlier = useOwnThreads();
+  const earlier = useThreadsAs('client');
   return (
     <Section>
       <Empty icon={MessageCircle} title={t('chat.noCoach')}>
@@ -51,7 +46,7 @@ function NoCoach(): ReactNode {
 function CoachLine(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const [earlier, [current]] = partition(useOwnThreads(), ({ ended }) => ended);
+  const [earlier, [current]] = partition(useThreadsAs('client'), ({ ended }) => ended);
   if (!current) return null;
   return (
     <Row gap={12}>

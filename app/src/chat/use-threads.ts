@@ -1,3 +1,4 @@
+import type { Role } from '@coached/domain/accounts/profile';
 import { attachmentOf, type ChatMessage } from '@coached/domain/chat/message';
 import { listThreads, type Thread } from '@coached/domain/chat/routes';
 import { excerpt } from '@coached/domain/strings/excerpt';
@@ -18,6 +19,10 @@ function changesThreads(event: LiveEvent): boolean {
 
 export function useThreads(): Answer<{ threads: Thread[] }> {
   return useAnswer(listThreads, {}, { live: changesThreads, remember: true });
+}
+
+export function useThreadsAs(role: Role): Thread[] {
+  return useThreads().data?.threads.filter((thread) => thread.role === role) ?? [];
 }
 
 /** A message in one line, for a list. */
