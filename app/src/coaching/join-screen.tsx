@@ -1,6 +1,4 @@
-import { addRole } from '@coached/domain/accounts/routes';
 import { acceptInvite, joinForm } from '@coached/domain/coaching/routes';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../accounts/person.tsx';
@@ -19,21 +17,12 @@ import { InviteField } from './invite-field.tsx';
 export function JoinScreen({ code = '' }: { code?: string }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const { coachId, roles } = useViewer();
+  const { coachId } = useViewer();
   const { control, handleSubmit } = useSchemaForm(joinForm, { code });
-  const add = useCall(addRole);
-  const accept = useCall(acceptInvite);
-  const joining = useMutation({
-    async mutationFn(values: { code: string }) {
-      // A coach may be invited too.
-      if (!roles.includes('client')) await add.mutateAsync({ role: 'client' });
-      await accept.mutateAsync(values);
-    },
-    onSuccess() {
-      toast.success(t('coaching.join.done'));
-      if (code) go.toTab('Today');
-      else go.back();
-    },
+  const joining = useCall(acceptInvite, () => {
+    toast.success(t('coaching.join.done'));
+    if (code) go.toTab('Today');
+    else go.back();
   });
   const submit = (): void => void handleSubmit((values) => joining.mutate(values))();
 

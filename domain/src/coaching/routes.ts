@@ -66,13 +66,13 @@ export const previewInvite = definePublicRoute({
 });
 
 export const acceptInvite = defineRoute({
-  summary: 'Use an invite code, linking the caller to its coach',
+  summary: 'Use an invite code, making the caller a client of its coach',
   method: 'POST',
   path: '/api/coach-link',
   input: joinForm,
   output: nothing,
   access: {
-    role: 'client',
+    role: 'any',
     claims: (_, userId) => [{ scope: clientScope(userId), as: ['owner'] }],
   },
 });

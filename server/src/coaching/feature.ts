@@ -1,6 +1,7 @@
 import { assignTemplate } from '@coached/domain/coaching/assignment';
 import * as routes from '@coached/domain/coaching/routes';
 import { pick } from 'es-toolkit';
+import { grantRole } from '../accounts/roles.ts';
 import { profileOf } from '../accounts/users.ts';
 import type { Feature } from '../feature.ts';
 import { handle, handlePublic } from '../http/handler.ts';
@@ -62,7 +63,10 @@ export const coaching: Feature = {
 
     handle(routes.acceptInvite, async ({ code }, { services, request, actor }) => {
       await services.limiter.spend(GUESSES_PER_NETWORK, request.ip);
-      await writeAs(services, actor, (writer) => linkByInvite(writer, actor.userId, code));
+      await writeAs(services, actor, async (writer) => {
+        await grantRole(writer, actor.userId, 'client');
+        await linkByInvite(writer, actor.userId, code);
+      });
       return {};
     }),
 

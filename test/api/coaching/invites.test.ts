@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addRole } from '@coached/domain/accounts/routes';
 import {
   acceptInvite,
   createInvite,
@@ -9,6 +8,7 @@ import {
   previewInvite,
 } from '@coached/domain/coaching/routes';
 import { DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
+import { profileOf } from '@coached/server/accounts/users';
 import { openDevice } from '../../harness/device.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
 import { refusalOf, serverForFile } from '../../harness/suite.ts';
@@ -68,10 +68,13 @@ test('a client has one coach at a time, and a refused invite stays usable', asyn
   assert.equal((await client.api.call(getCoach, {})).coach?.id, coach.userId);
 });
 
-test('nobody can coach themselves', async () => {
+test("a coach becomes a client too by another's invite, and not by their own", async () => {
   const { coach, code } = await newInvite();
-  await coach.api.call(addRole, { role: 'client' });
+  const roles = async () => (await profileOf(server.services.db, coach.userId)).roles;
   assert.equal((await refusalOf(coach.api.call(acceptInvite, { code }))).code, 'own-invite');
+  assert.deepEqual(await roles(), ['coach']);
+  await coach.api.call(acceptInvite, { code: (await newInvite()).code });
+  assert.deepEqual(await roles(), ['coach', 'client']);
 });
 
 test("when the link ends, the coach's device drops the client, who keeps history and plan", async () => {

@@ -17,7 +17,7 @@ import { createRow } from '@coached/domain/sync/change';
 import { newEmail } from '../../../harness/people.ts';
 import { sampleHabitTemplate } from '../../../harness/templates.ts';
 import { FOUNDATIONS } from '../../../harness/training.ts';
-import { type AccessCase, type Cast, CLIENTS, COACHES, EVERYONE, SIGNED_IN } from '../case.ts';
+import { type AccessCase, type Cast, COACHES, EVERYONE, SIGNED_IN } from '../case.ts';
 
 async function newCode({ anotherCoach }: Cast) {
   const { code } = await anotherCoach.api.call(routes.createInvite, {});
@@ -66,10 +66,10 @@ export const cases: AccessCase[] = [
   { route: routes.previewInvite, allowed: EVERYONE, input: newCode },
   {
     route: routes.acceptInvite,
-    allowed: CLIENTS,
-    async input(cast) {
+    allowed: SIGNED_IN,
+    async input(cast, caller) {
       await cast.owner.api.call(routes.endCoachLink, { clientId: cast.owner.userId });
-      return newCode(cast);
+      return newCode(caller === 'anotherCoach' ? { ...cast, anotherCoach: cast.coach } : cast);
     },
   },
   { route: routes.getCoach, allowed: SIGNED_IN, input: () => ({}) },
