@@ -4,13 +4,19 @@ import { addDays, toDay } from '../time/day.ts';
 import { dayOfTraining } from './training.ts';
 
 const today = toDay('2027-03-11');
-const planned = (days, more = {}) => ({ id: days, date: addDays(today, days), ...more });
+const planned = (days, more = {}) => ({
+  id: days,
+  date: addDays(today, days),
+  enrollment: { state: 'active' },
+  ...more,
+});
 const todayWith = (workouts, logs = []) => dayOfTraining(workouts, logs, today, today);
 
 test("a free day offers the last workout for three days, a program's final one too", () => {
   assert.equal(todayWith([planned(-3)]).missed.id, -3);
   for (const workouts of [
     [planned(-4)],
+    [planned(-1, { enrollment: { state: 'abandoned' } })],
     [planned(-1, { skipped: true })],
     [planned(-2), planned(-1, { done: true })],
     [planned(-1), planned(0)],

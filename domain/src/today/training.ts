@@ -19,7 +19,8 @@ function isOwed({ done, skipped }: CalendarWorkout): boolean {
 
 function justMissed(workouts: readonly CalendarWorkout[], today: Day): CalendarWorkout | undefined {
   const last = workouts.findLast(({ date }) => date < today);
-  return last && isOwed(last) && last.date >= addDays(today, -CATCH_UP_DAYS) ? last : undefined;
+  if (last?.enrollment.state !== 'active') return undefined;
+  return isOwed(last) && last.date >= addDays(today, -CATCH_UP_DAYS) ? last : undefined;
 }
 
 export function dayOfTraining(
