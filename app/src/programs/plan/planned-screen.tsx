@@ -32,7 +32,7 @@ function Planned({ workoutId }: { workoutId: string }): ReactNode {
     >
       <WorkoutCard workout={workout} />
       <ExerciseRows
-        title={t('workouts.exercise.cues')}
+        title={t('exercises.title')}
         exercises={uniq(workout.items.flatMap(({ exerciseId }) => exercises.get(exerciseId) ?? []))}
         onPress={({ id }) => go.to('Exercise', { exerciseId: id, clientId })}
       />

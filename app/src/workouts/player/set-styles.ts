@@ -4,7 +4,17 @@ import { makeStyles, RADIUS, TARGET } from '../../ui/theme.ts';
 export const useSetStyles = makeStyles((colors) => ({
   row: { paddingRight: 8, paddingVertical: 4 },
   doneRow: { backgroundColor: colors.accentSoft },
-  trophy: { position: 'absolute', left: 3, pointerEvents: 'none' },
+  // On the tick's corner, since a small phone has no column to spare.
+  trophy: {
+    position: 'absolute',
+    top: -4,
+    right: -6,
+    zIndex: 1,
+    padding: 4,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.goldSoft,
+    pointerEvents: 'none',
+  },
   under: { paddingLeft: 16 },
   narrow: { width: TARGET },
   weightKg: { width: 62 },
