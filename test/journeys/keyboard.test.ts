@@ -30,6 +30,7 @@ test('with only a keyboard, the focus is never lost and what happens is said', a
   const page = await open(client, '/', { viewport: DESKTOP });
   const { keyboard } = page;
   await expect(heading(page, 'Today')).toBeFocused();
+  await expect(page.locator('#announcements')).toBeAttached();
 
   await test.step('Enter in a form shows its fault, and then saves', async () => {
     await use(button(page, 'Add habit'));

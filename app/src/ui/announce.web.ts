@@ -1,14 +1,12 @@
 const KEPT_MS = 5000;
 
-// A live region is heard only if it was in the page before its words.
-const region = document.body.appendChild(document.createElement('div'));
-region.id = 'announcements';
-region.ariaLive = 'polite';
+/** `Root` draws it, since a live region is heard only if it was in the page before its words. */
+export const LIVE_REGION = { id: 'announcements', 'aria-live': 'polite' } as const;
 
 export function announce(words: string): void {
   const line = document.createElement('div');
   line.textContent = words;
-  region.append(line);
+  document.getElementById(LIVE_REGION.id)?.append(line);
   setTimeout(() => line.remove(), KEPT_MS);
 }
 

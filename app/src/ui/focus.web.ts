@@ -29,12 +29,11 @@ function usableIn(parent: ParentNode, selector: string): HTMLElement[] {
   return [...parent.querySelectorAll<HTMLElement>(selector)].filter(isUsable);
 }
 
-/** What stands before a bar that was only hidden has nothing to do with it. */
-function controlNear({ element, place }: Mark, layer: Element): HTMLElement | undefined {
+function controlNear({ place }: Mark, layer: Element): HTMLElement | undefined {
   const controls = [...layer.querySelectorAll<HTMLElement>(CONTROL)];
   return (
     controls.find((control) => place.comparePoint(control, 0) >= 0 && isUsable(control)) ??
-    (element.isConnected && !element.matches(':disabled') ? undefined : controls.findLast(isUsable))
+    controls.findLast(isUsable)
   );
 }
 
@@ -81,7 +80,11 @@ document.addEventListener('focusin', ({ target: element }) => {
   disabling.observe(element, { attributeFilter: ['disabled'] });
 
   const layer = element.closest(`${SCREEN}, ${DIALOG}`);
-  if (!layer) return;
+  if (!layer) {
+    // The screen's last control was only passed on the way to a bar or a notice.
+    if (shown) marks.delete(shown.screen);
+    return;
+  }
   const place = marks.get(layer)?.place ?? new Range();
   place.selectNode(element);
   marks.set(layer, { element, place });

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Toaster } from 'sonner';
+import { LIVE_REGION } from './announce.web.ts';
 import { FONT_FAMILY, RADIUS, useColors, useScheme } from './theme.ts';
 import './page.css';
 
@@ -31,6 +32,7 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       {children}
+      <div {...LIVE_REGION} />
       <Toaster
         position="top-center"
         theme={scheme}

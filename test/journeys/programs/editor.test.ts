@@ -102,8 +102,11 @@ test('exercises and days are dragged, in the grid and in the list, and a drag ca
   await page.mouse.move(x + 22, y + 30, { steps: 30 });
   await page.mouse.up();
   await expect(page.getByRole('dialog')).toContainText(/Back squat.*Bench press/);
+  await button(page, /^Drag Bench press,/).press('ArrowUp');
+  await expect(page.getByRole('dialog')).toContainText(/Bench press.*Back squat/);
+  await expect(button(page, /^Drag Bench press,/)).toBeFocused();
   await button(page, 'Close').click();
-  await expectExercises(squats, ['Back squat', 'Bench press']);
+  await expectExercises(squats, ['Bench press', 'Back squat']);
 });
 
 for (const [width, viewport] of Object.entries({ desk: DESKTOP, phone: PHONE })) {
