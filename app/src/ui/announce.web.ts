@@ -4,7 +4,7 @@ const KEPT_MS = 5000;
 export const LIVE_REGION = { id: 'announcements', 'aria-live': 'polite' } as const;
 
 export function announce(words: string): void {
-  const line = document.createElement('div');
+  const line = document.createElement('p');
   line.textContent = words;
   document.getElementById(LIVE_REGION.id)?.append(line);
   setTimeout(() => line.remove(), KEPT_MS);
