@@ -27,7 +27,7 @@ export const scenes: Record<string, Scene> = {
     path: '/',
     async act(page) {
       await button(page, 'Start workout').click();
-      await logSet(page, 1);
+      await logSet(page, 1, { 'Weight (kg)': '65' });
     },
     shows: 'Skip',
   },
