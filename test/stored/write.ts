@@ -7,7 +7,6 @@ import { startWorkout } from '@coached/client/workouts/player';
 import { commit } from '@coached/dev/demo/step';
 import { dailyActivity } from '@coached/domain/activity/activity';
 import { acceptInvite, createInvite } from '@coached/domain/coaching/routes';
-import { setBlocked } from '@coached/domain/communities/routes';
 import { createRow } from '@coached/domain/sync/change';
 import { entitiesIn } from '@coached/domain/sync/entities';
 import { LIBRARY } from '@coached/domain/sync/scope';
@@ -71,7 +70,6 @@ await giveTemplate(coach, 'checkIn', (await saveForm(coach)).formId, {
   clientIds: [owner.userId],
   inviteIds: [invite.id],
 });
-await owner.api.call(setBlocked, { userId: cast.stranger.userId, blocked: true });
 
 // The rows whose figures the test has worked out by hand.
 await saveLog(owner, squatLog('2027-02-22', [[100, 5]], { id: 'first' }));
