@@ -27,6 +27,10 @@ test('the everyday food is in the top three, under a plain name and with a natur
   }
 });
 
+test('half a word that looks like a plural still finds it', () => {
+  assert.match(search('mayan harves', 1)[0]?.name ?? '', /Mayan Harvest/);
+});
+
 test('typos, plurals, word order, half a word and either spelling all find it', () => {
   const queries = [
     'bananna',

@@ -1,5 +1,5 @@
 import { memoize, sortBy, uniq } from 'es-toolkit';
-import MiniSearch, { type SearchResult } from 'minisearch';
+import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 import pluralize from 'pluralize';
 import { plain } from '../strings/plain.ts';
 import type { Food } from './food.ts';
@@ -76,12 +76,18 @@ export function createFoodSearch(
   }
 
   return (query, limit) => {
-    const exact = index.search(query);
-    // A typo is assumed only when the words as typed find nothing, or "rice" would find "ice".
-    const results =
-      exact.length > 0
-        ? exact
-        : index.search(query, { fuzzy: (term) => (term.length > 4 ? 2 : 1) });
-    return rank(results).slice(0, limit);
+    const last = wordsIn(query).at(-1);
+    const readings: SearchOptions[] = [
+      {},
+      // Half a word may look like a plural, as "harves" does.
+      { processTerm: (word) => (word === last ? word : stemOf(word)) },
+      // A typo is assumed last, or "rice" would find "ice".
+      { fuzzy: (term) => (term.length > 4 ? 2 : 1) },
+    ];
+    for (const options of readings) {
+      const results = index.search(query, options);
+      if (results.length > 0) return rank(results).slice(0, limit);
+    }
+    return [];
   };
 }
