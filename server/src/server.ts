@@ -32,7 +32,8 @@ export interface Server {
 /** Brings the database up to date, starts the job runner, and mounts every feature. */
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { settings } = parts;
-  const { t } = createTranslator('en');
+  // It does not know a reader's locale, and anyone can read a 24-hour clock.
+  const { t } = createTranslator('en-GB');
 
   await using starting = new AsyncDisposableStack();
   const monitor = settings.sentry

@@ -1,4 +1,5 @@
 import { addDays, type Day, daysBetween, toDay } from '@coached/domain/time/day';
+import { clockTimeMs } from '@coached/domain/time/instant';
 import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +46,7 @@ export function useDates(): Dates {
     return {
       day,
       weekday: (weekday, style) => day(addDays(A_SUNDAY, weekday), style),
-      time: (time) => formatter('time').format(new Date(`2000-01-01T${time}:00Z`)),
+      time: (time) => formatter('time').format(clockTimeMs(time)),
       near(value, today) {
         const gap = daysBetween(today, value);
         return names[gap + 1] ?? day(value, Math.abs(gap) < 180 ? 'short' : 'withYear');

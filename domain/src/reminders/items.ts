@@ -5,6 +5,7 @@ import { comingWorkouts } from '../programs/plan.ts';
 import { message, type Message } from '../strings/message.ts';
 import type { Tables } from '../sync/action.ts';
 import { type Day, weekdayOf } from '../time/day.ts';
+import { clockTimeMs } from '../time/instant.ts';
 import type { ReminderKind, ReminderSetting } from './setting.ts';
 
 export const AGENDA_TABLES = [
@@ -45,7 +46,7 @@ const workouts: ItemsOn = (day, agenda, { leadMinutes }) =>
       time,
       leadMinutes,
       title: message('reminders.about', { name }),
-      body: message('reminders.startsAt', { time }),
+      body: message('reminders.startsAt', { time: clockTimeMs(time) }),
     }));
 
 const meals: ItemsOn = (day, { mealPlans, mealTicks }, { leadMinutes }) =>
@@ -54,7 +55,7 @@ const meals: ItemsOn = (day, { mealPlans, mealTicks }, { leadMinutes }) =>
     time,
     leadMinutes,
     title: message(`nutrition.slots.${slot}`),
-    body: message('reminders.plannedFor', { time }),
+    body: message('reminders.plannedFor', { time: clockTimeMs(time) }),
   }));
 
 const habits: ItemsOn = (day, agenda, setting) => {

@@ -36,3 +36,8 @@ export function earlier<Moment extends string>(a: Moment, b: Moment): Moment {
 export function later<Moment extends string>(a: Moment, b: Moment): Moment {
   return a > b ? a : b;
 }
+
+/** `HH:MM` as a moment that shows that time when it is formatted in UTC. */
+export function clockTimeMs(time: string): number {
+  return Date.parse(`2000-01-01T${time}:00Z`);
+}
