@@ -5,11 +5,12 @@ import { editProfile } from '@coached/client/accounts/profile';
 import type { Client } from '@coached/client/client';
 import { StorageFailure } from '@coached/client/storage/failure';
 import { syncStateOf } from '@coached/client/sync/unsent';
+import { link } from '@coached/dev/accounts/demo';
 import { commit } from '@coached/dev/demo/step';
 import { signOut } from '@coached/domain/accounts/routes';
 import { manualMeasurement } from '@coached/domain/progress/measurement';
 import { createRow } from '@coached/domain/sync/change';
-import { addDays } from '@coached/domain/time/day';
+import { addDays, type Day } from '@coached/domain/time/day';
 import { addMs, DAY_MS, MINUTE_MS } from '@coached/domain/time/instant';
 import { startSession } from '@coached/server/accounts/sessions';
 import { profileOf } from '@coached/server/accounts/users';
@@ -252,18 +253,18 @@ test('old history stays in storage until it is asked for', async () => {
   );
 });
 
-test('catching up does not wait for old history', async () => {
-  const client = await newPerson(server, 'client');
-  await commit(
-    server.services,
-    client.scope,
-    range(600).map((daysAgo) =>
-      createRow(
-        'measurements',
-        manualMeasurement(randomUUID(), addDays(client.today(), -daysAgo), { weightKg: 70 }),
-      ),
+function weighIns(today: Day, days: number) {
+  return range(days).map((daysAgo) =>
+    createRow(
+      'measurements',
+      manualMeasurement(randomUUID(), addDays(today, -daysAgo), { weightKg: 70 }),
     ),
   );
+}
+
+test('catching up does not wait for old history', async () => {
+  const client = await newPerson(server, 'client');
+  await commit(server.services, client.scope, weighIns(client.today(), 600));
   const device = await openDevice(server, client);
   await device.catchUp();
   assert.deepEqual(
@@ -272,6 +273,26 @@ test('catching up does not wait for old history', async () => {
   );
   await device.sync();
   assert.equal(device.arrived(client.scope), 'everything');
+});
+
+test('the histories of clients who were only glanced at arrive one after another', async () => {
+  const coach = await newPerson(server, 'coach');
+  const clients = await Promise.all(range(3).map(() => newPerson(server, 'client')));
+  for (const { userId, scope, today } of clients) {
+    await link(server.services, coach.userId, userId);
+    await commit(server.services, scope, weighIns(today(), 1100));
+  }
+  const device = await openDevice(server, coach);
+  const visits = await Promise.all(clients.map(({ scope }) => device.visit(scope)));
+  await device.catchUp();
+  for (const leave of visits) leave();
+
+  const complete = new Set<number>();
+  device.subscribe(() =>
+    complete.add(clients.filter(({ scope }) => device.arrived(scope) === 'everything').length),
+  );
+  await device.sync();
+  assert.deepEqual([...complete].filter(Boolean), [1, 2, 3]);
 });
 
 test("running devices get each other's writes by themselves", async (context) => {

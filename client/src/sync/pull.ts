@@ -1,7 +1,7 @@
 import { type FeedPage, pullChanges } from '@coached/domain/sync/feed';
 import type { ThreadEvent } from '@coached/domain/sync/live';
 import type { Scope } from '@coached/domain/sync/scope';
-import { isEqual, uniq } from 'es-toolkit';
+import { difference, isEqual, uniq } from 'es-toolkit';
 import { resendUploaded } from '../media/uploads.ts';
 import type { Operation, Reader } from '../storage/storage.ts';
 import type { Store } from '../store/store.ts';
@@ -17,13 +17,22 @@ export interface Pulled {
   lost: Scope[];
 }
 
-async function cursorsFor(reader: Reader, wanted: readonly Scope[]): Promise<Held[]> {
+/** Scopes that were closed before their history had arrived take turns, so that an open one waits less. */
+async function cursorsFor(
+  reader: Reader,
+  wanted: readonly Scope[],
+): Promise<{ asked: Held[]; waiting: Scope[] }> {
   const held = new Map((await heldScopes.list(reader)).map(({ scope, cursor }) => [scope, cursor]));
   const writtenTo = (await outbox.list(reader)).map(({ write }) => write.scope);
-  return uniq([...wanted, ...held.keys(), ...writtenTo]).map((scope) => ({
+  const needed = [...wanted, ...writtenTo];
+  const waiting = difference([...held.keys()], needed)
+    .filter((scope) => held.get(scope)?.backfill)
+    .slice(1);
+  const asked = difference(uniq([...needed, ...held.keys()]), waiting).map((scope) => ({
     scope,
     cursor: held.get(scope) ?? null,
   }));
+  return { asked, waiting };
 }
 
 function storePage(page: FeedPage, held: Held | undefined, entries: readonly Entry[]): Operation[] {
@@ -51,7 +60,7 @@ export async function pull(
   { api, store, clock, newId }: Device,
   wanted: readonly Scope[],
 ): Promise<Pulled> {
-  const asked = await store.read((reader) => cursorsFor(reader, wanted));
+  const { asked, waiting } = await store.read((reader) => cursorsFor(reader, wanted));
   const { now, pages, lost } = await api.call(pullChanges, { scopes: asked });
   const deviceNow = clock();
 
@@ -75,7 +84,7 @@ export async function pull(
     ({ scope, cursor }) =>
       cursor.version === asked.find((each) => each.scope === scope)?.cursor?.version,
   );
-  return { more: unfinished.length > 0, isCurrent, lost };
+  return { more: unfinished.length + waiting.length > 0, isCurrent, lost };
 }
 
 /** Stores a page that the socket brought, if it follows on. Tells whether the device now has it. */
