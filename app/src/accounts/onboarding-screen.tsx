@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NotificationChoice } from '../notifications/notification-choice.tsx';
-import { deviceUnits } from '../platform/locale.ts';
+import { deviceCustoms } from '../platform/locale.ts';
 import { useOptions } from '../strings/use-say.ts';
 import { useClient } from '../sync/use-client.ts';
 import { Button } from '../ui/button.tsx';
@@ -22,14 +22,17 @@ export function OnboardingScreen(): ReactNode {
   const attempt = useAttempt();
   const { roles, today } = usePerson();
   const isClient = roles.includes('client');
-  const defaults = { isClient, displayName: '', units: deviceUnits(), weight: '' };
+  const { units, firstWeekday } = deviceCustoms();
+  const defaults = { isClient, displayName: '', units, weight: '' };
   const { control, handleSubmit, formState } = useSchemaForm(onboardingForm, defaults);
   const systems = useOptions(UNIT_SYSTEMS, (each) => `units.system.${each}`);
   const goals = useOptions(GOALS, (each) => `accounts.goals.${each}`);
   const levels = useOptions(LEVELS, (each) => `accounts.levels.${each}`);
   const unit = t(`units.symbol.${unitOf('weight', useWatch({ control, name: 'units' }))}`);
   const submit = (): void =>
-    attempt(handleSubmit((answers) => completeOnboarding(client, answers, today))());
+    attempt(
+      handleSubmit((answers) => completeOnboarding(client, { ...answers, firstWeekday }, today))(),
+    );
 
   return (
     <Doorway

@@ -1,4 +1,5 @@
 import type { OnboardingAnswers } from '@coached/domain/accounts/forms';
+import type { Profile } from '@coached/domain/accounts/profile';
 import { BODY_WEIGHT, manualMeasurement } from '@coached/domain/progress/measurement';
 import type { Edit } from '@coached/domain/sync/entities';
 import { clientScope } from '@coached/domain/sync/scope';
@@ -16,7 +17,14 @@ export function editProfile(client: Client, fields: Edit<'profiles'>): Promise<v
 
 export function completeOnboarding(
   client: Client,
-  { displayName, units, goal, level, weight }: OnboardingAnswers,
+  {
+    displayName,
+    units,
+    goal,
+    level,
+    weight,
+    firstWeekday,
+  }: OnboardingAnswers & Pick<Profile, 'firstWeekday'>,
   today: Day,
 ): Promise<void> {
   const scope = clientScope(client.userId);
@@ -26,6 +34,7 @@ export function completeOnboarding(
       units,
       goal: goal ?? null,
       level: level ?? null,
+      firstWeekday,
       onboarded: true,
     });
     const { value: weightKg } = parseQuantity(weight, BODY_WEIGHT, units);
