@@ -1,8 +1,11 @@
 import type { Message } from '@coached/domain/strings/message';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSay } from '../strings/use-say.ts';
 import { FieldError } from './field.tsx';
 import { Input, type InputProps } from './input.tsx';
+import { toast } from './toast';
 import { useAttempt } from './use-attempt.ts';
 import { useSettled } from './use-settled.ts';
 
@@ -28,6 +31,8 @@ interface Props extends Omit<InputProps, 'value'> {
 
 /** Stored text that is edited where it stands. It saves on a pause, Enter or leaving, unless at fault. */
 export function InlineInput({ value, faultOf, onSave, style, ...props }: Props): ReactNode {
+  const { t } = useTranslation();
+  const say = useSay();
   const attempt = useAttempt();
   const [typed, setTyped] = useState<string>();
   const [fault, setFault] = useState<Message>();
@@ -45,7 +50,11 @@ export function InlineInput({ value, faultOf, onSave, style, ...props }: Props):
   useEffect(() => {
     if (paused !== undefined) saveOnPause(paused);
   }, [paused]);
-  const saveOnClosing = useEffectEvent(save);
+  const saveOnClosing = useEffectEvent(() => {
+    const found = typed !== undefined && faultOf(typed);
+    if (found) toast.error(t('app.notSaved', { typed, reason: say(found) }));
+    else save();
+  });
   useEffect(() => () => saveOnClosing(), []);
   return (
     <>

@@ -33,6 +33,7 @@ export const app = {
   create: 'Create',
   newName: 'Name',
   unsaved: "This isn't saved yet.",
+  notSaved: "“{{typed}}” wasn't saved. {{reason}}",
   keepEditing: 'Keep editing',
   remove: 'Remove {{name}}',
   removed: '{{name}} removed',
