@@ -12,6 +12,8 @@ interface Props extends Omit<FieldProps, 'grow'>, Pick<InputProps, 'ref'> {
   quantity: Quantity;
   value: number | undefined;
   optional?: boolean;
+  /** It may be typed as 5'10. */
+  takesMarks?: boolean;
   /**
    * What cannot be read stays in the field, with its reason. A form is then given NaN, which no
    * schema accepts. Otherwise the number is saved as it is typed, and goes back to what it was.
@@ -25,6 +27,7 @@ export function QuantityField({
   quantity,
   value,
   optional,
+  takesMarks,
   inForm,
   error,
   onChange,
@@ -55,7 +58,7 @@ export function QuantityField({
 
   return (
     <TextField
-      {...keypadFor(quantity.dimension)}
+      {...keypadFor(quantity.dimension, takesMarks)}
       {...useEnterSubmits()}
       {...field}
       value={shown}
@@ -70,8 +73,9 @@ export function QuantityField({
 export function FormQuantity<Values extends FieldValues>({
   label,
   quantity,
+  takesMarks,
   ...bound
-}: Bound<Values> & Pick<Props, 'label' | 'quantity'>): ReactNode {
+}: Bound<Values> & Pick<Props, 'label' | 'quantity' | 'takesMarks'>): ReactNode {
   const { ref, value, error, onChange } = useBound(bound);
   return (
     <QuantityField
@@ -79,6 +83,7 @@ export function FormQuantity<Values extends FieldValues>({
       inForm
       label={label}
       quantity={quantity}
+      takesMarks={takesMarks}
       value={value}
       error={error}
       onChange={onChange}

@@ -205,7 +205,7 @@ export const nutrition = {
     assign: 'Assign a meal plan',
     start: 'Start this plan',
     repeats: 'The week repeats until another plan replaces it. Earlier days stay as they were.',
-    editsHint: 'Changes take effect when you assign or start it again.',
+    editsHint: 'Changes take effect the next time you assign or start it.',
     allergy: '{{name}} is allergic to {{allergens}}: {{dishes}}.',
     uncheckedFor: "These can't be checked against {{name}}'s allergies: {{dishes}}.",
     allergiesUnknown:

@@ -92,6 +92,7 @@ export function ProfileForm({ action, onSaved }: Props): ReactNode {
             name="heightCm"
             label={t('nutrition.profile.height', { unit: amounts.symbol('length') })}
             quantity={HEIGHT}
+            takesMarks={amounts.system === 'imperial'}
           />
           <FormQuantity
             control={control}
