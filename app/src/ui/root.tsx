@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Toaster } from 'sonner-native';
 import { useTheme } from './appearance.tsx';
-import { useColors, useScheme } from './theme.ts';
+import { TOAST_MARGIN, useColors, useScheme } from './theme.ts';
 
 export function Root({ children }: { children: ReactNode }): ReactNode {
   const [theme] = useTheme();
@@ -13,7 +13,11 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
       <KeyboardProvider>{children}</KeyboardProvider>
-      <Toaster position="top-center" theme={useScheme()} />
+      <Toaster
+        position="top-center"
+        toastOptions={{ style: { marginHorizontal: TOAST_MARGIN } }}
+        theme={useScheme()}
+      />
     </GestureHandlerRootView>
   );
 }

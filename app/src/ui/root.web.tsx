@@ -2,10 +2,10 @@ import extended from '@fontsource-variable/inter/files/inter-latin-ext-wght-norm
 import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Toaster } from 'sonner';
 import { LIVE_REGION } from './announce.web.ts';
-import { FONT_FAMILY, RADIUS, useColors, useScheme } from './theme.ts';
+import { Box } from './elements';
+import { FONT_FAMILY, RADIUS, TOAST_MARGIN, useColors, useScheme } from './theme.ts';
 import './page.css';
 
 const face = { weight: '100 900', display: 'swap' } as const;
@@ -30,17 +30,18 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
   }, [scheme, colors]);
 
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
+    <Box style={{ flex: 1, backgroundColor: colors.background }}>
       {children}
       <div {...LIVE_REGION} />
       <Toaster
         position="top-center"
+        mobileOffset={{ left: TOAST_MARGIN, right: TOAST_MARGIN }}
         theme={scheme}
         containerAriaLabel={t('app.notices')}
         toastOptions={{
           style: { fontFamily: FONT_FAMILY, fontSize: 15, borderRadius: RADIUS.control },
         }}
       />
-    </View>
+    </Box>
   );
 }

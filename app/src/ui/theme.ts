@@ -83,6 +83,9 @@ export const COVERS = {
 export const RADIUS = { card: 16, control: 12, round: 999 };
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;
+/** Keeps a toast clear of the buttons at each end of a phone's header. */
+export const TOAST_MARGIN = 52;
+
 /** Phones use their own typeface. */
 export const FONT_FAMILY = Platform.select({
   web: 'Inter, "Inter Extended", system-ui, sans-serif',
