@@ -7,11 +7,12 @@ import { impactAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
 import { useTargetText } from '../../programs/use-prescription-text.ts';
+import { announce } from '../../ui/announce';
 import { IconButton } from '../../ui/button.tsx';
 import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
@@ -51,6 +52,12 @@ export const SetRow = memo(function SetRow({
   const isDone = set.doneAt !== null;
   // A field that is empty or half typed is no fault until the lifter says that the set is done.
   const shown = wasRefused || isDone || obstacle?.kind === 'unreadable' ? obstacle : undefined;
+
+  const wasBest = useRef(line.isBest);
+  useEffect(() => {
+    if (line.isBest && !wasBest.current) announce(t('workouts.player.newBest'));
+    wasBest.current = line.isBest;
+  }, [line.isBest, t]);
 
   function act(action: typeof toggleSet): void {
     Keyboard.dismiss();
