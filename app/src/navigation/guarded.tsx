@@ -1,10 +1,11 @@
 import { noAccess } from '@coached/domain/contract/problem';
 import { useIsFocused } from '@react-navigation/native';
 import { Activity, createElement, memo, type ReactNode, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { CrashGuard } from '../monitoring/crash-guard.tsx';
 import { OpeningTrace } from '../monitoring/use-monitor.ts';
+import { Box } from '../ui/elements';
 import { DeadEnd } from './dead-end.tsx';
 import type { ScreenDefinition } from './define.ts';
 import { QuietWhileCovered } from './quiet-while-covered.tsx';
@@ -37,7 +38,7 @@ export function Guarded({ screen: { getComponent, role, path }, params }: Props)
   // In a browser a covered tab would otherwise still take the keyboard's focus.
   const display = Platform.OS === 'web' && !isFocused ? 'none' : 'flex';
   return (
-    <View style={{ flex: 1, display }}>
+    <Box style={{ flex: 1, display }}>
       {wasOpened && <OpeningTrace name={`/${path}`} />}
       {/* Until it is opened, React builds it only when there is nothing else to do, and runs no effect. */}
       <Activity mode={wasOpened ? 'visible' : 'hidden'}>
@@ -51,6 +52,6 @@ export function Guarded({ screen: { getComponent, role, path }, params }: Props)
           </CrashGuard>
         </QuietWhileCovered>
       </Activity>
-    </View>
+    </Box>
   );
 }

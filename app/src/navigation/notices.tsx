@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { LapsedNotice } from '../accounts/lapsed-notice.tsx';
 import { ReconnectNotice } from '../devices/reconnect-notice.tsx';
 import { ReminderNotice } from '../reminders/reminder-notice.tsx';
@@ -6,7 +6,7 @@ import { RunningNotice } from '../workouts/running-notice.tsx';
 import { UpdateNotice } from './update-notice.tsx';
 
 /** Each shows only while it has something to say. */
-export function Notices(): ReactNode {
+export const Notices = memo(function Notices(): ReactNode {
   return (
     <>
       <LapsedNotice />
@@ -16,4 +16,4 @@ export function Notices(): ReactNode {
       <RunningNotice />
     </>
   );
-}
+});

@@ -1,13 +1,14 @@
 import { threadScope } from '@coached/domain/sync/scope';
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { MessageAnnouncer } from '../chat/announcer.tsx';
 import { Wearables } from '../devices/wearables.tsx';
 import { KeepVideos } from '../programs/plan/keep-videos.tsx';
 import { LocalReminders } from '../reminders/local-reminders.tsx';
 import { useVisit } from '../sync/use-visit.ts';
+import { Box } from '../ui/elements';
 import { useIsWide } from '../ui/theme.ts';
 import { useHasPainted } from '../ui/use-first-screen.ts';
 import { Alarm } from '../workouts/alarm/alarm.tsx';
@@ -20,6 +21,21 @@ import { HOME_TABS, useRole } from './use-role.ts';
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+});
+
+/** Work that draws nothing, and goes on whichever screen is open. */
+const Backstage = memo(function Backstage(): ReactNode {
+  return (
+    useHasPainted() && (
+      <>
+        <LocalReminders />
+        <Wearables />
+        <KeepVideos />
+        <Alarm />
+        <MessageAnnouncer />
+      </>
+    )
+  );
 });
 
 /** What stays around every screen at a desk. On a phone, the tab bar does this job. */
@@ -40,21 +56,13 @@ export function Shell({
   const { threadId } = useViewer();
   useVisit(threadId ? threadScope(threadId) : null);
   return (
-    <View style={styles.shell}>
-      {useHasPainted() && (
-        <>
-          <LocalReminders />
-          <Wearables />
-          <KeepVideos />
-        </>
-      )}
+    <Box style={styles.shell}>
       {isFramed && <Sidebar current={top?.under ?? [tab]} />}
-      <View role="main" style={styles.main}>
+      <Box role="main" style={styles.main}>
         {children}
         {isFramed ? <Notices /> : top && !top.immersive && <RunningNotice atEdge />}
-      </View>
-      <Alarm />
-      <MessageAnnouncer />
-    </View>
+      </Box>
+      <Backstage />
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Touchable } from '../ui/elements';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { Logo } from '../ui/logo.tsx';
@@ -68,9 +67,9 @@ export function Sidebar({ current }: { current: readonly string[] }): ReactNode 
       gap={2}
       style={[styles.sidebar, { paddingTop: top, marginLeft: left }]}
     >
-      <View style={styles.logo}>
+      <Box style={styles.logo}>
         <Logo />
-      </View>
+      </Box>
       {useOwnTabs().map(({ name, ...tab }) => (
         <Item
           key={name}

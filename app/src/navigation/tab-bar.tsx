@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Touchable } from '../ui/elements';
@@ -26,7 +26,11 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-export function TabBar({ current }: { current: string | undefined }): ReactNode {
+export const TabBar = memo(function TabBar({
+  current,
+}: {
+  current: string | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const go = useGo();
@@ -70,4 +74,4 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
       </Row>
     </>
   );
-}
+});

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useViewer } from '../accounts/person.tsx';
 import { Portrait } from '../accounts/portrait.tsx';
 import { OtherRoleBadge } from '../chat/badges.tsx';
 import { SyncIndicator } from '../sync/sync-indicator.tsx';
-import { Touchable } from '../ui/elements';
+import { Box, Touchable } from '../ui/elements';
 import { Row } from '../ui/layout.tsx';
 import { Screen, type ScreenProps } from '../ui/screen.tsx';
 import { RADIUS } from '../ui/theme.ts';
@@ -31,9 +30,9 @@ export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
           >
             <Portrait of={viewer} />
           </Touchable>
-          <View style={{ position: 'absolute', top: -2, right: -4, pointerEvents: 'none' }}>
+          <Box style={{ position: 'absolute', top: -2, right: -4, pointerEvents: 'none' }}>
             <OtherRoleBadge />
-          </View>
+          </Box>
         </Row>
       }
     />

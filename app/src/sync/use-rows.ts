@@ -2,7 +2,7 @@ import type { Tables } from '@coached/domain/sync/action';
 import type { EntityName, Row } from '@coached/domain/sync/entities';
 import type { Scope } from '@coached/domain/sync/scope';
 import { zipObject } from 'es-toolkit';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { weakMapMemoize } from 'reselect';
 import { useAttempt } from '../ui/use-attempt.ts';
 import { useClient, useSelected } from './use-client.ts';
@@ -38,12 +38,17 @@ export function useTables<Name extends EntityName>(
   return tables as Tables<Name>;
 }
 
-/** Runs a load, and tells when it is done. */
-function useLoaded(load: () => Promise<void>): boolean {
+/** Runs a load, if there is one, and tells when it is done. */
+function useLoaded(load: (() => Promise<void>) | undefined): boolean {
   const attempt = useAttempt();
   const [finished, setFinished] = useState<{ load: unknown }>();
-  useEffect(() => attempt(load().then(() => setFinished({ load }))), [attempt, load]);
-  return finished?.load === load;
+  useEffect(() => {
+    if (!load) return undefined;
+    // What is already in memory is painted first.
+    const frame = requestAnimationFrame(() => attempt(load().then(() => setFinished({ load }))));
+    return () => cancelAnimationFrame(frame);
+  }, [attempt, load]);
+  return !load || finished?.load === load;
 }
 
 /** Loads shelved rows from a day on, or through another, or of one group. Tells when it has. */
@@ -55,8 +60,11 @@ export function useShelf(
 ): boolean {
   const client = useClient();
   return useLoaded(
-    useCallback(
-      () => client.loadShelf(scope, entity, from, through),
+    useMemo(
+      () =>
+        client.hasShelf(scope, entity, from, through)
+          ? undefined
+          : () => client.loadShelf(scope, entity, from, through),
       [client, scope, entity, from, through],
     ),
   );

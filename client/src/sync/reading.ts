@@ -14,8 +14,8 @@ export interface Reading {
   isConfirmed(scope: Scope, entity: EntityName, id: string): boolean;
   /** Loads the rows shelved from one value on, or through another: days of history, or one group. */
   loadShelf(scope: Scope, entity: EntityName, from: string, through?: string): Promise<void>;
-  /** Whether all the rows shelved from this value on are loaded. */
-  hasShelf(scope: Scope, entity: EntityName, from: string): boolean;
+  /** Whether all those rows are loaded. */
+  hasShelf(scope: Scope, entity: EntityName, from: string, through?: string): boolean;
   /** Loads the next older rows of history, and tells whether any may be left. */
   loadOlder(scope: Scope, entity: EntityName, count: number): Promise<boolean>;
   loadRow(scope: Scope, entity: EntityName, id: string): Promise<void>;
@@ -73,8 +73,11 @@ export function createReading(store: Store): Reading {
     isConfirmed: (scope, entity, id) => view.has(confirmedRows(scope, entity).name, id),
     loadShelf: (scope, entity, from, through) =>
       store.load([{ table: confirmedRows(scope, entity).name, range: shelfRange(from, through) }]),
-    hasShelf: (scope, entity, from) =>
-      store.isLoaded({ table: confirmedRows(scope, entity).name, range: shelfRange(from) }),
+    hasShelf: (scope, entity, from, through) =>
+      store.isLoaded({
+        table: confirmedRows(scope, entity).name,
+        range: shelfRange(from, through),
+      }),
     loadOlder: (scope, entity, count) =>
       store.loadEarlier(confirmedRows(scope, entity).name, count),
     loadRow: (scope, entity, id) => store.loadOne(confirmedRows(scope, entity).name, id),
