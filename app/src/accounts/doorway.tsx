@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../ui/elements';
 import { useScreenFocus } from '../ui/focus';
 import { FormScroll } from '../ui/keyboard';
 import { Stack } from '../ui/layout.tsx';
@@ -26,7 +27,7 @@ export function Doorway({ title, text, children }: Props): ReactNode {
       role="main"
       contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <View ref={useScreenFocus(title)} style={styles.column}>
+      <Box ref={useScreenFocus(title)} style={styles.column}>
         <Logo />
         {title !== undefined && (
           <Stack gap={4}>
@@ -37,7 +38,7 @@ export function Doorway({ title, text, children }: Props): ReactNode {
           </Stack>
         )}
         {children}
-      </View>
+      </Box>
     </FormScroll>
   );
 }

@@ -2,7 +2,7 @@ import type { DayMark } from '@coached/domain/programs/adherence';
 import { countBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '../ui/elements';
 import { Row } from '../ui/layout.tsx';
 import { makeStyles } from '../ui/theme.ts';
 
@@ -27,7 +27,7 @@ export function Fortnight({ days }: { days: readonly DayMark[] }): ReactNode {
       gap={2}
     >
       {days.map((mark, daysIn) => (
-        <View key={daysIn} style={[styles.day, styles[mark]]} />
+        <Box key={daysIn} style={[styles.day, styles[mark]]} />
       ))}
     </Row>
   );

@@ -6,11 +6,12 @@ import Play from 'lucide-react-native/icons/play';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useMedia } from '../media/use-media.ts';
 import { VideoLink } from '../media/video-link.tsx';
 import { useSelected } from '../sync/use-client.ts';
 import { IconButton } from '../ui/button.tsx';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
@@ -77,7 +78,7 @@ function Clip({
 
   if (status === 'error') return <Missing />;
   return (
-    <View style={fill ? styles.filling : styles.stage}>
+    <Box style={fill ? styles.filling : styles.stage}>
       <VideoView
         player={player}
         nativeControls={false}
@@ -87,15 +88,15 @@ function Clip({
         contentFit="contain"
         style={styles.video}
       />
-      <View style={styles.control}>
+      <Box style={styles.control}>
         <IconButton
           label={t(isPlaying ? 'exercises.pauseVideo' : 'exercises.playVideo', { name })}
           kind="secondary"
           icon={isPlaying ? Pause : Play}
           onPress={() => (isPlaying ? player.pause() : player.play())}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -103,7 +104,7 @@ function LocatedClip({ videoKey, ...props }: Props): ReactNode {
   const styles = useStyles();
   const { uri, error, renew } = useMedia(videoKey);
   if (uri) return <Clip key={uri} {...props} uri={uri} renew={renew} />;
-  return error ? <Missing /> : <View style={props.fill ? styles.filling : styles.stage} />;
+  return error ? <Missing /> : <Box style={props.fill ? styles.filling : styles.stage} />;
 }
 
 /** A silent loop of the movement. It is tried afresh when the connection returns. */

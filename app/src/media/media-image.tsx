@@ -1,9 +1,10 @@
 import { explain } from '@coached/client/explain';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { facts } from '../strings/facts.ts';
 import { useSay } from '../strings/use-say.ts';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/icon.tsx';
 import { Caption } from '../ui/text.tsx';
 import { makeStyles, RADIUS } from '../ui/theme.ts';
@@ -34,7 +35,7 @@ export function MediaImage({ mediaKey, label, aspectRatio, fit }: Props): ReactN
   const { uri, error } = useMedia(mediaKey);
   const trouble = error && say(explain(error));
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={facts(label, trouble)}
@@ -49,6 +50,6 @@ export function MediaImage({ mediaKey, label, aspectRatio, fit }: Props): ReactN
           <Caption centered>{trouble}</Caption>
         </>
       )}
-    </View>
+    </Box>
   );
 }

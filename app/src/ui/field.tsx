@@ -1,8 +1,8 @@
 import type { Message } from '@coached/domain/strings/message';
 import { createContext, type ReactNode, use, useId } from 'react';
-import { View } from 'react-native';
 import { useSay } from '../strings/use-say.ts';
 import { useAnnounced } from './announce';
+import { Box } from './elements';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 
@@ -49,7 +49,7 @@ export function Field({
       </Text>
       <NoteContext value={hasNote ? id : undefined}>{children}</NoteContext>
       {hasNote && (
-        <View id={id}>{error ? <FieldError error={error} /> : <Caption>{hint}</Caption>}</View>
+        <Box id={id}>{error ? <FieldError error={error} /> : <Caption>{hint}</Caption>}</Box>
       )}
     </Stack>
   );

@@ -1,9 +1,10 @@
 import { compact } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './button.tsx';
 import { Dialog } from './dialog.tsx';
+import { Box } from './elements';
 import { type Glyph, Icon } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
 
@@ -41,7 +42,7 @@ export function useMenu(
     <>
       {isOpen && (
         <Dialog title={title} onClose={() => setOpen(false)}>
-          <View style={styles.items}>
+          <Box style={styles.items}>
             {offered.map((item) => (
               <ListRow
                 key={item.label}
@@ -51,7 +52,7 @@ export function useMenu(
                 onPress={() => choose(item)}
               />
             ))}
-          </View>
+          </Box>
         </Dialog>
       )}
       {offered.find((item) => item.label === chosen)?.dialog?.(() => setChosen(undefined))}

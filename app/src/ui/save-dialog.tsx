@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { announce } from './announce';
 import { Banner } from './banner.tsx';
 import { Button } from './button.tsx';
 import { Dialog } from './dialog.tsx';
+import { Box } from './elements';
 import { ErrorBanner } from './failure.tsx';
 import { SubmitContext } from './form.tsx';
 
@@ -53,9 +53,9 @@ export function SaveDialog<Values extends FieldValues>({
   );
   const leaving = (
     <>
-      <View style={{ width: '100%' }}>
+      <Box style={{ width: '100%' }}>
         <Banner tone="red" text={t('app.unsaved')} />
-      </View>
+      </Box>
       <Button label={t('app.keepEditing')} grow onPress={() => setLeaving(false)} />
       <Button label={t('app.discard')} kind="danger" grow onPress={props.onClose} />
     </>

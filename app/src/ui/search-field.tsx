@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Icon } from './icon.tsx';
 import { Input, type InputProps } from './input.tsx';
 
@@ -12,7 +13,7 @@ const styles = StyleSheet.create({
 
 export function SearchField(props: InputProps): ReactNode {
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Input
         role="searchbox"
         placeholder={props.label}
@@ -22,9 +23,9 @@ export function SearchField(props: InputProps): ReactNode {
         style={styles.input}
         {...props}
       />
-      <View style={styles.icon}>
+      <Box style={styles.icon}>
         <Icon glyph={Search} color="muted" size={18} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, useIsWide } from './theme.ts';
@@ -26,7 +26,7 @@ interface Props {
 export function Split({ listTitle, list, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.split}>
+    <Box style={styles.split}>
       {useIsWide() && (
         <Stack role="navigation" aria-label={listTitle} style={styles.list}>
           <Text variant="heading">{listTitle}</Text>
@@ -34,6 +34,6 @@ export function Split({ listTitle, list, children }: Props): ReactNode {
         </Stack>
       )}
       {children}
-    </View>
+    </Box>
   );
 }

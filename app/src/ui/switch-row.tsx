@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Touchable } from './elements';
+import { Box, Touchable } from './elements';
 import { Stack } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { makeStyles, RADIUS, TARGET } from './theme.ts';
@@ -33,9 +32,9 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
         <Text variant="label">{label}</Text>
         {hint !== undefined && <Caption>{hint}</Caption>}
       </Stack>
-      <View style={[styles.track, value && styles.on]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, value && styles.on]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Touchable>
   );
 }

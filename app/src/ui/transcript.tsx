@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
+import { Box } from './elements';
 import type { TranscriptProps } from './transcript-props.ts';
 
 const IN_SIGHT = { viewAreaCoveragePercentThreshold: 4 };
@@ -29,7 +30,7 @@ export function Transcript<Item extends { id: string }>({
       aria-label={label}
       data={newestFirst}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View>{renderItem(item)}</View>}
+      renderItem={({ item }) => <Box>{renderItem(item)}</Box>}
       maintainVisibleContentPosition={HOLD_STILL}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"

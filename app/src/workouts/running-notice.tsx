@@ -2,10 +2,10 @@ import { formatClock } from '@coached/domain/units/clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../navigation/notice.tsx';
 import { useGo } from '../navigation/use-go.ts';
+import { Box } from '../ui/elements';
 import { useSecondsLeft, useWorkout } from './player/use-workout.ts';
 
 /** Leads back to the running workout. `atEdge` keeps it clear of the home bar. */
@@ -14,9 +14,9 @@ export function RunningNotice({ atEdge }: { atEdge?: boolean }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   if (title === undefined) return null;
   return (
-    <View style={atEdge && { paddingBottom: bottom }}>
+    <Box style={atEdge && { paddingBottom: bottom }}>
       <WayBack title={title} />
-    </View>
+    </Box>
   );
 }
 

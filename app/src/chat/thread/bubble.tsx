@@ -13,7 +13,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useViewer } from '../../accounts/person.tsx';
 import { facts } from '../../strings/facts.ts';
 import { useSay } from '../../strings/use-say.ts';
@@ -21,7 +20,7 @@ import { useClient, useSelected } from '../../sync/use-client.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Confirm } from '../../ui/dialog.tsx';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { LinkedText } from '../../ui/linked-text.tsx';
@@ -155,7 +154,7 @@ export const Bubble = memo(function Bubble({
         </Touchable>
       </Stack>
       {state === 'failed' && (
-        <View style={{ alignSelf: 'stretch' }}>
+        <Box style={{ alignSelf: 'stretch' }}>
           <Banner
             tone="red"
             text={
@@ -165,7 +164,7 @@ export const Bubble = memo(function Bubble({
             }
             action={{ label: t('app.retry'), onPress: () => attempt(client.retryFailed()) }}
           />
-        </View>
+        </Box>
       )}
       {menu.dialogs}
     </Stack>

@@ -3,12 +3,11 @@ import { thumbnailOf } from '@coached/domain/media/key';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MediaImage } from '../../media/media-image.tsx';
 import { UploadProgress } from '../../media/upload-state.tsx';
 import { VideoPlayer } from '../../media/video-player.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { makeStyles, RADIUS } from '../../ui/theme.ts';
@@ -46,10 +45,10 @@ export function MessageMedia({ of, name }: { of: ChatMessage; name: string }): R
         {kind === 'image' ? (
           <MediaImage {...image} mediaKey={thumbnailOf(key)} />
         ) : (
-          <View style={styles.clip}>
+          <Box style={styles.clip}>
             <Icon glyph={CirclePlay} color="accent" size={40} />
             <Caption>{t('media.kinds.video')}</Caption>
-          </View>
+          </Box>
         )}
       </Touchable>
       <UploadProgress mediaKey={key} />

@@ -5,7 +5,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useViewer } from '../../accounts/person.tsx';
 import { Awaited } from '../../sync/awaited.tsx';
 import { useClient } from '../../sync/use-client.ts';
@@ -13,6 +13,7 @@ import { useHistory, useShelf } from '../../sync/use-rows.ts';
 import { useToday } from '../../time/use-clock.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Button } from '../../ui/button.tsx';
+import { Box } from '../../ui/elements';
 import { Empty } from '../../ui/empty.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -97,7 +98,7 @@ export function Messages({
         onInSight={onInSight}
         onStartReached={showOlder}
         renderItem={(line) => (
-          <View>
+          <Box>
             {line.opensDay && (
               <Text variant="tag" color="muted" centered style={styles.day}>
                 {dates.near(line.opensDay, today)}
@@ -110,7 +111,7 @@ export function Messages({
               shown={line.message}
               continues={line.continues}
             />
-          </View>
+          </Box>
         )}
       />
       <Row style={styles.jumps}>

@@ -4,7 +4,6 @@ import { thumbnailOf } from '@coached/domain/media/key';
 import type { ProgressPhoto } from '@coached/domain/progress/photo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { MediaImage } from '../../media/media-image.tsx';
 import { useGo } from '../../navigation/use-go.ts';
@@ -12,7 +11,7 @@ import { PORTRAIT } from '../../progress/photos/photo-tile.tsx';
 import { usePhotoName } from '../../progress/photos/use-photo-facts.ts';
 import { useBodyWords } from '../../progress/use-body-words.ts';
 import { useShelvedRow } from '../../sync/use-rows.ts';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, TARGET } from '../../ui/theme.ts';
@@ -47,7 +46,7 @@ function Score({ entry: { reply } }: Props): ReactNode {
       </Text>
       <Row gap={2} grow>
         {SCALE.map((step) => (
-          <View key={step} style={[styles.pip, step <= reply && styles.filled]} />
+          <Box key={step} style={[styles.pip, step <= reply && styles.filled]} />
         ))}
       </Row>
     </Row>

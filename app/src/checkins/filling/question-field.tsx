@@ -4,13 +4,14 @@ import { BODY_QUANTITIES } from '@coached/domain/progress/measurement';
 import type { ProgressPhoto } from '@coached/domain/progress/photo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/use-go.ts';
 import { AddPhotoButton } from '../../progress/photos/add-photo-button.tsx';
 import { PhotoTile } from '../../progress/photos/photo-tile.tsx';
 import { facts } from '../../strings/facts.ts';
 import { Card } from '../../ui/card.tsx';
 import { ChooseOne } from '../../ui/chips.tsx';
+import { Box } from '../../ui/elements';
 import { FieldError } from '../../ui/field.tsx';
 import { Input, TextField } from '../../ui/input.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -80,7 +81,7 @@ function Measures({ question, filling, faults, onChange }: Props): ReactNode {
         {question.bodyFields.map((field) => {
           const { dimension } = BODY_QUANTITIES[field];
           return (
-            <View key={field} style={styles.half}>
+            <Box key={field} style={styles.half}>
               <TextField
                 {...keypadFor(dimension)}
                 label={t('progress.inUnit', {
@@ -91,7 +92,7 @@ function Measures({ question, filling, faults, onChange }: Props): ReactNode {
                 error={faults[field]}
                 onChangeText={(text) => onChange(field, text)}
               />
-            </View>
+            </Box>
           );
         })}
       </Row>

@@ -6,7 +6,6 @@ import Pin from 'lucide-react-native/icons/pin';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Portrait } from '../../accounts/portrait.tsx';
 import { MediaImage } from '../../media/media-image.tsx';
 import { useGo } from '../../navigation/use-go.ts';
@@ -14,6 +13,7 @@ import { facts } from '../../strings/facts.ts';
 import { useMoment } from '../../time/use-moment.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { Box } from '../../ui/elements';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { LinkedText } from '../../ui/linked-text.tsx';
 import { Pill } from '../../ui/pill.tsx';
@@ -94,14 +94,14 @@ export function PostCard({
       </Row>
       {shown.text !== '' && <LinkedText>{shown.text}</LinkedText>}
       {shown.imageKey !== null && (
-        <View style={{ maxWidth: 420 }}>
+        <Box style={{ maxWidth: 420 }}>
           <MediaImage
             mediaKey={shown.imageKey}
             label={t('chat.from.image', { name })}
             aspectRatio={shown.aspectRatio ?? 1}
             fit="contain"
           />
-        </View>
+        </Box>
       )}
       {shown.shared && <SharedCard shared={shown.shared} />}
       {children}

@@ -3,12 +3,12 @@ import { getPost, listComments, markRepliesSeen } from '@coached/domain/communit
 import { getCommunity } from '@coached/domain/communities/routes';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DetailScreen } from '../../navigation/detail-screen.tsx';
 import { useIsLooking } from '../../navigation/use-is-looking.ts';
 import { Unanswered } from '../../sync/answered.tsx';
 import { useAnswer } from '../../sync/use-answer.ts';
 import { usePages } from '../../sync/use-pages.ts';
+import { Box } from '../../ui/elements';
 import { AboveKeyboard } from '../../ui/keyboard';
 import { Text } from '../../ui/text.tsx';
 import { WriteBox } from '../../ui/write-box.tsx';
@@ -59,9 +59,9 @@ function Comments({ parent }: { parent: Post }): ReactNode {
       }
     >
       {(shown) => (
-        <View style={{ marginLeft: 20 }}>
+        <Box style={{ marginLeft: 20 }}>
           <PostCard shown={shown} isModerator={isModerator} />
-        </View>
+        </Box>
       )}
     </PostList>
   );

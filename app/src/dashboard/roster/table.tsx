@@ -4,12 +4,12 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portrait } from '../../accounts/portrait.tsx';
 import { useGo } from '../../navigation/use-go.ts';
 import { facts } from '../../strings/facts.ts';
 import { CountBadge } from '../../ui/count-badge.tsx';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
@@ -62,7 +62,7 @@ function Heading({ column }: { column: ClientOrder }): ReactNode {
 export function TableHeadings(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {CLIENT_ORDERS.map((column) => (
         <Fragment key={column}>
           {column === 'adherence' && (
@@ -73,7 +73,7 @@ export function TableHeadings(): ReactNode {
           <Heading column={column} />
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -98,24 +98,24 @@ export function TableRow({ client }: { client: DashboardClient }): ReactNode {
           {tags.length > 0 && <Caption numberOfLines={1}>{facts(...tags)}</Caption>}
         </Stack>
       </Row>
-      <View style={columns.program}>
+      <Box style={columns.program}>
         <Text numberOfLines={1}>{words.program}</Text>
         <Caption numberOfLines={1}>{words.week}</Caption>
-      </View>
-      <View style={columns.days}>
+      </Box>
+      <Box style={columns.days}>
         <Fortnight days={client.days} />
-      </View>
-      <View style={columns.adherence}>
+      </Box>
+      <Box style={columns.adherence}>
         <Adherence client={client} />
-      </View>
+      </Box>
       <Caption style={columns.lastWorkout}>{words.lastWorkout ?? none}</Caption>
       <Caption color="text" figures style={columns.habits}>
         {words.habits ?? none}
       </Caption>
-      <View style={columns.nutrition}>
+      <Box style={columns.nutrition}>
         <Caption color="text">{words.nutrition ?? none}</Caption>
         {words.energy !== undefined && <Caption>{words.energy}</Caption>}
-      </View>
+      </Box>
       <Caption color="text" style={columns.weight}>
         {words.weight ?? none}
       </Caption>

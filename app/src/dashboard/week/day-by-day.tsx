@@ -5,7 +5,6 @@ import { dayMark } from '@coached/domain/programs/adherence';
 import { type Day, daysFrom } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { useHabits } from '../../habits/use-habits.ts';
 import { usePlan } from '../../programs/plan/use-plan.ts';
@@ -13,6 +12,7 @@ import { useShelf } from '../../sync/use-rows.ts';
 import { MARKS } from '../../time/marks.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Card } from '../../ui/card.tsx';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
@@ -47,9 +47,9 @@ function Line({ label, days, cellOn }: LineProps): ReactNode {
           const { spoken, shown } = cellOn(day, index);
           const name = t('app.labelled', { label: dates.day(day, 'weekday'), value: spoken });
           return (
-            <View key={day} accessible role="img" aria-label={name} style={styles.cell}>
+            <Box key={day} accessible role="img" aria-label={name} style={styles.cell}>
               {shown}
-            </View>
+            </Box>
           );
         })}
       </Row>
@@ -69,7 +69,7 @@ export function DayByDay({ first }: { first: Day }): ReactNode {
   return (
     <Card role="group" aria-label={t('dashboard.week.days')} gap={0}>
       <Row aria-hidden wrap gap={2} style={{ paddingBottom: 6 }}>
-        <View style={styles.label} />
+        <Box style={styles.label} />
         <Row gap={0} style={styles.cells}>
           {days.map((day) => (
             <Text key={day} variant="tag" color={day === today ? 'accent' : 'muted'} grow centered>

@@ -5,12 +5,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { TopicButton } from '../../chat/topic-dialog.tsx';
 import { useExercises } from '../../exercises/use-exercises.ts';
 import { useTargetText } from '../../programs/use-prescription-text.ts';
 import { facts } from '../../strings/facts.ts';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
@@ -66,9 +67,9 @@ function SetLine({
           {made}
         </Text>
         {isShort && (
-          <View accessible role="img" aria-label={t('dashboard.week.short')}>
+          <Box accessible role="img" aria-label={t('dashboard.week.short')}>
             <Icon glyph={ArrowDown} color="red" size={14} />
-          </View>
+          </Box>
         )}
       </Row>
     </Row>
@@ -93,14 +94,14 @@ export function SetComparison({
           {logged?.name ?? asked?.name}
         </Text>
         {logged && (
-          <View style={styles.comment}>
+          <Box style={styles.comment}>
             <TopicButton topic={workoutTopic(log, logged)} />
-          </View>
+          </Box>
         )}
       </Row>
       {isSwapped && <Caption>{t('dashboard.week.insteadOf', { name: asked.name })}</Caption>}
       <Row>
-        <View style={styles.number} />
+        <Box style={styles.number} />
         <Caption grow>{t('dashboard.week.planned')}</Caption>
         <Caption grow>{t('dashboard.week.done')}</Caption>
       </Row>

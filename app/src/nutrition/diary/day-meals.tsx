@@ -2,8 +2,9 @@ import { nutritionDay } from '@coached/domain/nutrition/day';
 import type { Day } from '@coached/domain/time/day';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card.tsx';
+import { Box } from '../../ui/elements';
 import { Totals } from '../totals.tsx';
 import { useDiary, useShowsNumbers } from '../use-diary.ts';
 import { MealRows } from './meal-rows.tsx';
@@ -19,9 +20,9 @@ export function DayMeals({ day: date }: { day: Day }): ReactNode {
   return (
     <Card flush title={t('nutrition.meals')}>
       {showsNumbers && (
-        <View style={styles.totals}>
+        <Box style={styles.totals}>
           <Totals total={day.total} targets={day.targets} />
-        </View>
+        </Box>
       )}
       <MealRows day={day} />
     </Card>

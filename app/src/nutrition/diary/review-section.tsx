@@ -4,7 +4,7 @@ import { adherenceWindow } from '@coached/domain/programs/adherence';
 import { accountScope } from '@coached/domain/sync/scope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePerson, useViewer } from '../../accounts/person.tsx';
 import { AssignButtons } from '../../coaching/assigning/assign-buttons.tsx';
 import { useGo } from '../../navigation/use-go.ts';
@@ -14,7 +14,7 @@ import { useRow } from '../../sync/use-rows.ts';
 import { useDates } from '../../time/use-dates.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Row } from '../../ui/layout.tsx';
 import { Section } from '../../ui/screen.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
@@ -107,14 +107,14 @@ export function ReviewSection(): ReactNode {
       <AssignButtons to={clientId} kinds={['mealPlan']} />
       <Row wrap top gap={12}>
         <Card flush title={t('nutrition.diary.lastFortnight')} style={styles.half}>
-          <View aria-hidden style={styles.row}>
+          <Box aria-hidden style={styles.row}>
             <Caption grow>{t('nutrition.diary.day')}</Caption>
             {COLUMNS.map((column) => (
               <Caption key={column} style={styles.cell}>
                 {t(`nutrition.diary.${column}`)}
               </Caption>
             ))}
-          </View>
+          </Box>
           {adherenceWindow(today)
             .reverse()
             .map((date) => (

@@ -9,12 +9,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { facts } from '../../strings/facts.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Card } from '../../ui/card.tsx';
 import { ChoiceField } from '../../ui/chips.tsx';
 import { Drag } from '../../ui/drag';
+import { Box } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { InlineInput } from '../../ui/inline-input.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -117,7 +118,7 @@ export function DayCard({ day, isNew }: { day: ProgramDay; isNew: boolean }): Re
             ]}
           />
         </Row>
-        <View style={{ marginTop: -10 }}>
+        <Box style={{ marginTop: -10 }}>
           <InlineInput
             label={t('programs.editor.workoutName')}
             style={styles.title}
@@ -127,10 +128,10 @@ export function DayCard({ day, isNew }: { day: ProgramDay; isNew: boolean }): Re
               builder.revise((sheet) => withDay(sheet, id, () => ({ title: typed.trim() })))
             }
           />
-        </View>
+        </Box>
       </Stack>
       {items.map((item, index) => (
-        <View key={item.id}>
+        <Box key={item.id}>
           <Drag
             kind="exercise"
             carries={placeOf(day, item)}
@@ -138,9 +139,9 @@ export function DayCard({ day, isNew }: { day: ProgramDay; isNew: boolean }): Re
           >
             <Row gap={2} top>
               {isWide && (
-                <View style={styles.grip}>
+                <Box style={styles.grip}>
                   <Icon glyph={GripVertical} color="outline" size={16} />
-                </View>
+                </Box>
               )}
               <Stack grow>
                 <ItemRow item={item} items={items} changeItems={changeItems}>
@@ -149,7 +150,7 @@ export function DayCard({ day, isNew }: { day: ProgramDay; isNew: boolean }): Re
               </Stack>
             </Row>
           </Drag>
-        </View>
+        </Box>
       ))}
       <Drag kind="exercise" onDrop={(place) => move(place, id, items.length)}>
         <AddBox autoFocus={isNew} changeItems={changeItems} />

@@ -14,13 +14,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOwnExercises } from '../../exercises/use-own-exercises.ts';
 import { facts } from '../../strings/facts.ts';
 import { useClient } from '../../sync/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { Drag } from '../../ui/drag';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Menu } from '../../ui/menu.tsx';
@@ -132,15 +131,15 @@ export function EditorWeek({ week, days }: ProgramWeek): ReactNode {
     const held = days.filter(({ day }) => day === number);
     if (held.length > 0) {
       return held.map((day) => (
-        <View key={day.id} style={styles.day}>
+        <Box key={day.id} style={styles.day}>
           <Drag kind="day" carries={day.id} onDrop={onDrop}>
             <DayCard day={day} isNew={day.id === addedId} />
           </Drag>
-        </View>
+        </Box>
       ));
     }
     return (
-      <View key={number}>
+      <Box key={number}>
         <Drag kind="day" onDrop={onDrop}>
           <Touchable
             role="button"
@@ -152,7 +151,7 @@ export function EditorWeek({ week, days }: ProgramWeek): ReactNode {
             <Icon glyph={Plus} color="accent" size={16} />
           </Touchable>
         </Drag>
-      </View>
+      </Box>
     );
   }
 

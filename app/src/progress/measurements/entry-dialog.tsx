@@ -11,12 +11,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { useClient } from '../../sync/use-client.ts';
 import { useDeleteRow } from '../../sync/use-command.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Box } from '../../ui/elements';
 import { FormPicker, FormText, useSchemaForm } from '../../ui/form.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SaveDialog } from '../../ui/save-dialog.tsx';
@@ -65,7 +66,7 @@ export function EntryDialog({ entry, onClose }: Props): ReactNode {
         {entry && !isManual(entry) ? (
           <Banner text={t('progress.deviceEntry')} />
         ) : (
-          <View style={styles.half}>
+          <Box style={styles.half}>
             <FormPicker
               control={form.control}
               name="date"
@@ -73,7 +74,7 @@ export function EntryDialog({ entry, onClose }: Props): ReactNode {
               label={t('progress.date')}
               max={today}
             />
-          </View>
+          </Box>
         )}
         {BODY_FIELDS.map((field) => {
           const { dimension } = BODY_QUANTITIES[field];
@@ -82,14 +83,14 @@ export function EntryDialog({ entry, onClose }: Props): ReactNode {
             unit: symbol(dimension),
           });
           return (
-            <View key={field} style={styles.half}>
+            <Box key={field} style={styles.half}>
               <FormText
                 {...keypadFor(dimension)}
                 control={form.control}
                 name={field}
                 label={label}
               />
-            </View>
+            </Box>
           );
         })}
       </Row>

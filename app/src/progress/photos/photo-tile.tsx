@@ -2,11 +2,10 @@ import { thumbnailOf } from '@coached/domain/media/key';
 import type { ProgressPhoto } from '@coached/domain/progress/photo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MediaImage } from '../../media/media-image.tsx';
 import { UploadState } from '../../media/upload-state.tsx';
 import { CheckMark } from '../../ui/check-mark.tsx';
-import { Touchable } from '../../ui/elements';
+import { Box, Touchable } from '../../ui/elements';
 import { Caption } from '../../ui/text.tsx';
 import { makeStyles, RADIUS } from '../../ui/theme.ts';
 import { usePhotoName } from './use-photo-facts.ts';
@@ -46,13 +45,13 @@ export function PhotoTile({ photo, checked, onPress }: Props): ReactNode {
     >
       <MediaImage mediaKey={thumbnailOf(photo.storageKey)} label={name} aspectRatio={PORTRAIT} />
       <Caption centered>{t(`progress.photos.poses.${photo.pose}`)}</Caption>
-      <View style={styles.state}>
+      <Box style={styles.state}>
         <UploadState mediaKey={photo.storageKey} />
-      </View>
+      </Box>
       {checked !== undefined && (
-        <View style={styles.check}>
+        <Box style={styles.check}>
           <CheckMark checked={checked} />
-        </View>
+        </Box>
       )}
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { setsPerMuscle } from '@coached/domain/workouts/muscles';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePerson } from '../../accounts/person.tsx';
 import { LogAchievements } from '../../achievements/log-achievements.tsx';
 import { Discussion } from '../../chat/discussion.tsx';
@@ -16,6 +16,7 @@ import { useGo } from '../../navigation/use-go.ts';
 import { useBlockTags } from '../../programs/use-block-tags.ts';
 import { facts } from '../../strings/facts.ts';
 import { Card } from '../../ui/card.tsx';
+import { Box } from '../../ui/elements';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Stats } from '../../ui/stats.tsx';
@@ -93,9 +94,9 @@ export function LogDetails({ log, isFresh }: Props): ReactNode {
             </Stack>
             <TopicButton topic={workoutTopic(log, exercise)} />
           </Row>
-          <View style={styles.sets}>
+          <Box style={styles.sets}>
             <LoggedSets exercise={exercise} />
-          </View>
+          </Box>
         </Card>
       ))}
       {useHasPainted() && (

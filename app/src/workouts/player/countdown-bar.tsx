@@ -2,8 +2,8 @@ import { formatClock } from '@coached/domain/units/clock';
 import { extendCountdown, stopCountdown } from '@coached/domain/workouts/running/countdown';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
+import { Box } from '../../ui/elements';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Footer } from '../../ui/screen.tsx';
@@ -48,7 +48,7 @@ export function CountdownBar(): ReactNode {
   const phase = countdown?.phase ?? 'rest';
   const title = t(`workouts.player.countdown.${phase}`);
   return (
-    <View style={{ display: left > 0 ? 'flex' : 'none' }}>
+    <Box style={{ display: left > 0 ? 'flex' : 'none' }}>
       <Footer width="form">
         <ProgressBar
           label={t('workouts.player.countdown.left')}
@@ -65,6 +65,6 @@ export function CountdownBar(): ReactNode {
           <Controls isRest={phase === 'rest'} />
         </Row>
       </Footer>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../ui/elements';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
@@ -26,17 +26,17 @@ export function LoadedBar({ barKg, platesKg }: { barKg: number; platesKg: number
   const amounts = useAmounts();
   return (
     <Row aria-hidden wrap gap={2} style={styles.drawing}>
-      <View style={[styles.piece, styles.bar]}>
+      <Box style={[styles.piece, styles.bar]}>
         <Text variant="tag">{amounts.full(barKg, 'weight')}</Text>
-      </View>
+      </Box>
       {platesKg.map((kg, index) => (
-        <View key={index} style={[styles.piece, styles.plate, { height: heightOf(kg) }]}>
+        <Box key={index} style={[styles.piece, styles.plate, { height: heightOf(kg) }]}>
           <Text variant="tag" color="onAccent">
             {amounts.bare(kg, 'weight')}
           </Text>
-        </View>
+        </Box>
       ))}
-      <View style={[styles.piece, styles.tip]} />
+      <Box style={[styles.piece, styles.tip]} />
     </Row>
   );
 }

@@ -2,9 +2,9 @@ import type { Prescription } from '@coached/domain/programs/prescription';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOwnExercises } from '../../../exercises/use-own-exercises.ts';
 import { IconButton } from '../../../ui/button.tsx';
+import { Box } from '../../../ui/elements';
 import { Row, Stack } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { makeStyles, useIsWide } from '../../../ui/theme.ts';
@@ -45,13 +45,13 @@ export function ItemRow(props: ItemProps): ReactNode {
           {mark !== undefined && <Text variant="label" color="accent">{`${mark} `}</Text>}
           {name}
         </Text>
-        <View style={{ marginVertical: -10 }}>
+        <Box style={{ marginVertical: -10 }}>
           <IconButton
             label={t('app.optionsFor', { name })}
             icon={EllipsisVertical}
             onPress={() => setOpen(true)}
           />
-        </View>
+        </Box>
       </Row>
       <NotationInput
         item={item}
