@@ -56,6 +56,7 @@ test('offline, a workout is built from nothing, saved as a routine, edited and s
   await chooseFromMenu(page, 'Workout', 'Save as a routine');
   await field(page, 'Name').fill('Strongman');
   await button(page, 'Save').click();
+  await expect(text(page, 'Saved under Train, in My plan')).toBeVisible();
   await button(page, 'Done').press('Enter');
   await goOnline(page);
   await page.goto('/train');
