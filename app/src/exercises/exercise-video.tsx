@@ -16,6 +16,7 @@ import { Icon } from '../ui/icon.tsx';
 import { Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { makeStyles } from '../ui/theme.ts';
+import { useHasPainted } from '../ui/use-first-screen.ts';
 
 const useStyles = makeStyles((colors) => ({
   stage: { width: '100%', aspectRatio: 16 / 9, maxHeight: 300, backgroundColor: colors.stage },
@@ -103,7 +104,8 @@ function Clip({
 function LocatedClip({ videoKey, ...props }: Props): ReactNode {
   const styles = useStyles();
   const { uri, error, renew } = useMedia(videoKey);
-  if (uri) return <Clip key={uri} {...props} uri={uri} renew={renew} />;
+  const hasPainted = useHasPainted();
+  if (uri && hasPainted) return <Clip key={uri} {...props} uri={uri} renew={renew} />;
   return error ? <Missing /> : <Box style={props.fill ? styles.filling : styles.stage} />;
 }
 
