@@ -31,6 +31,7 @@ export const EQUIPMENT = [
   'machine',
   'band',
   'bodyweight',
+  'other',
 ] as const;
 
 const PATTERNS = [

@@ -35,6 +35,7 @@ export const exercises = {
     machine: 'Machine',
     band: 'Band',
     bodyweight: 'Bodyweight',
+    other: 'Other equipment',
   },
   muscles: {
     chest: 'Chest',

@@ -14,7 +14,7 @@ import { Caption } from '../../ui/text.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
 import { RackCard } from './rack-card.tsx';
 
-const KIT = without(EQUIPMENT, 'bodyweight');
+const KIT = without(EQUIPMENT, 'bodyweight', 'other');
 
 export function WorkoutSettingsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -41,7 +41,7 @@ function ownExerciseFor(name: string, sets: readonly LoggedSet[]): Exercise {
     measure: maxBy(MEASURES, (measure) => setsWith(sets, measuredField({ measure, load }))),
     equipment:
       EQUIPMENT.find((each) => key.includes(each)) ??
-      (load === 'bodyweight' || load === 'added' ? 'bodyweight' : 'machine'),
+      (load === 'bodyweight' || load === 'added' ? 'bodyweight' : 'other'),
   });
 }
 
