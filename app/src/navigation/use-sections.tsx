@@ -4,11 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../ui/screen.tsx';
 import { Segmented } from '../ui/segmented.tsx';
+import { useIsWide } from '../ui/theme.ts';
 
 interface SectionDefinition {
   /** The screen's `section` parameter. */
   name: string;
   title: MessageKey;
+  /** Shown on a phone, where the title would not fit. */
+  short?: MessageKey;
   component: (props: object) => ReactNode;
   badge?: () => ReactNode;
 }
@@ -22,11 +25,13 @@ export function useSections(
 ): Pick<ScreenProps, 'toolbar' | 'children' | 'fill'> {
   const { t } = useTranslation();
   const { dispatch } = useNavigation();
+  const isWide = useIsWide();
   const { name: value, component: Content } =
     sections.find(({ name }) => name === named) ?? sections[0];
-  const options = sections.map(({ name, title, badge: Badge }) => ({
+  const options = sections.map(({ name, title, short, badge: Badge }) => ({
     value: name,
-    label: t(title),
+    label: t(short && !isWide ? short : title),
+    name: short && t(title),
     badge: Badge && <Badge />,
   }));
   const show = (section: string): void => dispatch(CommonActions.setParams({ section }));

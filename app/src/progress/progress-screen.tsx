@@ -13,7 +13,12 @@ export const PROGRESS_SECTIONS: Sections = [
   { name: 'measurements', title: 'progress.measurements', component: MeasurementsSection },
   { name: 'activity', title: 'activity.title', component: ActivitySection },
   { name: 'photos', title: 'progress.photos.title', component: PhotosSection },
-  { name: 'bests', title: 'achievements.bests', component: BestsSection },
+  {
+    name: 'bests',
+    title: 'achievements.bests',
+    short: 'achievements.bestsShort',
+    component: BestsSection,
+  },
   { name: 'badges', title: 'achievements.badges', component: BadgesSection },
 ];
 

@@ -77,6 +77,7 @@ export function Segmented<Value>({
             >
               <Touchable
                 role="tab"
+                aria-label={option.name}
                 aria-selected={isSelected}
                 {...tabStop(isSelected)}
                 onPress={() => onChange(option.value)}

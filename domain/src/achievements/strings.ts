@@ -1,5 +1,6 @@
 export const achievements = {
-  bests: 'Bests',
+  bests: 'Personal bests',
+  bestsShort: 'Bests',
   badges: 'Badges',
   kinds: {
     maxWeight: 'Heaviest',

@@ -25,7 +25,7 @@ test('4. Personal best: 65 kg × 5 after 60 kg × 5 is a personal best, and its 
   ]);
 
   await button(page, 'Done').click();
-  await goToTab(page, 'Progress', 'Bests');
+  await goToTab(page, 'Progress', 'Personal bests');
   await expect(group(page, 'Back squat')).toContainText('65 kg');
   await goToTab(page, 'Progress', 'Badges');
   await expect(group(page, 'First personal best')).toContainText('Earned');
