@@ -183,6 +183,11 @@ test('a rest outlasts a locked screen with one alert, and a skipped rest has non
   await logSet(page, 1);
   await button(page, 'Skip').click();
   await expect(page.getByRole('timer')).toBeHidden();
+  await group(page, 'Set 1').getByRole('checkbox', { checked: true }).press('Space');
+  await group(page, 'Set 1').getByRole('checkbox', { checked: false }).press('Space');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.keyboard.press('Alt+s');
+  await expect(page.getByRole('timer')).toBeHidden();
   await page.clock.fastForward(120_000);
 
   await logSet(page, 2);

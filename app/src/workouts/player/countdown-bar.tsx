@@ -8,6 +8,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Footer } from '../../ui/screen.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
+import { useShortcut } from '../../ui/use-shortcut';
 import { useChange, useSecondsLeft, useWorkout } from './use-workout.ts';
 
 const STEP = { seconds: 15 };
@@ -16,6 +17,8 @@ const Controls = memo(function Controls({ isRest }: { isRest: boolean }): ReactN
   const { t } = useTranslation();
   const change = useChange();
   const extend = (seconds: number): void => change((workout) => extendCountdown(workout, seconds));
+  const stop = (): void => change(stopCountdown);
+  useShortcut('alt+s', stop);
   return (
     <>
       {isRest && (
@@ -32,10 +35,7 @@ const Controls = memo(function Controls({ isRest }: { isRest: boolean }): ReactN
           />
         </>
       )}
-      <Button
-        label={t(`workouts.player.countdown.${isRest ? 'skip' : 'stop'}`)}
-        onPress={() => change(stopCountdown)}
-      />
+      <Button label={t(`workouts.player.countdown.${isRest ? 'skip' : 'stop'}`)} onPress={stop} />
     </>
   );
 });
