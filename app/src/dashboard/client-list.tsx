@@ -48,6 +48,7 @@ export function ClientList({
         ...(tag ? [] : matches.pending),
       ]}
       renderItem={row}
+      currentId={open?.clientId}
       empty={empty}
       header={
         matches.clients.length > 0 &&

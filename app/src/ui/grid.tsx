@@ -24,6 +24,7 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactNode;
   header: ReactNode;
   empty: ReactElement;
+  currentId?: string;
 }
 
 /** Tiles of equal width under headings. As in a `List`, only the rows in sight are drawn. */
@@ -31,6 +32,7 @@ export function Grid<Item extends { id: string }>({
   sections,
   columns,
   renderItem,
+  currentId,
   ...props
 }: Props<Item>): ReactNode {
   const rows = sections.flatMap(({ title, items }, section) =>
@@ -45,6 +47,7 @@ export function Grid<Item extends { id: string }>({
       {...props}
       spaced
       items={rows}
+      currentId={rows.find(({ cells }) => cells.some(({ id }) => id === currentId))?.id}
       firstScreenItems={columns > 1 ? 2 : undefined}
       renderItem={({ title, cells }) => (
         <>

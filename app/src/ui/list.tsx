@@ -5,6 +5,7 @@ import { Box } from './elements';
 import { LIST_SCROLLING } from './keyboard';
 import { Stack } from './layout.tsx';
 import { makeStyles, RADIUS } from './theme.ts';
+import { useScrollToCurrent } from './use-scroll-to-current.ts';
 
 const useStyles = makeStyles((colors) => ({
   spaced: { marginBottom: 12 },
@@ -34,6 +35,8 @@ interface Props<Item> {
   spaced?: boolean;
   /** About how many items fill the screen. */
   firstScreenItems?: number;
+  /** The item that is open beside the list, which scrolls to it. */
+  currentId?: string;
   onEndReached?: () => void;
 }
 
@@ -59,11 +62,13 @@ export function List<Item extends { id: string }>({
   footer,
   spaced,
   firstScreenItems = spaced ? 5 : 11,
+  currentId,
   onEndReached,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
   return (
     <FlatList
+      {...useScrollToCurrent(items, currentId)}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -29,6 +29,7 @@ export function HistoryList({ currentId }: { currentId?: string }): ReactNode {
   return (
     <List
       items={logs}
+      currentId={currentId}
       onEndReached={loadMore}
       renderItem={(log) => <LogRow log={log} currentId={currentId} />}
       header={

@@ -2,6 +2,7 @@ import { link } from '@coached/dev/accounts/demo';
 import { inviteCodeIn } from '@coached/domain/coaching/invite';
 import { editRow } from '@coached/domain/sync/change';
 import { readRows } from '@coached/server/sync/read';
+import { range } from 'es-toolkit';
 import { expect, test } from '../../harness/browser.ts';
 import { DESKTOP, PHONE } from '../../harness/chromium.ts';
 import { dailyBreakfast, ownTemplate } from '../../harness/nutrition.ts';
@@ -130,4 +131,17 @@ test('a coach works through their clients: needs, order, the week, tags and note
   await goToTab(page, 'Clients');
   await choose(page, 'Rehab');
   await expect(rows).toHaveText([/Robin Client/]);
+});
+
+test('the list beside an open client scrolls to them', async ({ open, server }) => {
+  const coach = await newPerson(server, 'coach');
+  const ids: string[] = [];
+  for (const number of range(10, 50)) {
+    const { userId } = await newPerson(server, 'client', { displayName: `Client ${number}` });
+    await link(server.services, coach.userId, userId);
+    ids.push(userId);
+  }
+  const page = await open(coach, `/clients/${ids.at(-1)}/week`, { viewport: DESKTOP });
+  const list = page.getByRole('navigation', { name: 'Clients' });
+  await expect(button(list, /Client 49/)).toBeInViewport();
 });
