@@ -1,40 +1,23 @@
-import { isUnreadBy } from '@coached/domain/chat/transcript';
-import { threadScope } from '@coached/domain/sync/scope';
-import { sumBy } from 'es-toolkit';
+import type { Role } from '@coached/domain/accounts/profile';
 import type { ReactNode } from 'react';
 import { useViewer } from '../accounts/person.tsx';
 import { useToReview } from '../communities/badge.tsx';
 import { useReplies } from '../communities/replies.tsx';
 import { useRole } from '../navigation/use-role.ts';
-import { useSelected } from '../sync/use-client.ts';
 import { CountBadge } from '../ui/count-badge.tsx';
 import { useThreadsAs } from './use-threads.ts';
+import { useUnread } from './use-unread.ts';
 
-function useUnreadFromClients(): number {
-  return sumBy(useThreadsAs('coach'), ({ unread }) => unread);
-}
-
-/** The device follows this thread, and so knows of reads that the server has yet to hear of. */
-function useUnreadFromCoach(): number {
-  const { id: userId, threadId } = useViewer();
-  const threads = useThreadsAs('client');
-  return useSelected((client) =>
-    sumBy(threads, ({ id, unread, firstUnreadAt }) =>
-      id === threadId &&
-      firstUnreadAt &&
-      client.hasShelf(threadScope(id), 'messages', firstUnreadAt)
-        ? client.rows(threadScope(id), 'messages').filter((each) => isUnreadBy(userId, each)).length
-        : unread,
-    ),
-  );
+function useUnreadAs(role: Role): number {
+  return useUnread(useThreadsAs(role));
 }
 
 export function ChatBadge(): ReactNode {
-  return <CountBadge count={useUnreadFromCoach() + useReplies().length} />;
+  return <CountBadge count={useUnreadAs('client') + useReplies().length} />;
 }
 
 function CoachingBadge(): ReactNode {
-  return <CountBadge count={useUnreadFromClients() + useToReview()} />;
+  return <CountBadge count={useUnreadAs('coach') + useToReview()} />;
 }
 
 /** What waits in the role whose tabs are out of sight. */
@@ -45,9 +28,9 @@ export function OtherRoleBadge(): ReactNode {
 }
 
 export function OwnCoachBadge(): ReactNode {
-  return <CountBadge count={useUnreadFromCoach()} />;
+  return <CountBadge count={useUnreadAs('client')} />;
 }
 
 export function InboxBadge(): ReactNode {
-  return <CountBadge count={useUnreadFromClients()} />;
+  return <CountBadge count={useUnreadAs('coach')} />;
 }
