@@ -60,6 +60,17 @@ test('with only a keyboard, the focus is never lost and what happens is said', a
     await expect(page.getByRole('tab', { name: 'Badges', selected: true })).toBeFocused();
   });
 
+  await test.step('a search says how much it found', async () => {
+    await use(button(page, 'Train'), 'Shift+Tab');
+    await tabTo(page.getByRole('tab', { name: 'My plan' }));
+    for (const key of ['ArrowRight', 'Space']) await keyboard.press(key);
+    await tabTo(field(page, 'Search programs'));
+    await keyboard.type('Foundations of Strength');
+    await hear(page, '1 result');
+    await keyboard.type(' for cats');
+    await hear(page, 'No results');
+  });
+
   await test.step('a message is read out, and Tab passes the conversation to answer it', async () => {
     await say(coach, scope, 'Well done');
     await hear(page, 'Casey Coach wrote: Well done');

@@ -22,8 +22,10 @@ import { Row, Stack } from '../ui/layout.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { List } from '../ui/list.tsx';
 import { Caption } from '../ui/text.tsx';
+import { useFound } from '../ui/use-found.ts';
 import { ScheduledList } from './compose/scheduled-list.tsx';
 import { usePreview, useThreads } from './use-threads.ts';
+import { useUnread } from './use-unread.ts';
 
 /** A thread with its newest message, or with one that a search found. */
 interface Line {
@@ -42,7 +44,7 @@ export function ThreadRow({
   const preview = usePreview();
   const moment = useMoment();
   const shown = found ?? thread.last;
-  const unread = found ? 0 : thread.unread;
+  const unread = useUnread(found ? [] : [thread]);
   return (
     <ListRow
       // A picture is shared only while the link lasts.
@@ -77,6 +79,7 @@ function Lines({
   return (
     <List
       items={lines}
+      currentId={currentId}
       empty={empty}
       renderItem={({ id, ...line }) => <ThreadRow {...line} current={id === currentId} />}
     />
@@ -92,11 +95,13 @@ function Matches({ all, query }: { all: Line[]; query: string }): ReactNode {
     const line = threads[threadId];
     return line ? { ...line, id: found.id, found } : [];
   });
+  const lines = [...named, ...written];
+  useFound(query, data && lines.length);
   return (
     <>
       <ErrorBanner error={error} />
       <Lines
-        lines={[...named, ...written]}
+        lines={lines}
         empty={
           data || error ? (
             <Empty icon={SearchX} tone="neutral" title={t('chat.inbox.noMatch')} />

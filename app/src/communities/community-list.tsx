@@ -20,6 +20,7 @@ import { ListRow } from '../ui/list-row.tsx';
 import { List } from '../ui/list.tsx';
 import { Pill } from '../ui/pill.tsx';
 import { Caption, Text } from '../ui/text.tsx';
+import { useFound } from '../ui/use-found.ts';
 import { BlockedCard } from './blocked-card.tsx';
 import { RepliesCard } from './replies.tsx';
 import { useRefreshOnReturn } from './use-community-call.ts';
@@ -67,6 +68,7 @@ export function CommunityList(): ReactNode {
   const isCoach = useRole() === 'coach';
   const { field, query } = useServerSearch(t('communities.search'));
   const answer = useAnswer(listCommunities, { query }, { remember: query === '' });
+  useFound(query, answer.data?.communities.length);
   useRefreshOnReturn();
   const empty = query ? (
     <Empty icon={SearchX} tone="neutral" title={t('communities.noMatch')} />

@@ -8,6 +8,7 @@ import { useGo } from '../navigation/use-go.ts';
 import { Button } from '../ui/button.tsx';
 import { Empty } from '../ui/empty.tsx';
 import { SearchField } from '../ui/search-field.tsx';
+import { useFound } from '../ui/use-found.ts';
 import { useTags } from './use-tags.ts';
 
 const SEARCH_FROM_CLIENTS = 6;
@@ -32,15 +33,17 @@ export function useClientSearch({
   const count = clients.length + pending.length;
   const fits = (...words: (string | null)[]): boolean =>
     nameMatches({ displayName: words.join('\n') }, query);
+  const matches = {
+    clients: clients.filter(({ id, displayName }) => fits(displayName, ...tags.of(id))),
+    pending: pending.filter(({ name, email }) => fits(name, email)),
+  };
+  useFound(query, matches.clients.length + matches.pending.length);
   return {
     field: (count >= SEARCH_FROM_CLIENTS || query !== '') && (
       <SearchField label={t('dashboard.search', { count })} value={query} onChangeText={setQuery} />
     ),
     isSearching: query.trim() !== '',
-    matches: {
-      clients: clients.filter(({ id, displayName }) => fits(displayName, ...tags.of(id))),
-      pending: pending.filter(({ name, email }) => fits(name, email)),
-    },
+    matches,
     empty:
       count > 0 ? (
         <Empty icon={SearchX} tone="neutral" title={t('dashboard.noMatch')} />

@@ -13,6 +13,7 @@ import { Row } from '../ui/layout.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { useIsWide } from '../ui/theme.ts';
 import { Tile } from '../ui/tile.tsx';
+import { useFound } from '../ui/use-found.ts';
 import { ExerciseThumbnail } from './exercise-thumbnail.tsx';
 import { useExerciseFacts } from './use-exercise-facts.ts';
 import { searchAmong, useExercises } from './use-exercises.ts';
@@ -30,6 +31,7 @@ export function ExerciseBrowser(): ReactNode {
   const found = search(query).filter((exercise) => matchesFilter(exercise, filter));
   const library = useExercises(LIBRARY);
   const [bundled, yours] = partition(found, ({ id }) => library.has(id));
+  useFound(query, found.length);
 
   return (
     <Grid

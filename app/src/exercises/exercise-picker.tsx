@@ -8,6 +8,7 @@ import { Icon } from '../ui/icon.tsx';
 import { Stack } from '../ui/layout.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { Caption } from '../ui/text.tsx';
+import { useFound } from '../ui/use-found.ts';
 import { type ExerciseGroup, ExerciseRows } from './exercise-rows.tsx';
 import { searchAmong, useExercises } from './use-exercises.ts';
 
@@ -41,6 +42,7 @@ export function ExercisePicker({
   const isBlank = query.trim() === '';
   const matches = isBlank ? [] : search(query).slice(0, mostMatches);
   const groups: readonly ExerciseGroup[] = isBlank ? suggestions : [{ exercises: matches }];
+  useFound(query, matches.length);
 
   function pick(exercise: Exercise | undefined): void {
     if (!exercise) return;

@@ -8,7 +8,7 @@ import { createRow } from '@coached/domain/sync/change';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
 import { range } from 'es-toolkit';
 import { expect, test } from '../../harness/browser.ts';
-import { chatting } from '../../harness/chat.ts';
+import { chatting, say } from '../../harness/chat.ts';
 import { DESKTOP } from '../../harness/chromium.ts';
 import { plainImage } from '../../harness/media.ts';
 import {
@@ -24,7 +24,7 @@ import {
 import { enroll } from '../../harness/training.ts';
 import { chooseFromLibrary } from '../progress/steps.ts';
 import { chooseFromMenu, finishEarly, logSet } from '../workouts/steps.ts';
-import { bubble, expectState, writeMessage } from './steps.ts';
+import { bubble, expectState, setHidden, writeMessage } from './steps.ts';
 
 test('offline, messages queue in order and a draft survives; too much text is refused and kept', async ({
   open,
@@ -59,6 +59,20 @@ test('offline, messages queue in order and a draft survives; too much text is re
   await expect(coachs.getByRole('article')).toHaveCount(3);
   await expect(coachs.getByRole('link')).toHaveAttribute('href', 'https://example.com/plan');
   await expect(bubble(coachs, 'Lunch').locator('img')).toBeAttached();
+});
+
+test('what a coach reads with no signal stops counting as unread', async ({ open, server }) => {
+  const { coach, client, scope, threadId } = await chatting(server);
+  const page = await open(coach, `/messages/${threadId}`, { viewport: DESKTOP });
+  await expect(field(page, 'Message')).toBeVisible();
+  await setHidden(page, true);
+  await say(client, scope, 'Knee is better');
+  await expect(bubble(page, 'Knee is better')).toBeVisible();
+  const counts = page.getByRole('img', { name: '1 unread' });
+  await expect(counts).toHaveCount(2);
+  await goOffline(page);
+  await setHidden(page, false);
+  await expect(counts).toHaveCount(0);
 });
 
 test('history pages in without a jump, and a search opens the thread at an old message', async ({

@@ -18,6 +18,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
 import { Menu } from '../../ui/menu.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
+import { useFound } from '../../ui/use-found.ts';
 import { useCommunityCall } from '../use-community-call.ts';
 import { BanDialog } from './ban-dialog.tsx';
 
@@ -63,9 +64,11 @@ function MemberRow({
 export function MembersScreen({ communityId }: { communityId: string }): ReactNode {
   const { t } = useTranslation();
   const { field, query } = useServerSearch(t('communities.members.search'));
+  const answer = useAnswer(listMembers, { communityId, query });
+  useFound(query, answer.data?.members.length);
   return (
     <DetailScreen title={t('communities.members.title')} fill toolbar={field}>
-      <Answered answer={useAnswer(listMembers, { communityId, query })}>
+      <Answered answer={answer}>
         {({ members }) => (
           <List
             items={members.map((member) => ({ id: member.person.id, member }))}

@@ -12,6 +12,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Caption } from '../../ui/text.tsx';
+import { useFound } from '../../ui/use-found.ts';
 import { useFoodWords } from '../use-food-words.ts';
 import { OwnFoodDialog } from './own-food-dialog.tsx';
 import { useFoodSearch } from './use-food-search.ts';
@@ -27,6 +28,7 @@ export function FoodFinder({ autoFocus, onPick }: Props): ReactNode {
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<Food | 'new'>();
   const { foods, own, state } = useFoodSearch(query);
+  useFound(query, state === 'waiting' ? undefined : foods.length);
 
   function pick(food: Food): void {
     setQuery('');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../ui/chips.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Caption } from '../../ui/text.tsx';
+import { useFound } from '../../ui/use-found.ts';
 import { DishChoices } from '../dish-choices.tsx';
 import { useRecipes } from './use-recipes.tsx';
 
@@ -16,8 +17,9 @@ export function RecipeFinder({ onPick }: { onPick: (dish: Dish) => void }): Reac
   const { recipes, waiting } = useRecipes();
   const [query, setQuery] = useState('');
   const [servings, setServings] = useState(1);
-  if (!recipes) return waiting;
-  const matches = recipesMatching(recipes, query).slice(0, SHOWN_RECIPES);
+  const matches = recipes && recipesMatching(recipes, query).slice(0, SHOWN_RECIPES);
+  useFound(query, matches?.length);
+  if (!matches) return waiting;
   const sizes = SERVINGS.map((value) => ({ value, label: t('nutrition.figure', { value }) }));
   return (
     <>

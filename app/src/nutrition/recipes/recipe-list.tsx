@@ -21,6 +21,7 @@ import { NewButton } from '../../ui/new-button.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { useAttempt } from '../../ui/use-attempt.ts';
+import { useFound } from '../../ui/use-found.ts';
 import { DishDetails } from '../dish-details.tsx';
 import { useFoodWords } from '../use-food-words.ts';
 import { useRecipes } from './use-recipes.tsx';
@@ -36,6 +37,8 @@ export function RecipeList(): ReactNode {
   const { recipes, waiting } = useRecipes();
   const [query, setQuery] = useState('');
   const [open, setOpen] = useState<Recipe>();
+  const matches = recipesMatching(recipes ?? own, query);
+  useFound(query, matches.length);
 
   async function create(recipe: Omit<Recipe, 'id'>): Promise<void> {
     const id = client.newId();
@@ -58,7 +61,7 @@ export function RecipeList(): ReactNode {
             onCreate={(name) => create({ ...NEW_RECIPE, name })}
           />
         }
-        items={recipesMatching(recipes ?? own, query)}
+        items={matches}
         empty={
           recipes ? (
             <Empty icon={SearchX} tone="neutral" title={t('nutrition.recipe.noMatch')} />
