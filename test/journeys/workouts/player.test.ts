@@ -116,6 +116,25 @@ test('with no video the cues stay, a wild weight is asked about, a best shows at
   await expect(text(page, 'First personal best')).toBeVisible();
 });
 
+test('a video that fails before a busy page has finished drawing is not left blank', async ({
+  open,
+  server,
+}) => {
+  const page = await open(await clientWith({})({ server }));
+  await withoutVideos(page);
+  // React runs its effects in a task that it posts as a message.
+  await page.evaluate(() => {
+    MessagePort.prototype.postMessage = new Proxy(
+      Reflect.get(MessagePort.prototype, 'postMessage'),
+      {
+        apply: (...call) => setTimeout(() => Reflect.apply(...call), 200),
+      },
+    );
+  });
+  await button(page, 'Start workout').click();
+  await expect(text(page, 'Video unavailable offline')).toBeVisible();
+});
+
 test("a superset takes turns, loads follow the rule and the coach's max, and the coach reads how it went", async ({
   open,
   server,
