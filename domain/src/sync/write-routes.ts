@@ -1,4 +1,4 @@
-import { kebabCase, lowerCase, pick } from 'es-toolkit';
+import { kebabCase, lowerCase, memoize, pick } from 'es-toolkit';
 import { instant, record, rowId, uuid } from '../contract/fields.ts';
 import type { SignedInRoute } from '../contract/route.ts';
 import { claimsToName } from '../media/key.ts';
@@ -117,10 +117,13 @@ function actionRoute(action: ActionName): WriteRoute {
   };
 }
 
-export const writeRoutes = [
-  ...ENTITY_NAMES.flatMap(entityRoutes),
-  ...ACTION_NAMES.map(actionRoute),
-];
+// Built when first needed, so that a device's first write does not wait for every schema.
+const routesOfEntity = memoize(entityRoutes);
+const routeOfAction = memoize(actionRoute);
+
+export function writeRoutes(): WriteRoute[] {
+  return [...ENTITY_NAMES.flatMap(routesOfEntity), ...ACTION_NAMES.map(routeOfAction)];
+}
 
 function partsOf(intent: Intent): Partial<WriteInput> {
   switch (intent.kind) {
@@ -138,7 +141,10 @@ function partsOf(intent: Intent): Partial<WriteInput> {
 /** The REST call that carries a write. */
 export function callFor({ intent, ...envelope }: Write): { route: WriteRoute; input: WriteInput } {
   const name = `${intent.kind} ${intent.kind === 'action' ? intent.action : intent.entity}`;
-  const route = writeRoutes.find((candidate) => candidate.name === name);
+  const route =
+    intent.kind === 'action'
+      ? routeOfAction(intent.action)
+      : routesOfEntity(intent.entity).find((candidate) => candidate.name === name);
   if (!route) throw new Error(`A device may not ${name}`);
   // See WriteInput: these are the parts that this route's schema holds.
   return { route, input: { ...envelope, ...partsOf(intent) } as WriteInput };

@@ -33,7 +33,7 @@ export const sync: Feature = {
     handle(pullChanges, ({ scopes }, { services, actor }) =>
       readFeed(services, actor.userId, scopes),
     ),
-    ...writeRoutes.map((route) =>
+    ...writeRoutes().map((route) =>
       handle(route, (input, { services, actor }) => {
         const write = { ...input, intent: route.intentOf(input) };
         return writeAs(services, actor, (writer) => acceptWrite(writer, actor.userId, write));

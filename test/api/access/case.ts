@@ -36,7 +36,7 @@ export function writeCase(
   allowed: readonly Caller[],
   write: (cast: Cast) => [Scope, Intent] | Promise<[Scope, Intent]>,
 ): AccessCase {
-  const route = writeRoutes.find((each) => each.name === name);
+  const route = writeRoutes().find((each) => each.name === name);
   if (!route) throw new Error(`There is no route to ${name}`);
   return {
     route,
