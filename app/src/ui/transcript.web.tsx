@@ -4,7 +4,8 @@ import { SCROLLS_BY_KEYBOARD } from './tab-order';
 import type { TranscriptProps } from './transcript-props.ts';
 import { useHasPainted } from './use-first-screen.ts';
 
-const FIRST_SCREEN_ITEMS = 14;
+/** So many one-line messages fill a phone. */
+const FIRST_SCREEN_ITEMS = 10;
 
 /** A reversed column measures its scrolling from the end, so older items come in without a jump. */
 export function Transcript<Item extends { id: string }>({

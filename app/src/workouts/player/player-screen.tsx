@@ -12,6 +12,7 @@ import { Button, IconButton } from '../../ui/button.tsx';
 import { Empty } from '../../ui/empty.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useHasPainted } from '../../ui/use-first-screen.ts';
 import { FollowAlong } from '../follow-along/follow-along.tsx';
 import { CountdownBar } from './countdown-bar.tsx';
 import { Elapsed } from './elapsed.tsx';
@@ -60,6 +61,7 @@ export function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const workout = useWorkout(({ title, startedAt, mode }) => ({ title, startedAt, mode }));
+  const hasPainted = useHasPainted();
   useStayOpen(workout !== undefined);
 
   if (!workout) {
@@ -92,7 +94,7 @@ export function PlayerScreen(): ReactNode {
       >
         <ExerciseList header={<Opening />} footer={<Closing />} />
       </Screen>
-      <CountdownBar />
+      {hasPainted && <CountdownBar />}
     </Stack>
   );
 }
