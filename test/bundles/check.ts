@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { glob, mkdtempDisposable, readFile } from 'node:fs/promises';
 import { registerHooks } from 'node:module';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
@@ -56,7 +56,6 @@ console.log(
 assert.ok(signInKb <= SIGN_IN_BUDGET_KB);
 
 await using phones = await mkdtempDisposable(join(tmpdir(), 'coached-bundles-'));
-// Left alone, Metro would use only one of two cores.
 await execa({
   cwd: join(root, 'app'),
   env: {
@@ -65,7 +64,7 @@ await execa({
     EXPO_PUBLIC_SERVER_URL: 'https://coached.example',
   },
   preferLocal: true,
-})`expo export --platform ios --platform android --source-maps --no-bytecode --no-minify --max-workers ${availableParallelism()} --output-dir ${phones.path}`;
+})`expo export --platform ios --platform android --source-maps --no-bytecode --no-minify --output-dir ${phones.path}`;
 for (const platform of ['ios', 'android']) {
   assertShippable(
     `The ${platform} app`,
