@@ -1,28 +1,30 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import type { RunOptions } from 'axe-core';
 import { expect } from '../harness/browser.ts';
 import { test } from '../screens/scene.ts';
 import { scenes } from '../screens/scenes.ts';
 
-/** A toast that is fading has no one contrast. */
-const TOASTS = '[data-sonner-toaster]';
+const AXE = await readFile(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
-function violationsIn({ violations }) {
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-}
+const WCAG_AA: RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  // This experimental rule takes the initials in an avatar, or a day's letter, for a label.
+  rules: { 'label-content-name-mismatch': { enabled: false } },
+};
 
-/** The themes differ only in colour, so the axe that is already in the page looks only at that. */
-async function analyzeInTheDark(page: Page) {
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.waitForFunction(() => document.documentElement.style.colorScheme === 'dark');
-  return page.evaluate(
-    (toasts) =>
-      window.axe.run(
-        { exclude: [toasts] },
-        { runOnly: ['color-contrast', 'link-in-text-block'], resultTypes: ['violations'] },
-      ),
-    TOASTS,
-  );
+/** The themes differ in nothing else. */
+const COLOURS: RunOptions = { runOnly: ['color-contrast', 'link-in-text-block'] };
+
+function violationsIn(page: Page, rules: RunOptions) {
+  return page.evaluate(async (options) => {
+    // A toast that is fading has no one contrast.
+    const { violations } = await window.axe.run(
+      { exclude: ['[data-sonner-toaster]'] },
+      { ...options, resultTypes: ['violations'] },
+    );
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+  }, rules);
 }
 
 /** A browser draws it, where a phone crashes. */
@@ -39,16 +41,11 @@ for (const [name, scene] of scenes) {
     stageScene,
   }) => {
     const page = await stageScene(scene);
-    const inTheLight = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      // This experimental rule takes the initials in an avatar, or a day's letter, for a label.
-      .disableRules('label-content-name-mismatch')
-      .exclude(TOASTS)
-      .analyze();
-    expect(violationsIn(inTheLight), 'light').toEqual([]);
-    expect(violationsIn(await analyzeInTheDark(page)), 'dark').toEqual([]);
+    await page.evaluate(AXE);
+    expect(await violationsIn(page, WCAG_AA), 'light').toEqual([]);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.waitForFunction(() => document.documentElement.style.colorScheme === 'dark');
+    expect(await violationsIn(page, COLOURS), 'dark').toEqual([]);
     expect(await textOutsideText(page), 'text outside Text').toEqual([]);
   });
 }
