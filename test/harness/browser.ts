@@ -19,6 +19,9 @@ export type Open = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
+/** Lets the app install itself, which is slow. A page needs that before it goes offline. */
+export const INSTALLED: BrowserContextOptions = { serviceWorkers: 'allow' };
+
 /** The browser reports every failed request on the console, and tests cause those on purpose. */
 const EXPECTED_NOISE = /Failed to load resource|WebSocket connection to|when fetching the script/;
 
@@ -63,7 +66,10 @@ export const test = base.extend<{ open: Open }, { server: TestServer; webRoot?: 
   async open({ browser, server }, provide) {
     const devices: BrowserDevice[] = [];
     await provide(async (person, path = '/', options = {}) => {
-      const device = await newBrowserDevice(browser, server, person, options);
+      const device = await newBrowserDevice(browser, server, person, {
+        serviceWorkers: 'block',
+        ...options,
+      });
       devices.push(device);
       const page = await device.context.newPage();
       await page.goto(path);

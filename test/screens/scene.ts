@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import {
   type BrowserDevice,
   expect,
+  INSTALLED,
   newBrowserDevice,
   type Open,
   test as base,
@@ -87,9 +88,7 @@ export const test = base.extend<
       const onlyLooks = !scene.act && (scene.as === 'demoClient' || scene.as === 'demoCoach');
       const page = await (onlyLooks
         ? openKept(scene, path)
-        : open(await cast(scene, stage), path, {
-            serviceWorkers: scene.goesOffline ? 'allow' : 'block',
-          }));
+        : open(await cast(scene, stage), path, scene.goesOffline ? INSTALLED : {}));
       await scene.act?.(page, stage);
       await expect(text(page, scene.shows).first()).toBeVisible();
       return page;

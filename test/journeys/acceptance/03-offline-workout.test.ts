@@ -1,5 +1,5 @@
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { button, goOffline, goOnline, text, untilSynced } from '../../harness/steps.ts';
 import { enrolledClient, finishEarly, logSet } from '../workouts/steps.ts';
 
@@ -9,7 +9,7 @@ test('3. Offline workout: a workout logged offline is pending, and syncs within 
 }) => {
   // Start: an enrolled client is offline.
   const client = await enrolledClient({ server });
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await untilSynced(page);
   await goOffline(page);
 

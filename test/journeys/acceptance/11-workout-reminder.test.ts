@@ -1,6 +1,6 @@
 import { instantAt } from '@coached/domain/time/zone';
 import { sendReminders } from '@coached/server/reminders/send';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { middayZone } from '../../harness/people.ts';
 import { heading, text } from '../../harness/steps.ts';
 import { standInForPush } from '../reminders/steps.ts';
@@ -14,7 +14,7 @@ test('11. Workout reminder: a workout at 18:00 is pushed at 17:30, and a tap ope
 }) => {
   // Start: a workout is planned for 18:00, and notifications are allowed.
   const client = await enrolledClient({ server });
-  const page = await open(client, 'about:blank', { permissions: ['notifications'] });
+  const page = await open(client, 'about:blank', { ...INSTALLED, permissions: ['notifications'] });
   const endpoint = await standInForPush(page);
   await Promise.all([page.waitForResponse('**/push-address'), page.goto('/settings/reminders')]);
   await expect(text(page, 'Notifications are on.')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { DESKTOP } from '../../harness/chromium.ts';
 import { button, field, goOffline, goOnline, goToTab, group, text } from '../../harness/steps.ts';
 import { signUp } from '../accounts/steps.ts';
@@ -26,7 +26,7 @@ test('a coach assigns a program, the client trains offline, and the coach sees i
   const inviteCode = await coach.getByRole('heading', { name: /^[A-Z\d]{8}$/ }).innerText();
   await button(coach, 'Back').click();
 
-  const client = await open(null);
+  const client = await open(null, '/', INSTALLED);
   await signUp(client, server, { role: 'client', inviteCode });
 
   const row = button(coach, /Robin Client/);

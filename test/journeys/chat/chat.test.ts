@@ -7,7 +7,7 @@ import { newMessage } from '@coached/domain/chat/message';
 import { createRow } from '@coached/domain/sync/change';
 import { addMs, DAY_MS } from '@coached/domain/time/instant';
 import { range } from 'es-toolkit';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { chatting, say } from '../../harness/chat.ts';
 import { DESKTOP } from '../../harness/chromium.ts';
 import { plainImage } from '../../harness/media.ts';
@@ -31,7 +31,7 @@ test('offline, messages queue in order and a draft survives; too much text is re
   server,
 }) => {
   const { coach, client, threadId } = await chatting(server);
-  const page = await open(client, '/chat');
+  const page = await open(client, '/chat', INSTALLED);
   await expect(text(page, 'No messages yet')).toBeVisible();
   await goOffline(page);
   const written = ['<b>مرحبا</b> 💪', 'See example.com/plan.', 'Oops'];
@@ -63,7 +63,7 @@ test('offline, messages queue in order and a draft survives; too much text is re
 
 test('what a coach reads with no signal stops counting as unread', async ({ open, server }) => {
   const { coach, client, scope, threadId } = await chatting(server);
-  const page = await open(coach, `/messages/${threadId}`, { viewport: DESKTOP });
+  const page = await open(coach, `/messages/${threadId}`, { ...INSTALLED, viewport: DESKTOP });
   await expect(field(page, 'Message')).toBeVisible();
   await setHidden(page, true);
   await say(client, scope, 'Knee is better');
@@ -139,7 +139,7 @@ test('a set filmed offline in the player reaches the coach, who slows it and ans
 }) => {
   const { coach, client, threadId } = await chatting(server);
   await enroll(client);
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await button(page, 'Start workout').click();
   await goOffline(page);
   await chooseFromMenu(page, 'Back squat', 'Send for a form check');

@@ -1,4 +1,4 @@
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { plainImage } from '../../harness/media.ts';
 import { coachAndClient } from '../../harness/people.ts';
 import {
@@ -36,7 +36,7 @@ test('a coach builds a check-in, the client answers it offline, and the coach re
   await expect(text(coach, 'Published to 1 client')).toBeVisible();
   await coach.goto('/clients');
 
-  const client = await open(people.client);
+  const client = await open(people.client, '/', INSTALLED);
   await button(client, /^Weekly check-in/).click();
   await goOffline(client);
   await choose(client.getByRole('radiogroup', { name: 'How was your energy?' }), '4');

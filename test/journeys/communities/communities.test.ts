@@ -1,4 +1,4 @@
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { plainImage } from '../../harness/media.ts';
 import { newPerson } from '../../harness/people.ts';
 import { button, choose, field, goOffline, goOnline, text } from '../../harness/steps.ts';
@@ -22,7 +22,7 @@ test('a coach opens a community, and a client with no coach joins, shares a work
   await button(desk, 'Save').click();
   await expect(text(desk, 'No posts yet')).toBeVisible();
 
-  const page = await open(client, '/chat/communities');
+  const page = await open(client, '/chat/communities', INSTALLED);
   await page.getByRole('searchbox').fill('DAWN');
   await button(page, /^Dawn patrol/).click();
   await button(page, 'Join').click();

@@ -1,7 +1,7 @@
 import { addDays, daysFrom } from '@coached/domain/time/day';
 import { instantAt } from '@coached/domain/time/zone';
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { sampleHabit, saveHabit } from '../../harness/habits.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
 import {
@@ -60,7 +60,7 @@ test('ticking yesterday offline mends the streak, and its badge is celebrated on
   const client = await newPerson(server, 'client');
   const from = addDays(client.today(), -7);
   await saveHabit(server, client, sampleHabit(from), daysFrom(from, 6));
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await expect(button(page, 'Current streak: 0 days')).toBeVisible();
   await goOffline(page);
 

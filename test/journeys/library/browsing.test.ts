@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { newPerson } from '../../harness/people.ts';
 import { button, choose, field, goToTab, heading, text } from '../../harness/steps.ts';
 import { enrolledClient, withVideos } from '../workouts/steps.ts';
@@ -23,7 +23,7 @@ test('an exercise is found by muscle, equipment and nickname, and its video play
   open,
   server,
 }) => {
-  const page = await open(await enrolledClient({ server }));
+  const page = await open(await enrolledClient({ server }), '/', INSTALLED);
   await goToTab(page, 'Train', 'Exercises');
   await filterBy(page, 'Muscle', 'Quads');
   await filterBy(page, 'Equipment', 'Kettlebell');

@@ -1,5 +1,5 @@
 import { createRow } from '@coached/domain/sync/change';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { DESKTOP } from '../../harness/chromium.ts';
 import { nutritionProfileOf } from '../../harness/nutrition.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
@@ -33,7 +33,7 @@ test('a coach drafts and assigns a plan, and sees a meal that was ticked offline
   await coach.goto(mealsPage);
   await expect(button(coach, /^Today, Planned: [\d,]+, Eaten: —/)).toBeVisible();
 
-  const client = await open(people.client);
+  const client = await open(people.client, '/', INSTALLED);
   await expect(field(client, 'Breakfast eaten')).toBeVisible();
   await goOffline(client);
   await client.reload();
@@ -55,7 +55,7 @@ test('a client with no coach plans their week, swaps a meal and logs other food'
   open,
   server,
 }) => {
-  const page = await open(await newPerson(server, 'client'), '/meals');
+  const page = await open(await newPerson(server, 'client'), '/meals', INSTALLED);
   await button(page, 'Plan my week').click();
   await describeBody(page);
   await button(page, 'Draft the week').click();

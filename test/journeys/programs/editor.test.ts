@@ -6,7 +6,7 @@ import { inProgramOrder } from '@coached/domain/programs/program';
 import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import { range } from 'es-toolkit';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { DESKTOP, PHONE } from '../../harness/chromium.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
 import {
@@ -143,7 +143,7 @@ test("a day pasted offline outlives a reload, and reaches the coach's other devi
   server,
 }) => {
   const coach = await newPerson(server, 'coach');
-  const page = await open(coach, await twoDayProgram(coach));
+  const page = await open(coach, await twoDayProgram(coach), INSTALLED);
   await chooseFromMenu(page, 'Squats', 'Paste a workout');
   await goOffline(page);
   await field(page, 'One exercise a line').fill(

@@ -1,6 +1,6 @@
 import { addDays, weekdayOf } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { newPerson } from '../../harness/people.ts';
 import {
   button,
@@ -64,7 +64,7 @@ test('a program pauses offline, and resuming says that it needs a connection', a
   open,
   server,
 }) => {
-  const page = await open(await enrolledClient({ server }), '/train');
+  const page = await open(await enrolledClient({ server }), '/train', INSTALLED);
   await untilSynced(page);
   await goOffline(page);
   await button(page, 'Pause').click();

@@ -4,7 +4,7 @@ import { createRow } from '@coached/domain/sync/change';
 import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import sharp from 'sharp';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { phonePhoto } from '../../harness/media.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
 import { savePhoto } from '../../harness/progress.ts';
@@ -35,7 +35,7 @@ test("measurements are added, corrected and deleted offline, in pounds, and beat
       source: 'withings',
     }),
   ]);
-  const page = await open(client, '/progress');
+  const page = await open(client, '/progress', INSTALLED);
   const chart = page.getByRole('slider', { name: 'Weight' });
   const reads = (words: RegExp) => expect(chart).toHaveAttribute('aria-valuetext', words);
   await reads(/150\slb · Withings/);
@@ -80,7 +80,7 @@ test('a photo added offline is upright with no location, survives a restart, and
     createRow('measurements', manualMeasurement('then', addDays(then, 2), { weightKg: 80 })),
     createRow('measurements', manualMeasurement('now', client.today(), { weightKg: 76.5 })),
   ]);
-  const page = await open(client, '/progress/photos');
+  const page = await open(client, '/progress/photos', INSTALLED);
   await expect(page.locator('img')).toHaveCount(1);
   await goOffline(page);
   await button(page, 'Add photo').click();

@@ -19,7 +19,7 @@ test('dates and numbers are written as Germans and as Americans write them', asy
     ['de-DE', /4\. März 2025/, /81,4\skg/],
     ['en-US', /Mar 4, 2025/, /81\.4\skg/],
   ] as const) {
-    const page = await open(client, '/progress', { locale, serviceWorkers: 'block' });
+    const page = await open(client, '/progress', { locale });
     await expect(text(page, date).first()).toBeVisible();
     await expect(text(page, weight).first()).toBeVisible();
   }

@@ -1,6 +1,6 @@
 import { signOut as endSession } from '@coached/domain/accounts/routes';
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { button, field, goOffline, goToTab, text, untilSynced } from '../../harness/steps.ts';
 import { enterMailedCode, signOut } from '../accounts/steps.ts';
 import { enrolledClient, logSet, quickWorkout, setRow } from '../workouts/steps.ts';
@@ -56,7 +56,7 @@ test('two tabs with no network show each other every tick, and neither overwrite
   open,
   server,
 }) => {
-  const first = await open(await enrolledClient({ server }));
+  const first = await open(await enrolledClient({ server }), '/', INSTALLED);
   await untilSynced(first);
   await goOffline(first);
   await button(first, 'Start workout').click();
@@ -74,7 +74,7 @@ test('the app can be installed, asks to keep its storage, and opens unvisited sc
   open,
   server,
 }) => {
-  const page = await open(await enrolledClient({ server }));
+  const page = await open(await enrolledClient({ server }), '/', INSTALLED);
   await untilSynced(page);
   const cdp = await page.context().newCDPSession(page);
   const { installabilityErrors } = await cdp.send('Page.getInstallabilityErrors');
@@ -100,7 +100,7 @@ test('a new version waits until the workout is over, and then for a tap', async 
   open,
   server,
 }) => {
-  const page = await open(await enrolledClient({ server }));
+  const page = await open(await enrolledClient({ server }), '/', INSTALLED);
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.evaluate(() => navigator.serviceWorker.register('/sw.js?newer'));
   await expect(button(page, 'Update')).toBeVisible();

@@ -1,5 +1,5 @@
 import { startSession } from '@coached/server/accounts/sessions';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { coachAndClient, newPerson } from '../../harness/people.ts';
 import { savePhoto } from '../../harness/progress.ts';
 import { button, choose, field, goToTab, group, text, untilSynced } from '../../harness/steps.ts';
@@ -12,7 +12,7 @@ test('a lifter brings their history, their coach exports it, and the import is u
   server,
 }) => {
   const { coach, client } = await coachAndClient(server);
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await goToTab(page, 'Train', 'History');
   await button(page, 'Import from another app').click();
   await chooseDocument(page, STRONG_CSV);
@@ -29,7 +29,7 @@ test('a lifter brings their history, their coach exports it, and the import is u
   await button(page, /Chest, back/).click();
   await expect(text(page, 'Barbell row')).toBeVisible();
 
-  const desk = await open(coach, `/clients/${client.userId}/logs`);
+  const desk = await open(coach, `/clients/${client.userId}/logs`, INSTALLED);
   expect(String(await downloadBy(desk, 'Export logs as CSV'))).toContain('Belt Squat Thing');
 
   await page.goto('/settings/import');
@@ -47,8 +47,12 @@ test('a client leaves with everything, is erased from each device, and moves in 
   const client = await newPerson(server, 'client', { displayName: 'Noor Leaving' });
   await savePhoto(server, client);
   await importFile(server, client, STRONG_CSV, { weightUnit: 'kg' });
-  const page = await open(client, '/settings');
-  const tablet = await open({ token: await startSession(server.services, client.userId) });
+  const page = await open(client, '/settings', INSTALLED);
+  const tablet = await open(
+    { token: await startSession(server.services, client.userId) },
+    '/',
+    INSTALLED,
+  );
   await untilSynced(tablet);
   const zip = await downloadBy(page, /^Export my data/);
 

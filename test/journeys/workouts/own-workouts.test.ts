@@ -1,6 +1,6 @@
 import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { newPerson } from '../../harness/people.ts';
 import {
   button,
@@ -23,7 +23,7 @@ test('offline, a workout is built from nothing, saved as a routine, edited and s
   server,
 }) => {
   const client = await newPerson(server, 'client');
-  const page = await open(client, '/train');
+  const page = await open(client, '/train', INSTALLED);
   await untilSynced(page);
   await goOffline(page);
   await button(page, /^Start an empty workout/).click();
@@ -102,7 +102,7 @@ test('offline, bests follow a log that is corrected, back-dated and deleted', as
   const client = await newPerson(server, 'client');
   await saveLog(client, squatLog(addDays(client.today(), -400), [[60, 5]]));
   const { id } = await saveLog(client, squatLog(addDays(client.today(), -2), [[650, 5]]));
-  const page = await open(client, '/train/history');
+  const page = await open(client, '/train/history', INSTALLED);
   await expect(button(page, /^Squats/)).toHaveCount(2);
   await goOffline(page);
   await page.goto(`/workouts/${id}`);
@@ -132,7 +132,7 @@ test('offline, a workout is skipped and moved, and the plan takes a holiday and 
   server,
 }) => {
   const client = await enrolledClient({ server });
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await untilSynced(page);
   await goOffline(page);
   await chooseFromMenu(page, 'Squat and bench', 'Skip workout');

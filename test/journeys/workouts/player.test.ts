@@ -3,7 +3,7 @@ import { editRow } from '@coached/domain/sync/change';
 import { addDays } from '@coached/domain/time/day';
 import { readRows } from '@coached/server/sync/read';
 import type { Page } from '@playwright/test';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import {
   button,
   choose,
@@ -39,7 +39,7 @@ test('two taps log the first set, and a killed app reopens there with its video,
   server,
 }) => {
   const client = await clientWith({})({ server });
-  const first = await open(client, '/', { locale: 'de-DE' });
+  const first = await open(client, '/', { ...INSTALLED, locale: 'de-DE' });
   await withVideos(first);
   await first.evaluate(() => addEventListener('pointerdown', () => performance.mark('tap'), true));
   await button(first, 'Start workout').click();
@@ -91,7 +91,7 @@ test('with no video the cues stay, a wild weight is asked about, a best shows at
   const sets = [{ id: 'a:1', weightKg: 60, distanceMeters: 40 }];
   const exercises = [{ ...sled, id: 'a', exerciseId: input.id, sets }];
   await saveLog(client, squatLog(addDays(client.today(), -3), [], { exercises }));
-  const page = await open(client);
+  const page = await open(client, '/', INSTALLED);
   await withoutVideos(page);
   await button(page, 'Start workout').click();
   await expect(text(page, 'Video unavailable offline')).toBeVisible();
@@ -120,7 +120,7 @@ test('a video that fails before a busy page has finished drawing is not left bla
   open,
   server,
 }) => {
-  const page = await open(await clientWith({})({ server }));
+  const page = await open(await clientWith({})({ server }), '/', INSTALLED);
   await withoutVideos(page);
   // React runs its effects in a task that it posts as a message.
   await page.evaluate(() => {
@@ -186,7 +186,7 @@ test('a rest outlasts a locked screen with one alert, and a skipped rest has non
   open,
   server,
 }) => {
-  const page = await open(await clientWith({})({ server }));
+  const page = await open(await clientWith({})({ server }), '/', INSTALLED);
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   const alerts: string[] = [];
   await page.exposeFunction('alerted', (title: string) => alerts.push(title));
