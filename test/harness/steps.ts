@@ -36,9 +36,13 @@ export function untilSynced(page: Page) {
   return expect(button(page, 'Sync: Up to date')).toBeVisible();
 }
 
-/** Waits until the app can start with no network, and then takes the network away. */
-export async function goOffline(page: Page) {
+/** Waits until the app can start with no network. */
+export async function untilInstalled(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
+export async function goOffline(page: Page) {
+  await untilInstalled(page);
   await page.context().setOffline(true);
 }
 

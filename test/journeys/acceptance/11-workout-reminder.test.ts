@@ -2,7 +2,7 @@ import { instantAt } from '@coached/domain/time/zone';
 import { sendReminders } from '@coached/server/reminders/send';
 import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { middayZone } from '../../harness/people.ts';
-import { heading, text } from '../../harness/steps.ts';
+import { heading, text, untilInstalled } from '../../harness/steps.ts';
 import { standInForPush } from '../reminders/steps.ts';
 import { enrolledClient } from '../workouts/steps.ts';
 
@@ -30,7 +30,7 @@ test('11. Workout reminder: a workout at 18:00 is pushed at 17:30, and a tap ope
     .poll(pushes)
     .toEqual([{ to: endpoint, ...reminder, data: { kind: 'workout', id: expect.any(String) } }]);
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await untilInstalled(page);
   const [worker] = page.context().serviceWorkers();
   await worker.evaluate(
     (data) =>

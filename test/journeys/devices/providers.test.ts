@@ -1,7 +1,7 @@
 import { readRows } from '@coached/server/sync/read';
-import { expect, test } from '../../harness/browser.ts';
+import { expect, INSTALLED, test } from '../../harness/browser.ts';
 import { newPerson } from '../../harness/people.ts';
-import { button, field, goToTab, group, text } from '../../harness/steps.ts';
+import { button, field, goToTab, group, text, untilInstalled } from '../../harness/steps.ts';
 import { enroll } from '../../harness/training.ts';
 
 test('a client connects Garmin, sees its steps and run, counts the run, and disconnects', async ({
@@ -20,7 +20,9 @@ test('a client connects Garmin, sees its steps and run, counts the run, and disc
     runs: [{ id: 1, time: '07:30', minutes: 30, meters: 5000, kcal: 300 }],
   });
 
-  const page = await open(client, '/progress/activity');
+  // The way back from Garmin leads through the server, and the installed app must let it pass.
+  const page = await open(client, '/progress/activity', INSTALLED);
+  await untilInstalled(page);
   await button(page, 'Connect a device').click();
   await button(page, 'Connect Garmin').click();
   await expect(text(page, /^Your coach, .* will see them/)).toBeVisible();

@@ -1,7 +1,15 @@
 import { signOut as endSession } from '@coached/domain/accounts/routes';
 import { readRows } from '@coached/server/sync/read';
 import { expect, INSTALLED, test } from '../../harness/browser.ts';
-import { button, field, goOffline, goToTab, text, untilSynced } from '../../harness/steps.ts';
+import {
+  button,
+  field,
+  goOffline,
+  goToTab,
+  text,
+  untilInstalled,
+  untilSynced,
+} from '../../harness/steps.ts';
 import { enterMailedCode, signOut } from '../accounts/steps.ts';
 import { enrolledClient, logSet, quickWorkout, setRow } from '../workouts/steps.ts';
 
@@ -101,7 +109,7 @@ test('a new version waits until the workout is over, and then for a tap', async 
   server,
 }) => {
   const page = await open(await enrolledClient({ server }), '/', INSTALLED);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await untilInstalled(page);
   await page.evaluate(() => navigator.serviceWorker.register('/sw.js?newer'));
   await expect(button(page, 'Update')).toBeVisible();
 

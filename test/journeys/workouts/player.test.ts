@@ -12,6 +12,7 @@ import {
   group,
   heading,
   text,
+  untilInstalled,
   untilSynced,
 } from '../../harness/steps.ts';
 import { saveLog, squatLog } from '../../harness/training.ts';
@@ -187,7 +188,7 @@ test('a rest outlasts a locked screen with one alert, and a skipped rest has non
   server,
 }) => {
   const page = await open(await clientWith({})({ server }), '/', INSTALLED);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await untilInstalled(page);
   const alerts: string[] = [];
   await page.exposeFunction('alerted', (title: string) => alerts.push(title));
   await page.evaluate(() => {
