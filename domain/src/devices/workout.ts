@@ -1,5 +1,6 @@
 import { pick, sortBy } from 'es-toolkit';
 import type { CalendarWorkout } from '../programs/overview.ts';
+import { excerpt } from '../strings/excerpt.ts';
 import { addDays, type Day, daysBetween } from '../time/day.ts';
 import type { WorkoutLog } from '../workouts/log.ts';
 import { isWithin, type Span } from './span.ts';
@@ -29,21 +30,17 @@ export interface Recording extends Pick<WorkoutLog, 'date' | 'startedAt' | 'ende
   distanceMeters?: number | null;
 }
 
-function shortened(text: string, length: number): string {
-  return Array.from(text.trim()).slice(0, length).join('');
-}
-
 /** A device knows when and how long, and never the sets. */
 export function deviceWorkout(source: string, recording: Recording): WorkoutLog {
   const { key, title, device, kcal, distanceMeters } = recording;
   return {
     ...pick(recording, ['date', 'startedAt', 'endedAt']),
     id: `${source}:${String(key).replaceAll(/[^\w-]/g, '_')}`,
-    title: shortened(title, 100),
+    title: excerpt(title, 100),
     source: 'device',
     origin: {
       source,
-      device: shortened(device ?? '', 60) || undefined,
+      device: excerpt(device ?? '', 60) || undefined,
       kcal: kcal || undefined,
       distanceMeters: distanceMeters || undefined,
     },
