@@ -4,10 +4,11 @@ import type { NamedExercise } from '@coached/domain/transfer/preview';
 import type { ChosenMatches } from '@coached/domain/transfer/routes';
 import type { LoggedExercise, WorkoutLog } from '@coached/domain/workouts/log';
 import { type LoggedSet, measuredField, type SetField } from '@coached/domain/workouts/set';
-import { deburr, maxBy, memoize, pick, sumBy } from 'es-toolkit';
+import { deburr, maxBy, memoize, pick, sumBy, without } from 'es-toolkit';
 import { NIL, v5 } from 'uuid';
 
 const MEASURES = ['reps', 'distance', 'time'] as const;
+const NAMED_EQUIPMENT = without(EQUIPMENT, 'other');
 
 /** Names that differ only in case, accents, spacing or punctuation are one name. */
 function nameKey(name: string): string {
@@ -40,7 +41,7 @@ function ownExerciseFor(name: string, sets: readonly LoggedSet[]): Exercise {
     load,
     measure: maxBy(MEASURES, (measure) => setsWith(sets, measuredField({ measure, load }))),
     equipment:
-      EQUIPMENT.find((each) => key.includes(each)) ??
+      NAMED_EQUIPMENT.find((each) => key.includes(each)) ??
       (load === 'bodyweight' || load === 'added' ? 'bodyweight' : 'other'),
   });
 }
